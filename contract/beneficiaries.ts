@@ -1,0 +1,36 @@
+import { z } from "zod";
+import { LIMITS } from "../rules/limits";
+import { day, id, typedDay, typedLine } from "./common";
+
+const type = z.enum(["primary", "contingent"]);
+
+/** GET /beneficiaries?accountId= lists these. */
+export const beneficiary = z.object({
+    id,
+    fullName: z.string(),
+    relationship: z.string(),
+    birthDate: day,
+    type,
+    percent: z.number(),
+});
+export type Beneficiary = z.infer<typeof beneficiary>;
+
+/** PUT /beneficiaries saves an account's whole set. */
+export const beneficiarySet = z.object({
+    accountId: id,
+    items: z
+        .array(
+            z.object({
+                fullName: typedLine(100, "Enter the beneficiary’s full name."),
+                relationship: typedLine(40, "Choose a relationship."),
+                birthDate: typedDay,
+                type,
+                percent: z.number("Enter a whole percent from 1 to 100.").int().min(1).max(100),
+            }),
+        )
+        .max(
+            LIMITS.beneficiariesPerAccount,
+            `An account can have at most ${LIMITS.beneficiariesPerAccount} beneficiaries.`,
+        ),
+});
+export type BeneficiarySet = z.input<typeof beneficiarySet>;
