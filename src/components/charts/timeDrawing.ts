@@ -1,0 +1,47 @@
+import { type Day, daysBetween } from "../../../rules/days";
+import { type Drawing, roomySpan, type Span } from "./drawing";
+
+const LABEL_CHARACTER_WIDTH = 7;
+const LABEL_GAP = 10;
+
+export interface TimeLine {
+    name: string;
+    shape: "area" | "steps";
+    color: string;
+    /** One for each day of the chart. */
+    values: readonly string[];
+}
+
+/** $180k or $10.40, with as many places as it takes to tell the chart's rules apart. */
+export function scaleLabel(dollars: number, [least, greatest]: Span): string {
+    const spread = greatest - least;
+    const [unit, suffix] =
+        spread >= 500_000 ? [1_000_000, "M"] : spread >= 5000 ? [1000, "k"] : [1, ""];
+    const digits = (Math.abs(dollars) / unit).toLocaleString("en-US", {
+        minimumFractionDigits: spread < 5 ? 2 : 0,
+        maximumFractionDigits: spread < 0.05 ? 4 : 2,
+    });
+    return `${dollars < 0 ? "−" : ""}$${digits}${dollars === 0 ? "" : suffix}`;
+}
+
+/** Room for the longest label, which is that of a round figure near the top of the scale. */
+function scaleMargin(span: Span): number {
+    const step = 10 ** Math.floor(Math.log10((span[1] - span[0]) / 3));
+    const lengths = span.map((end) => scaleLabel(Math.ceil(end / step) * step, span).length);
+    return Math.max(...lengths, 5) * LABEL_CHARACTER_WIDTH + LABEL_GAP;
+}
+
+export function timeDrawing(days: readonly Day[], lines: readonly TimeLine[]): Drawing {
+    const offsets = days.map((day) => daysBetween(days[0] ?? day, day));
+    const span = roomySpan(lines.flatMap(({ values }) => values.map(Number)));
+
+    return {
+        series: lines.map(({ shape, color, values }) => ({
+            shape,
+            color,
+            points: offsets.map((x, index) => ({ x, y: Number(values[index]) })),
+        })),
+        domain: { x: [0, offsets.at(-1) ?? 0], y: span },
+        scale: { margin: scaleMargin(span), label: (dollars) => scaleLabel(dollars, span) },
+    };
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+import Tappable from "../buttons/Tappable";
+import ChipFace from "./ChipFace";
+import ChipRow from "./ChipRow";
+import type { ChoiceProps } from "./option";
+
+export default function Chips<Value extends string>({
+    label,
+    options,
+    value,
+    onChange,
+}: ChoiceProps<Value>): ReactElement {
+    return (
+        <ChipRow role="radiogroup" aria-label={label}>
+            {options.map((option) => (
+                <Tappable
+                    key={option.value}
+                    role="radio"
+                    aria-label={option.label}
+                    aria-checked={option.value === value}
+                    onPress={() => onChange(option.value)}
+                >
+                    <ChipFace label={option.label} isChosen={option.value === value} />
+                </Tappable>
+            ))}
+        </ChipRow>
+    );
+}

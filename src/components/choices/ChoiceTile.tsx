@@ -1,0 +1,89 @@
+import type { LucideIcon } from "lucide-react-native";
+import Circle from "lucide-react-native/icons/circle";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { themedStyles } from "../../styles/themedStyles";
+import { useTheme } from "../../theme/themeContext";
+import Tappable from "../buttons/Tappable";
+import IconTile from "../rows/IconTile";
+import AppText from "../text/AppText";
+import type { Option } from "./option";
+
+export interface TileOption<Value extends string> extends Option<Value> {
+    description?: string;
+    icon?: LucideIcon;
+    /** Sits beside the choice rather than in it, so it may be a button of its own. */
+    trailing?: ReactNode;
+}
+
+interface ChoiceTileProps {
+    option: TileOption<string>;
+    isChosen: boolean;
+    upright?: boolean;
+    onPress: () => void;
+}
+
+export default function ChoiceTile({
+    option,
+    isChosen,
+    upright,
+    onPress,
+}: ChoiceTileProps): ReactElement {
+    const styles = useStyles();
+    const { colors } = useTheme();
+    const { label, description, icon, trailing } = option;
+    const Tick = isChosen ? CircleCheck : Circle;
+
+    return (
+        <View style={[styles.tile, isChosen && styles.chosen]}>
+            <Tappable
+                role="radio"
+                aria-checked={isChosen}
+                onPress={onPress}
+                style={[styles.choice, upright && styles.upright]}
+            >
+                {icon && <IconTile icon={icon} plain={!isChosen} />}
+                <View style={!upright && styles.words}>
+                    <AppText
+                        variant={upright ? "strong" : "row"}
+                        color={isChosen ? "indigo" : "ink"}
+                    >
+                        {label}
+                    </AppText>
+                    {description ? (
+                        <AppText variant="label" color="muted">
+                            {description}
+                        </AppText>
+                    ) : null}
+                </View>
+                {!upright && <Tick size={22} color={isChosen ? colors.indigo : colors.outline} />}
+            </Tappable>
+            {trailing && <View style={styles.trailing}>{trailing}</View>}
+        </View>
+    );
+}
+
+const useStyles = themedStyles(({ colors, graphics, spacing, radii, shadows }) => ({
+    tile: {
+        flexDirection: "row",
+        alignItems: "center",
+        borderRadius: radii.card,
+        borderWidth: 2,
+        borderColor: colors.card,
+        backgroundColor: colors.card,
+        boxShadow: shadows.card,
+    },
+    chosen: { borderColor: graphics.indigo },
+    choice: {
+        flex: 1,
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.m,
+        padding: 14,
+        borderRadius: 14,
+    },
+    upright: { flexDirection: "column", gap: spacing.s, paddingHorizontal: spacing.xs },
+    words: { flex: 1 },
+    trailing: { paddingRight: spacing.s },
+}));

@@ -1,0 +1,84 @@
+import type { LucideIcon } from "lucide-react-native";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Info from "lucide-react-native/icons/info";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { Children, type ReactElement, type ReactNode } from "react";
+import { Text, View } from "react-native";
+import { themedStyles } from "../../styles/themedStyles";
+import { fonts } from "../../theme/fonts";
+import type { Tone } from "../../theme/theme";
+import { useTheme } from "../../theme/themeContext";
+import { useAnnouncement } from "../../utils/useAnnouncement";
+import Button, { type Action } from "../buttons/Button";
+import AppText from "../text/AppText";
+
+const TONE_ICONS: Record<Tone, LucideIcon> = {
+    indigo: Info,
+    muted: Info,
+    amber: TriangleAlert,
+    gain: CircleCheck,
+    loss: CircleAlert,
+};
+
+function wordsOf(children: ReactNode): string {
+    return Children.toArray(children)
+        .filter((child) => typeof child !== "object")
+        .join("");
+}
+
+interface NoticeProps {
+    /** "loss" is for errors, which screen readers say at once. */
+    tone?: Tone;
+    icon?: LucideIcon;
+    /** The bold words that open the sentence. */
+    title?: string;
+    action?: Action;
+    children?: ReactNode;
+}
+
+export default function Notice({
+    tone = "indigo",
+    icon: Icon = TONE_ICONS[tone],
+    title,
+    action,
+    children,
+}: NoticeProps): ReactElement {
+    const styles = useStyles();
+    const { colors, tints } = useTheme();
+    const isError = tone === "loss";
+    useAnnouncement(isError ? wordsOf([title, " ", children]) : undefined);
+
+    return (
+        <View
+            role={isError ? "alert" : "status"}
+            style={[styles.notice, { backgroundColor: tints[tone] }]}
+        >
+            <Icon size={18} color={colors[tone]} />
+            <View style={styles.words}>
+                <AppText variant="label">
+                    {title ? <Text style={styles.title}>{title} </Text> : null}
+                    {children}
+                </AppText>
+                {action && (
+                    <View style={styles.action}>
+                        <Button kind="link" {...action} />
+                    </View>
+                )}
+            </View>
+        </View>
+    );
+}
+
+const useStyles = themedStyles(({ spacing, radii }) => ({
+    notice: {
+        flexDirection: "row",
+        gap: spacing.m,
+        paddingHorizontal: spacing.l,
+        paddingVertical: spacing.m,
+        borderRadius: radii.field,
+    },
+    words: { flex: 1 },
+    title: { fontFamily: fonts.bold },
+    action: { alignItems: "flex-start", marginTop: -spacing.xs, marginBottom: -spacing.m },
+}));

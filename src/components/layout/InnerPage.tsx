@@ -1,0 +1,82 @@
+import type { ReactElement, ReactNode } from "react";
+import { KeyboardAvoidingView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FORM_WIDTH, PAGE_WIDTH, useIsWide } from "../../styles/layout";
+import { themedStyles } from "../../styles/themedStyles";
+import { useTheme } from "../../theme/themeContext";
+import ActionBar from "./ActionBar";
+import BackHeader, { type BackHeaderProps } from "./BackHeader";
+import PageBody, { type PageBodyProps } from "./PageBody";
+import RefreshButton from "./RefreshButton";
+import { usePageColumn } from "./usePageColumn";
+
+interface InnerPageProps extends BackHeaderProps, PageBodyProps {
+    action?: ReactNode;
+    /** A form's button: pinned above the keyboard on a phone, and under the form on a desktop. */
+    footer?: ReactNode;
+    actionBar?: ReactNode;
+    /** Takes the whole page's width, rather than a form's. */
+    wide?: boolean;
+}
+
+/** Any page that is reached from another, under a header with a Back arrow. */
+export default function InnerPage({
+    action,
+    footer,
+    actionBar,
+    wide,
+    onRefresh,
+    scroll = true,
+    children,
+    ...header
+}: InnerPageProps): ReactElement {
+    const styles = useStyles();
+    const { spacing } = useTheme();
+    const isWide = useIsWide();
+    const insets = useSafeAreaInsets();
+    const column = usePageColumn(wide ? PAGE_WIDTH : FORM_WIDTH);
+    const isFooterPinned = !isWide || !scroll;
+
+    return (
+        <KeyboardAvoidingView behavior="padding" style={styles.page}>
+            <View style={[column, { paddingTop: insets.top + (isWide ? spacing.l : 0) }]}>
+                <BackHeader {...header}>
+                    {onRefresh && <RefreshButton refresh={onRefresh} />}
+                    {action}
+                    {isWide && actionBar && <ActionBar>{actionBar}</ActionBar>}
+                </BackHeader>
+            </View>
+            <PageBody onRefresh={onRefresh} scroll={scroll}>
+                <View
+                    style={[
+                        column,
+                        styles.content,
+                        scroll ? { paddingBottom: insets.bottom + spacing.xl } : styles.filled,
+                    ]}
+                >
+                    {children}
+                    {!isFooterPinned && footer && <View style={styles.footer}>{footer}</View>}
+                </View>
+            </PageBody>
+            {isFooterPinned && footer && (
+                <View
+                    style={[
+                        column,
+                        styles.footer,
+                        { paddingBottom: Math.max(insets.bottom, spacing.l) },
+                    ]}
+                >
+                    {footer}
+                </View>
+            )}
+            {!isWide && actionBar && <ActionBar>{actionBar}</ActionBar>}
+        </KeyboardAvoidingView>
+    );
+}
+
+const useStyles = themedStyles(({ colors, spacing }) => ({
+    page: { flex: 1, backgroundColor: colors.page },
+    content: { gap: spacing.l, paddingTop: spacing.xs },
+    filled: { flex: 1 },
+    footer: { gap: spacing.s, paddingTop: spacing.s },
+}));

@@ -1,0 +1,87 @@
+import X from "lucide-react-native/icons/x";
+import type { ReactElement, ReactNode } from "react";
+import { Animated, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsWide } from "../../styles/layout";
+import { useRise } from "../../styles/motion";
+import { themedStyles } from "../../styles/themedStyles";
+import { useTheme } from "../../theme/themeContext";
+import IconButton from "../buttons/IconButton";
+import Scroller from "../layout/Scroller";
+import AppText from "../text/AppText";
+
+export interface SheetPanelProps {
+    title: string;
+    onClose: () => void;
+    /** Buttons that stay in view while the content scrolls. */
+    footer?: ReactNode;
+    children: ReactNode;
+}
+
+export default function SheetPanel({
+    title,
+    onClose,
+    footer,
+    children,
+}: SheetPanelProps): ReactElement {
+    const styles = useStyles();
+    const { spacing } = useTheme();
+    const isWide = useIsWide();
+    const insets = useSafeAreaInsets();
+    const translateY = useRise();
+    const clearance = {
+        marginTop: insets.top + spacing.xl,
+        paddingBottom: Math.max(insets.bottom, spacing.l),
+    };
+
+    return (
+        <Animated.View
+            onAccessibilityEscape={onClose}
+            style={[
+                styles.panel,
+                clearance,
+                isWide && styles.dialog,
+                { transform: [{ translateY }] },
+            ]}
+        >
+            <View style={styles.header}>
+                <AppText variant="heading" heading={2}>
+                    {title}
+                </AppText>
+                <IconButton icon={X} label="Close" onPress={onClose} />
+            </View>
+            <Scroller
+                alwaysBounceVertical={false}
+                style={styles.scroller}
+                contentContainerStyle={styles.content}
+            >
+                {children}
+            </Scroller>
+            {footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+    );
+}
+
+const useStyles = themedStyles(({ colors, spacing, radii }) => ({
+    panel: {
+        zIndex: 1,
+        flexShrink: 1,
+        width: "100%",
+        maxWidth: 560,
+        borderTopLeftRadius: radii.sheet,
+        borderTopRightRadius: radii.sheet,
+        backgroundColor: colors.card,
+    },
+    dialog: { maxWidth: 480, marginBottom: spacing.xl, borderRadius: radii.sheet },
+    header: {
+        flexDirection: "row",
+        alignItems: "center",
+        justifyContent: "space-between",
+        paddingTop: spacing.l,
+        paddingLeft: spacing.xl,
+        paddingRight: spacing.m,
+    },
+    scroller: { flexGrow: 0 },
+    content: { gap: spacing.l, paddingHorizontal: spacing.xl, paddingVertical: spacing.s },
+    footer: { gap: spacing.s, paddingHorizontal: spacing.xl, paddingVertical: spacing.s },
+}));

@@ -1,0 +1,2 @@
+/** A browser has no toast of its own. */
+export const systemToast = null;

@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { themedStyles } from "../../styles/themedStyles";
+import AppText from "../text/AppText";
+
+const LEAST_TITLE_WIDTH = 100;
+
+interface RowWordsProps {
+    title: string;
+    subtitle?: string;
+    /** Figures for the right-hand end. They drop under the title rather than squeeze it. */
+    children?: ReactNode;
+}
+
+export default function RowWords({ title, subtitle, children }: RowWordsProps): ReactElement {
+    const styles = useStyles();
+    const { fontScale } = useWindowDimensions();
+
+    return (
+        <View style={styles.words}>
+            <View style={[styles.titles, { flexBasis: LEAST_TITLE_WIDTH * fontScale }]}>
+                <AppText variant="row">{title}</AppText>
+                {subtitle ? (
+                    <AppText variant="caption" color="muted">
+                        {subtitle}
+                    </AppText>
+                ) : null}
+            </View>
+            {children}
+        </View>
+    );
+}
+
+const useStyles = themedStyles((theme) => ({
+    words: {
+        flex: 1,
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        columnGap: theme.spacing.s,
+        rowGap: 2,
+    },
+    titles: { flexGrow: 1, flexShrink: 1 },
+}));
