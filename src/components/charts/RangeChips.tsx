@@ -1,19 +1,19 @@
 import type { ReactElement } from "react";
+import type { ChartRange } from "../../../contract/performance";
 import Chips from "../choices/Chips";
+import type { Option } from "../choices/option";
 
-const RANGES = [
+const RANGES: Option<ChartRange>[] = [
     { value: "1m", label: "1M" },
     { value: "ytd", label: "YTD" },
     { value: "1y", label: "1Y" },
     { value: "5y", label: "5Y" },
     { value: "all", label: "All" },
-] as const;
-
-type Range = (typeof RANGES)[number]["value"];
+];
 
 interface RangeChipsProps {
-    value: Range;
-    onChange: (range: Range) => void;
+    value: ChartRange;
+    onChange: (range: ChartRange) => void;
 }
 
 export default function RangeChips({ value, onChange }: RangeChipsProps): ReactElement {
