@@ -76,8 +76,11 @@ create table staff_items (
     detail text not null,
     user_id uuid references users,
     payment_id uuid references payments,
+    -- Cash overpaid or not payable hangs off its transaction, so that the proof can square it.
+    transaction_id uuid references transactions,
     amount numeric(14, 2),
     created_at timestamptz not null,
     resolved_at timestamptz
 );
 create index on staff_items (created_at) where resolved_at is null;
+create index on staff_items (transaction_id) where transaction_id is not null;

@@ -1,0 +1,57 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
+import pg from "pg";
+import { type Logger } from "pino";
+import { type DB } from "./tables";
+
+export type Database = Kysely<DB>;
+
+export const CONNECT_TIMEOUT_MS = 5_000;
+const POOL_SIZE = 16;
+const POOL_WAIT_MS = 15_000;
+const MOST_PREPARED_STATEMENTS = 1_000;
+
+// A day must not become a Date at local midnight.
+const DATE_ARRAY = 1182;
+const TEXT_ARRAY = 1009;
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.DATE, (day) => day);
+types.setTypeParser(DATE_ARRAY, types.getTypeParser(TEXT_ARRAY) as never);
+
+const statementNames = new Map<string, string>();
+
+function statementName(text: string): string | undefined {
+    if (!statementNames.has(text) && statementNames.size < MOST_PREPARED_STATEMENTS) {
+        statementNames.set(text, `s${statementNames.size}`);
+    }
+    return statementNames.get(text);
+}
+
+/** Names each statement, so that PostgreSQL parses and plans it once per connection. */
+class PreparingClient extends pg.Client {
+    // Kysely calls only this one of the overloads, which no single signature can restate.
+    override query(text: unknown, values?: unknown): never {
+        const statement = { text: text as string, values: values as unknown[] };
+        const name = statement.values.length > 0 ? statementName(statement.text) : undefined;
+        return super.query({ ...statement, name }) as never;
+    }
+}
+
+export function connect(url: string, log: Logger): Database {
+    const pool = new pg.Pool({
+        connectionString: url,
+        connectionTimeoutMillis: POOL_WAIT_MS,
+        max: POOL_SIZE,
+        Client: PreparingClient,
+        types,
+        // Compiling costs more than any of our queries takes.
+        options: "-c timezone=UTC -c datestyle=ISO -c jit=off",
+    });
+    // A dropped connection fails its own query; unheard, its event would end the process.
+    pool.on("error", (error) => log.warn({ err: error }, "database connection lost"));
+    pool.on("connect", (client) => client.on("error", () => undefined));
+
+    return new Kysely<DB>({
+        dialect: new PostgresDialect({ pool }),
+        plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    });
+}

@@ -1,0 +1,19 @@
+import { type Services } from "../services";
+
+type Work<Result> = (tx: Services) => Promise<Result>;
+
+/** Runs `work` in one commit, or as part of the transaction that is already open. */
+export function inTransaction<Result>(services: Services, work: Work<Result>): Promise<Result> {
+    if (services.db.isTransaction) return work(services);
+    return services.db.transaction().execute((db) => work({ ...services, db }));
+}
+
+/** Runs the real operation and takes it back, so a preview cannot differ from the act. */
+export async function preview<Result>(services: Services, work: Work<Result>): Promise<Result> {
+    const db = await services.db.startTransaction().execute();
+    try {
+        return await work({ ...services, db });
+    } finally {
+        await db.rollback().execute();
+    }
+}

@@ -1,0 +1,53 @@
+import helmet from "@fastify/helmet";
+import { type FastifyInstance } from "fastify";
+import { type ZodTypeProvider } from "fastify-type-provider-zod";
+import { type Services } from "../services";
+import { type Settings } from "../settings";
+import { baseServer } from "./baseServer";
+import { NO_SUCH_ADDRESS, replyWithError } from "./errors";
+import { speakJson } from "./json";
+import { limitRequests } from "./limitRequests";
+import { requireSignIn } from "./requireSignIn";
+import { mountRoutes } from "./routes";
+
+const CONTENT_POLICY = {
+    defaultSrc: ["'none'"],
+    scriptSrc: ["'self'"],
+    connectSrc: ["'self'"],
+    fontSrc: ["'self'"],
+    imgSrc: ["'self'", "data:"],
+    // react-native-web and the font loader write their style sheets at run time.
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    // A PDF opens from a blob, which inherits this policy.
+    objectSrc: ["blob:"],
+    frameSrc: ["blob:"],
+    baseUri: ["'none'"],
+    formAction: ["'self'"],
+    frameAncestors: ["'none'"],
+};
+
+/** The shareholder's server, not yet listening. Entry points may add to it. */
+export function buildApi(services: Services, settings: Settings): FastifyInstance {
+    const server = baseServer(services, settings);
+    server.setErrorHandler(replyWithError);
+    server.register(helmet, {
+        contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+    });
+
+    server.register(
+        async (scope) => {
+            const api = scope.withTypeProvider<ZodTypeProvider>();
+            api.addHook("onRequest", (_request, reply, done) => {
+                reply.header("cache-control", "no-store");
+                done();
+            });
+            limitRequests(api, services, settings.REQUESTS_PER_MINUTE);
+            requireSignIn(api, services);
+            speakJson(api);
+            api.setNotFoundHandler((_request, reply) => reply.status(404).send(NO_SUCH_ADDRESS));
+            mountRoutes(api, services);
+        },
+        { prefix: "/api" },
+    );
+    return server;
+}

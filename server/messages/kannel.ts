@@ -1,0 +1,37 @@
+// Texts go through the `sendsms` HTTP interface of a Kannel gateway that the operator runs.
+
+import { type SmsSettings } from "../settings";
+import { type SmsSender } from "./senders";
+
+const TIMEOUT_MS = 15_000;
+const ACCEPTED = 202;
+const GSM_ALPHABET = /^[\n\r -_a-~£¥èéùìòÇØøÅåΔΦΓΛΩΠΨΣΘΞÆæßÉ¤¡ÄÖÑÜ§¿äöñüà€]*$/;
+const UCS2_CODING = "2";
+
+export function kannelSender(settings: SmsSettings): SmsSender {
+    return {
+        async send({ to, body }): Promise<void> {
+            const url = new URL(settings.SMS_URL);
+            const parameters = {
+                username: settings.SMS_USERNAME,
+                password: settings.SMS_PASSWORD,
+                from: settings.SMS_FROM,
+                to,
+                text: body,
+                charset: "UTF-8",
+                ...(GSM_ALPHABET.test(body) ? {} : { coding: UCS2_CODING }),
+            };
+            for (const [name, value] of Object.entries(parameters))
+                url.searchParams.set(name, value);
+
+            const reply = await fetch(url, {
+                redirect: "error",
+                signal: AbortSignal.timeout(TIMEOUT_MS),
+            });
+            // Reading the reply frees its connection for the next text.
+            await reply.arrayBuffer();
+            if (reply.status !== ACCEPTED)
+                throw new Error(`The SMS gateway answered ${reply.status}`);
+        },
+    };
+}

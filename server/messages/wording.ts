@@ -1,0 +1,24 @@
+import { type CompanySettings } from "../settings";
+
+/** One curly quote or bullet would switch a text to UCS-2, and more than double its parts. */
+export function textBody(detail: string): string {
+    const plain = detail
+        .replaceAll("•••• ", "x")
+        .replace(/[‘’]/g, "'")
+        .replace(/[“”]/g, '"')
+        .replace(/[−·]/g, "-");
+    return `Fourbell: ${plain}`;
+}
+
+export function mailBody(company: CompanySettings, paragraphs: readonly string[]): string {
+    const signature = [company.name, company.address, company.supportPhone].join("\n");
+    return [...paragraphs, signature].join("\n\n");
+}
+
+export function alertMailBody(company: CompanySettings, detail: string): string {
+    return mailBody(company, [
+        detail,
+        "If you don’t recognize this, open the bell in Fourbell and choose “This wasn’t me”, " +
+            `or call us at ${company.supportPhone}.`,
+    ]);
+}
