@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { BASIS_METHODS, PAYOUTS } from "../rules/terms";
-import { day, dollars, id, shares } from "./common";
+import { day, dollars, id, shares, year } from "./common";
 
 const term = z.enum(["short", "long"]);
 
@@ -17,6 +17,8 @@ export type Holding = z.infer<typeof holding>;
 /** PATCH /accounts/:id/holdings/:fundId gives the holding. */
 export const holdingChange = elections.partial();
 export type HoldingChange = z.input<typeof holdingChange>;
+
+export const gainsQuery = z.object({ year: year.optional().describe("This year unless given") });
 
 /** GET /accounts/:id/gains?year=, a row for each sale and term */
 export const gains = z.object({
