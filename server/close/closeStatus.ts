@@ -1,0 +1,88 @@
+// Where the close stands, and what it is waiting for.
+
+import { type RawBuilder, sql } from "kysely";
+import { nextBusinessDay, previousBusinessDay } from "../../rules/calendar";
+import { type Day } from "../../rules/days";
+import { type OrderStatus } from "../../rules/terms";
+import { loadClosures } from "../calendar/calendar";
+import { tradeDateAt } from "../calendar/cutoff";
+import { lastClosedDay } from "../ledger/closedDays";
+import { type Services } from "../services";
+
+/** A NAV that orders or a distribution cannot do without. */
+export interface MissingNav {
+    day: Day;
+    fundId: string;
+    ticker: string;
+    orders: number;
+    hasDistribution: boolean;
+}
+
+/** Each count is of what is dated through `closableThrough`. */
+interface WorkDue {
+    submitted: number;
+    held: number;
+    priced: number;
+    plansDue: number;
+    distributionsDue: number;
+}
+
+export interface CloseStatus extends WorkDue {
+    lastClosed: Day | undefined;
+    /** The first day not closed. Later than `closableThrough` when the close is up to date. */
+    nextDay: Day;
+    /** The latest business day whose cutoff has passed. */
+    closableThrough: Day;
+    waiting: MissingNav[];
+}
+
+export async function missingNavs(services: Services, through: Day): Promise<MissingNav[]> {
+    const { rows } = await sql<MissingNav>`
+        select day, fund_id, ticker, count(order_id)::integer as orders,
+            bool_or(order_id is null) as has_distribution
+        from (
+            select trade_date as day, unnest(array[fund_id, to_fund_id]) as fund_id, id as order_id
+            from orders where status = 'submitted' and trade_date <= ${through}
+            union all
+            select ex_date, fund_id, null from dividends_owed where ex_date <= ${through}
+        ) need
+        join funds on funds.id = fund_id
+        where not exists (select from navs where fund_id = need.fund_id and date = day)
+        group by day, fund_id, ticker order by day, ticker
+    `.execute(services.db);
+    return rows;
+}
+
+function countWorkDue(services: Services, through: Day): Promise<WorkDue> {
+    const count = (rows: RawBuilder<unknown>): RawBuilder<number> =>
+        sql`(select count(*)::integer from ${rows})`;
+    const countOrders = (status: OrderStatus): RawBuilder<number> =>
+        count(sql`orders where status = ${sql.lit(status)} and trade_date <= ${through}`);
+    return services.db
+        .selectNoFrom([
+            countOrders("submitted").as("submitted"),
+            countOrders("held").as("held"),
+            countOrders("priced").as("priced"),
+            count(sql`plans where status = 'active' and next_date <= ${through}`).as("plansDue"),
+            count(sql`distributions where paid_at is null and ex_date <= ${through}`).as(
+                "distributionsDue",
+            ),
+        ])
+        .executeTakeFirstOrThrow();
+}
+
+export async function closeStatus(services: Services): Promise<CloseStatus> {
+    const closures = await loadClosures(services);
+    const closableThrough = previousBusinessDay(
+        tradeDateAt(services.clock.now(), closures),
+        closures,
+    );
+    const lastClosed = await lastClosedDay(services);
+    return {
+        lastClosed,
+        nextDay: lastClosed ? nextBusinessDay(lastClosed, closures) : closableThrough,
+        closableThrough,
+        ...(await countWorkDue(services, closableThrough)),
+        waiting: await missingNavs(services, closableThrough),
+    };
+}

@@ -1,0 +1,84 @@
+// Settling turns a priced order into its payment and its confirmation, and tells its owner.
+
+import Big from "big.js";
+import { sql } from "kysely";
+import { type Day } from "../../rules/days";
+import { formatDollars, formatNav, formatShares } from "../../rules/format";
+import { type Dollars, type Nav, type Shares } from "../../rules/money";
+import { type OrderType } from "../../rules/terms";
+import { issueConfirmations } from "../documents/confirmations";
+import { type FundNames, loadFundNames } from "../holdings/fundNames";
+import { squareCash } from "../ledger/cash";
+import { recordEvents } from "../messages/events";
+import { type Services } from "../services";
+
+interface SettledOrder {
+    id: string;
+    orderNo: string;
+    userId: string;
+    type: OrderType;
+    accountId: string;
+    fundId: string;
+    toAccountId: string | null;
+    toFundId: string | null;
+    price: Nav;
+    pricedAmount: Dollars;
+    pricedShares: Shares;
+    withheld: Dollars;
+}
+
+const VERBS: Record<OrderType, string> = { buy: "bought", sell: "sold", exchange: "exchanged" };
+
+function settlementNotice(order: SettledOrder, fundName: FundNames): string {
+    const shares = `${formatShares(order.pricedShares)} shares of ${fundName(order.fundId)}`;
+    const target = order.toFundId ? ` of ${fundName(order.toFundId)}` : "";
+    const tax = new Big(order.withheld).gt(0)
+        ? `, less ${formatDollars(order.withheld)} withheld`
+        : "";
+    return (
+        `Order ${order.orderNo} settled. You ${VERBS[order.type]} ${shares} ` +
+        `at ${formatNav(order.price)} for ${formatDollars(order.pricedAmount)}${target}${tax}.`
+    );
+}
+
+/** The caller holds the owners' locks. Returns how many orders settled. */
+export async function settleOwners(
+    tx: Services,
+    userIds: readonly string[],
+    day: Day,
+): Promise<number> {
+    const { rows: orders } = await sql<SettledOrder>`
+        with settled as (
+            update orders set status = 'settled'
+            where status = 'priced' and trade_date = ${day} and user_id = any(${userIds})
+            returning id, order_no, user_id, type, account_id, fund_id, to_account_id, to_fund_id,
+                price, priced_amount, priced_shares, withheld
+        )
+        select * from settled order by order_no
+    `.execute(tx.db);
+    if (orders.length === 0) return 0;
+
+    const fundedAccountIds = orders.map((order) => order.toAccountId ?? order.accountId);
+    await sql`
+        update accounts set status = 'active' where id = any(${fundedAccountIds}) and status <> 'active'
+    `.execute(tx.db);
+    await squareCash(
+        tx,
+        orders.map(({ accountId }) => ({ accountId, date: day })),
+    );
+    await issueConfirmations(
+        tx,
+        orders.map((order) => order.id),
+    );
+
+    const fundName = await loadFundNames(tx);
+    await recordEvents(
+        tx,
+        orders.map((order) => ({
+            userId: order.userId,
+            category: "transaction",
+            detail: settlementNotice(order, fundName),
+        })),
+    );
+    return orders.length;
+}
