@@ -1,0 +1,26 @@
+import { QueryClient } from "@tanstack/react-query";
+
+const FRESH_FOR_MS = 5_000;
+
+export function createQueryClient(): QueryClient {
+    return new QueryClient({
+        defaultOptions: {
+            queries: {
+                staleTime: FRESH_FOR_MS,
+                // Whatever was read stays, to be read again offline.
+                gcTime: Infinity,
+                // A failure shows at once, with its own way to try again.
+                networkMode: "always",
+                retry: false,
+                refetchOnMount: "always",
+                refetchOnReconnect: "always",
+                refetchOnWindowFocus: "always",
+            },
+        },
+    });
+}
+
+/** Screens stay mounted behind each other, so coming back to one has to ask for a refresh. */
+export function refreshStale(client: QueryClient): void {
+    void client.refetchQueries({ type: "active", stale: true }, { cancelRefetch: false });
+}

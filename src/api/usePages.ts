@@ -1,0 +1,29 @@
+import {
+    type InfiniteData,
+    type QueryKey,
+    useInfiniteQuery,
+    type UseInfiniteQueryResult,
+} from "@tanstack/react-query";
+import type { List } from "../../contract/common";
+
+/** Its data looks like one page that holds every row loaded so far. */
+export type PagedQuery<Page> = UseInfiniteQueryResult<Page>;
+
+function joinPages<Page extends List<unknown>>({ pages }: InfiniteData<Page>): Page {
+    return { ...(pages.at(-1) as Page), items: pages.flatMap((page) => page.items) };
+}
+
+export function usePages<Page extends List<unknown>>(
+    queryKey: QueryKey,
+    readPage: (cursor: string | undefined) => Promise<Page>,
+    refreshEveryMs?: (rows: Page) => number | false,
+): PagedQuery<Page> {
+    return useInfiniteQuery({
+        queryKey,
+        queryFn: ({ pageParam }) => readPage(pageParam ?? undefined),
+        initialPageParam: null as string | null,
+        getNextPageParam: (page: Page) => page.next,
+        select: joinPages<Page>,
+        refetchInterval: ({ state }) => state.data && refreshEveryMs?.(joinPages(state.data)),
+    });
+}

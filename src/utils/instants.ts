@@ -1,0 +1,22 @@
+// Moments, such as a sign-in, in the device's own time zone. Trade dates are days, not moments.
+
+import { lightFormat } from "date-fns/lightFormat";
+import type { Day } from "../../rules/days";
+import { formatShortDay } from "../../rules/format";
+
+/** ISO 8601, or milliseconds since 1970 */
+type Instant = string | number;
+
+export function localDay(instant: Instant): Day {
+    return lightFormat(instant, "yyyy-MM-dd");
+}
+
+/** 9:14 am */
+export function formatTime(instant: Instant): string {
+    return lightFormat(instant, "h:mm aaa");
+}
+
+/** Jan 7, 9:14 am */
+export function formatInstant(instant: Instant): string {
+    return `${formatShortDay(localDay(instant))}, ${formatTime(instant)}`;
+}
