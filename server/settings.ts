@@ -75,6 +75,7 @@ export const smsSettings = z.object({
 export type SmsSettings = z.infer<typeof smsSettings>;
 
 const productionSettings = serverSettings.extend(mailSettings.shape).extend(smsSettings.shape);
+export type ProductionSettings = z.infer<typeof productionSettings>;
 
 export function checkSettings<Checked>(
     schema: z.ZodType<Checked>,
@@ -93,10 +94,12 @@ export function readSettings(environment: Environment): Settings {
     return checkSettings(serverSettings, environment);
 }
 
-export function readProductionSettings(
-    environment: Environment,
-): Settings & MailSettings & SmsSettings {
+export function readProductionSettings(environment: Environment): ProductionSettings {
     return checkSettings(productionSettings, environment);
+}
+
+export function readDatabaseUrl(environment: Environment): string {
+    return checkSettings(serverSettings.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
 }
 
 export function companyFrom(settings: Settings): CompanySettings {

@@ -7,6 +7,9 @@ import { type DB } from "./tables";
 
 export const CHUNK_SIZE = 1_000;
 
+/** Sorts before every real id, to start a walk through a table. */
+export const FIRST_ID = "00000000-0000-0000-0000-000000000000";
+
 /** Hears how a long job is going. `total` is absent when it is not known ahead. */
 export type Progress = (step: string, done: number, total?: number) => void;
 
@@ -71,4 +74,9 @@ export async function updateMany<Table extends keyof DB>(
         update ${sql.table(table)} as stored set ${sql.raw(changes.join(", "))}
         from ${source} as changed where stored.id = changed.id
     `.execute(db);
+}
+
+/** For `where(column, "=", anyOf(ids))`: unlike `in`, it is one parameter for any number of values. */
+export function anyOf<Value>(values: readonly Value[]): RawBuilder<Value> {
+    return sql`any(${values})`;
 }

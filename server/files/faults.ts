@@ -10,8 +10,11 @@ export function placeIn(file: SourceFile, line: number): string {
 }
 
 /** Refuses a whole file with its first faults, a line each. */
-export function refuseFile(faults: readonly string[], code: string = "bad_file"): never {
-    const hiddenCount = faults.length - FAULTS_SHOWN;
+export function refuseFile(
+    faults: readonly string[],
+    { code = "bad_file", faultCount = faults.length }: { code?: string; faultCount?: number } = {},
+): never {
+    const hiddenCount = faultCount - FAULTS_SHOWN;
     const more = hiddenCount > 0 ? [`…and ${formatCount(hiddenCount, "more line")}.`] : [];
     refuse({
         code,

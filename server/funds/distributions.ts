@@ -2,6 +2,7 @@
 
 import Big from "big.js";
 import { isBusinessDay } from "../../rules/calendar";
+import { mustGet } from "../../rules/collections";
 import { type Day } from "../../rules/days";
 import { formatCount } from "../../rules/format";
 import { sum } from "../../rules/money";
@@ -144,7 +145,7 @@ export async function loadDistributions(
             "distributions",
             fresh.map(({ place, ticker, ...terms }) => ({
                 ...terms,
-                fundId: fundIdOf.get(ticker) ?? "",
+                fundId: mustGet(fundIdOf, ticker),
             })),
         );
         await recordStaffAction(tx, by, {

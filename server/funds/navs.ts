@@ -3,6 +3,7 @@
 import Big from "big.js";
 import { sql } from "kysely";
 import { isBusinessDay } from "../../rules/calendar";
+import { mustGet, unique } from "../../rules/collections";
 import { type Day } from "../../rules/days";
 import { formatCount, formatSignedPercent } from "../../rules/format";
 import { type Nav, toNav } from "../../rules/money";
@@ -132,16 +133,16 @@ async function newEntries(tx: Services, load: NavLoad): Promise<NavEntry[]> {
     if (faults.length > 0) refuseFile(faults);
 
     const largeMoves = load.acceptMoves ? [] : [...seriesOf.values()].flatMap(largeMovesIn);
-    if (largeMoves.length > 0) refuseFile(largeMoves, "large_move");
+    if (largeMoves.length > 0) refuseFile(largeMoves, { code: "large_move" });
     return fresh;
 }
 
 function describeLoad(entries: readonly NavEntry[]): string {
-    const days = [...new Set(entries.map(({ day }) => day))].sort();
+    const days = unique(entries.map(({ day }) => day)).sort();
     if (days.length === 1) {
         return `Loaded NAVs for ${days[0]}: ${entries.map(({ ticker, nav }) => `${ticker} ${nav}`).join(", ")}`;
     }
-    const tickers = [...new Set(entries.map(({ ticker }) => ticker))].join(", ");
+    const tickers = unique(entries.map(({ ticker }) => ticker)).join(", ");
     return `Loaded ${formatCount(entries.length, "NAV")} of ${tickers}, ${days[0]} to ${days.at(-1)}`;
 }
 
@@ -152,7 +153,7 @@ export function loadNavs(services: Services, load: NavLoad, by: StaffAction): Pr
         if (fresh.length > 0) {
             const fundIdOf = await fundIdsByTicker(tx);
             const prices = fresh.map(({ ticker, day, nav }) => ({
-                fundId: fundIdOf.get(ticker) ?? "",
+                fundId: mustGet(fundIdOf, ticker),
                 day,
                 nav,
             }));
@@ -163,7 +164,7 @@ export function loadNavs(services: Services, load: NavLoad, by: StaffAction): Pr
                     chunk.map(({ fundId, day, nav }) => ({ fundId, date: day, nav })),
                 );
             }
-            await refreshLatestNavs(tx, [...new Set(prices.map(({ fundId }) => fundId))]);
+            await refreshLatestNavs(tx, unique(prices.map(({ fundId }) => fundId)));
             await recordStaffAction(tx, by, {
                 detail: `${describeLoad(fresh)}${load.acceptMoves ? ", accepting moves over 5%" : ""}.`,
             });

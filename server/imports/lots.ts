@@ -1,0 +1,100 @@
+import Big from "big.js";
+import { sql } from "kysely";
+import { keyBy } from "../../rules/collections";
+import { type Dollars, type Shares, toDollars, toShares } from "../../rules/money";
+import { chunksOf } from "../db/batches";
+import { type SourceFile } from "../files/sourceFile";
+import { listFunds } from "../funds/funds";
+import { type OpeningLot, postOpeningLots } from "../ledger/openingLots";
+import { type ImportedAccounts } from "./accounts";
+import { checkReference, LOT_COLUMNS, lotIn } from "./formats";
+import { type ImportRun, type Tally } from "./importRun";
+
+export interface LotTotal {
+    shares: Shares;
+    basis: Dollars;
+}
+
+export interface ImportedLots extends Tally {
+    /** Of the whole file, by ticker, to hold against the previous system's. */
+    fundTotals: Map<string, LotTotal>;
+}
+
+function addToTotal(totals: Map<string, LotTotal>, key: string, lot: LotTotal): void {
+    const total = totals.get(key);
+    totals.set(key, {
+        shares: toShares(new Big(lot.shares).plus(total?.shares ?? 0)),
+        basis: toDollars(new Big(lot.basis).plus(total?.basis ?? 0)),
+    });
+}
+
+/** An account's lots come over once. Passing over different ones in silence would lose them. */
+async function checkRepeated(
+    run: ImportRun,
+    file: SourceFile,
+    accounts: ImportedAccounts,
+    inFile: Map<string, LotTotal>,
+): Promise<void> {
+    const repeated = [...accounts.byReference]
+        .filter(([, account]) => account?.isNew === false)
+        .map(([reference]) => reference);
+    for (const references of chunksOf(repeated)) {
+        const { rows } = await sql<Partial<LotTotal> & { importRef: string }>`
+            select import_ref, sum(shares) as shares, sum(amount) as basis from accounts
+            left join transactions on account_id = accounts.id and kind = 'purchase' and order_id is null
+            where import_ref = any(${references}) group by import_ref
+        `.execute(run.tx.db);
+        for (const { importRef, shares, basis } of rows) {
+            const total = inFile.get(importRef);
+            if ((total?.shares ?? null) !== shares || (total?.basis ?? null) !== basis) {
+                run.addFault(
+                    `${file.name}: Account ${importRef} was imported before with other lots.`,
+                );
+            }
+        }
+    }
+}
+
+export async function importLots(
+    run: ImportRun,
+    file: SourceFile,
+    accounts: ImportedAccounts,
+): Promise<ImportedLots> {
+    const funds = keyBy(await listFunds(run.tx), (fund) => fund.ticker);
+    const chunks = run.chunksOf(file, {
+        columns: LOT_COLUMNS,
+        read(row) {
+            const reference = row.get("accountNo", checkReference);
+            if (!accounts.byReference.has(reference))
+                row.reject(`Account ${reference} is not in the accounts file.`);
+            const ticker = row.text("ticker").toUpperCase();
+            const fund = funds.get(ticker) ?? row.reject(`There is no fund ${ticker}.`);
+            if (!fund.nav)
+                row.reject(`${ticker} has no NAV to value its shares at. Load one first.`);
+            return { reference, fund, lot: lotIn(row, run.today) };
+        },
+    });
+
+    const lots: ImportedLots = { added: 0, alreadyImported: 0, fundTotals: new Map() };
+    const repeatedTotals = new Map<string, LotTotal>();
+    for await (const chunk of chunks) {
+        const opening: OpeningLot[] = [];
+        for (const { reference, fund, lot } of chunk) {
+            const account = accounts.byReference.get(reference);
+            addToTotal(lots.fundTotals, fund.ticker, lot);
+            if (account?.isNew)
+                opening.push({
+                    ...lot,
+                    userId: account.userId,
+                    accountId: account.id,
+                    fundId: fund.id,
+                });
+            else addToTotal(repeatedTotals, reference, lot);
+        }
+        if (run.faultCount === 0) await postOpeningLots(run.tx, opening);
+        lots.added += opening.length;
+        lots.alreadyImported += chunk.length - opening.length;
+    }
+    await checkRepeated(run, file, accounts, repeatedTotals);
+    return lots;
+}
