@@ -1,18 +1,19 @@
 import { z } from "zod";
-import { id, instant, typedLine } from "./common";
+import { checkTaxIdLast4 } from "../rules/contact";
+import { checkMobile } from "../rules/mobile";
+import { checkLoginId, LONGEST_LOGIN_ID } from "../rules/passwords";
+import { checkCode } from "../rules/signIn";
+import { id, instant, typed, typedLine } from "./common";
 
-const loginId = typedLine(64, "Enter your user ID.");
-const password = z.string("Enter your password.").min(1, "Enter your password.").max(1024);
+const loginId = typedLine(LONGEST_LOGIN_ID, "Enter your user ID.");
+const password = z
+    .string("Enter your password.")
+    .min(1, "Enter your password.")
+    .max(1024, "This is too long.");
 const secret = z.string().max(200);
 const deviceLabel = typedLine(80, "Name this device.").optional();
-const taxIdLast4 = z
-    .string()
-    .trim()
-    .regex(/^\d{4}$/, "Enter the last 4 digits of your tax ID.");
-export const code = z
-    .string()
-    .trim()
-    .regex(/^\d{6}$/, "Enter the 6-digit code.");
+const taxIdLast4 = typed(checkTaxIdLast4);
+const code = typed(checkCode);
 
 /** A code is on its way. POST /auth/resend-code {challengeId} sends another under the same id. */
 export const challenge = z.object({
@@ -76,9 +77,9 @@ export type PasswordChange = z.input<typeof passwordChange>;
 export const enrollRequest = z.object({
     invitation: typedLine(200, "Enter the invitation code from your e-mail."),
     taxIdLast4,
-    loginId,
+    loginId: typed(checkLoginId),
     password,
-    mobile: typedLine(40, "Enter your mobile number."),
+    mobile: typed(checkMobile),
     deviceLabel,
 });
 export type EnrollRequest = z.input<typeof enrollRequest>;

@@ -1,6 +1,7 @@
 import { z } from "zod";
+import { checkBankAccountNumber, checkRoutingNumber } from "../rules/banks";
 import { codeProof } from "./access";
-import { id, typedDollars, typedLine } from "./common";
+import { id, typed, typedDollars, typedLine } from "./common";
 
 const accountType = z.enum(["checking", "savings"]);
 
@@ -19,8 +20,8 @@ export type BankLink = z.infer<typeof bankLink>;
 /** POST /bank-links */
 export const newBankLink = codeProof.extend({
     bankName: typedLine(60, "Enter your bank’s name."),
-    routingNumber: typedLine(20, "Enter the routing number."),
-    accountNumber: typedLine(30, "Enter the account number."),
+    routingNumber: typed(checkRoutingNumber),
+    accountNumber: typed(checkBankAccountNumber),
     accountType,
 });
 export type NewBankLink = z.input<typeof newBankLink>;

@@ -1,6 +1,15 @@
 import { z } from "zod";
+import {
+    checkCity,
+    checkEmail,
+    checkState,
+    checkStreet,
+    checkUnit,
+    checkZip,
+} from "../rules/contact";
+import { checkMobile } from "../rules/mobile";
 import { codeProof } from "./access";
-import { day, id, typedLine } from "./common";
+import { day, id, typed } from "./common";
 
 const address = z.object({
     line1: z.string(),
@@ -9,13 +18,14 @@ const address = z.object({
     state: z.string(),
     zip: z.string(),
 });
+export type Address = z.infer<typeof address>;
 
 export const typedAddress = z.object({
-    line1: typedLine(100, "Enter your street address."),
-    line2: typedLine(100, "").or(z.literal("")).nullish(),
-    city: typedLine(60, "Enter your city."),
-    state: typedLine(40, "Enter your state."),
-    zip: typedLine(12, "Enter your ZIP code."),
+    line1: typed(checkStreet),
+    line2: typed(checkUnit).nullish(),
+    city: typed(checkCity),
+    state: typed(checkState),
+    zip: typed(checkZip),
 });
 
 /** GET /profile */
@@ -35,8 +45,8 @@ export type Profile = z.infer<typeof profile>;
 
 /** PATCH /profile. POST /profile/verify-mobile takes a bare `codeProof`. Both give the profile. */
 export const profileChange = codeProof.extend({
-    email: typedLine(254, "Enter your e-mail address.").optional(),
-    mobile: typedLine(40, "Enter your mobile number.").optional(),
+    email: typed(checkEmail).optional(),
+    mobile: typed(checkMobile).optional(),
     address: typedAddress.optional(),
 });
 export type ProfileChange = z.input<typeof profileChange>;

@@ -1,6 +1,7 @@
 // Names, addresses and tax IDs as people type them, and contact details as they are shown.
 // Reading a phone number needs a large library, so that is in mobile.ts.
 
+import { checkDay, type Day } from "./days";
 import { masked } from "./format";
 import { type Checked, invalid, valid } from "./refusal";
 import { STATE_NAMES, STATE_SPELLINGS } from "./states";
@@ -9,6 +10,7 @@ const LONGEST_NAME = 100;
 const LONGEST_STREET = 100;
 const LONGEST_CITY = 60;
 const LONGEST_EMAIL = 254;
+const EARLIEST_BIRTH = "1900-01-01";
 
 const EMAIL =
     /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z0-9-]+\.)+[a-z][a-z0-9-]+$/;
@@ -39,6 +41,12 @@ function checkLine(text: string, longest: number, whenMissing: string): Checked<
 
 export function checkName(text: string): Checked<string> {
     return checkLine(text, LONGEST_NAME, "Enter the full name.");
+}
+
+export function checkBirthDate(text: string, today: Day): Checked<Day> {
+    const day = checkDay(text);
+    const isImpossible = day.ok && (day.value < EARLIEST_BIRTH || day.value > today);
+    return isImpossible ? invalid("Enter a date of birth between 1900 and today.") : day;
 }
 
 export function checkStreet(text: string): Checked<string> {

@@ -3,12 +3,18 @@ import { documentRoutes } from "../documents/routes";
 import { performanceRoutes } from "../performance/routes";
 import { historyRoutes } from "../history/routes";
 import { fundRoutes } from "../funds/routes";
+import { accessRoutes } from "../access/routes";
+import { deviceRoutes } from "../devices/routes";
+import { profileRoutes } from "../profile/routes";
 import { type Services } from "../services";
 import { aboutRoutes } from "./aboutRoutes";
 import { type Api } from "./api";
 
 export function mountRoutes(api: Api, services: Services): void {
     aboutRoutes(api, services);
+    accessRoutes(api, services);
+    deviceRoutes(api, services);
+    profileRoutes(api, services);
     fundRoutes(api, services);
     historyRoutes(api, services);
     performanceRoutes(api, services);

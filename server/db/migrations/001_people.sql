@@ -26,8 +26,23 @@ create table users (
     disputed_at timestamptz,
     -- The shareholder's id in the system they were imported from.
     import_ref text unique,
-    created_at timestamptz not null
+    created_at timestamptz not null,
+    check ((login_id is null) = (password_hash is null))
 );
+
+-- The words of a name without case, accents or apostrophes, so "nguyen" finds Nguyễn.
+create function name_words(name text) returns tsvector language sql immutable parallel safe as $$
+    select to_tsvector('simple', regexp_replace(
+        regexp_replace(
+            translate(normalize(name, nfd), 'ŁłØøĐđ', 'lloodd'), '[\u0300-\u036f''’]', '', 'g'),
+        '[[:punct:]]', ' ', 'g'))
+$$;
+
+-- What staff search by.
+create index on users using gin (name_words(name));
+create index on users (email);
+create index on users (mobile_e164);
+create index on users (tax_id_last4);
 
 create table preferences (
     user_id uuid primary key references users,
@@ -50,13 +65,47 @@ create table consents (
 );
 create index on consents (user_id);
 
--- Keyed by what was typed and not by user, so that unknown IDs lock like real ones.
+create table invitations (
+    user_id uuid primary key references users,
+    token_hash bytea not null unique,
+    failed_tries integer not null,
+    expires_at timestamptz not null
+);
+
+-- Keyed by a digest of what was typed and not by user, so that unknown IDs lock like real ones.
 create table lockouts (
     login_key text primary key,
-    failed_logins integer not null,
+    failed_logins integer not null default 0,
     locked_until timestamptz,
+    -- Until a code is entered, even trusted devices are asked for one.
+    needs_code boolean not null default false,
     updated_at timestamptz not null
 );
+
+create type challenge_purpose as enum ('sign_in', 'reset', 'change');
+create type challenge_status as enum ('open', 'used', 'void');
+
+-- A one-time code that is waiting to be entered.
+create table challenges (
+    id uuid primary key,
+    -- Null, like the recipient, for a reset that matched no one.
+    user_id uuid references users,
+    purpose challenge_purpose not null,
+    status challenge_status not null default 'open',
+    -- Challenges with the same key share one hourly allowance of codes.
+    allowance_key text not null,
+    recipient text,
+    action text not null,
+    -- Exactly what the code approves.
+    subject_sealed text not null,
+    code_hash text not null,
+    failed_tries integer not null default 0,
+    codes_sent integer not null default 1,
+    sent_at timestamptz not null,
+    created_at timestamptz not null
+);
+create index on challenges (user_id);
+create index on challenges (allowance_key, sent_at);
 
 create table devices (
     id uuid primary key default gen_random_uuid(),
