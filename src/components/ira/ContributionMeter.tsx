@@ -8,27 +8,25 @@ import ProgressBar from "../feedback/ProgressBar";
 import Row from "../layout/Row";
 import AppText from "../text/AppText";
 
-export type ContributionYear = IraStanding["contributionYears"][number];
-
 interface ContributionMeterProps {
-    contributionYear: ContributionYear;
+    contributionYear: IraStanding["contributionYears"][number];
     /** What the order or plan being filled in would add to the year. */
     adding?: Dollars;
+    addingName?: string;
+    note?: string;
 }
 
 /** How much of one year's limit is used, across all of the owner's IRAs here. */
 export default function ContributionMeter({
-    contributionYear,
+    contributionYear: { year, limit, used },
     adding,
+    addingName = "this purchase",
+    note = "IRAs you hold elsewhere count too.",
 }: ContributionMeterProps): ReactElement {
-    const { year, limit, used } = contributionYear;
     const total = new Big(used).plus(adding ?? 0);
     const room = new Big(limit).minus(total);
     const isOver = room.lt(0);
-    const roomText = formatRoundDollars(room.abs());
-    const standing = total.gt(used)
-        ? `${roomText} left after this.`
-        : `${roomText} left to contribute.`;
+    const roomWords = `${formatRoundDollars(room.abs())} ${isOver ? "over the limit" : "left"}`;
 
     return (
         <Card>
@@ -44,8 +42,7 @@ export default function ContributionMeter({
                 tone={isOver ? "amber" : "indigo"}
             />
             <AppText variant="label" color={isOver ? "amber" : "muted"}>
-                {isOver ? `That is ${roomText} over the limit.` : standing} IRAs you hold elsewhere
-                count too.
+                {total.gt(used) ? `${roomWords} after ${addingName}` : roomWords}. {note}
             </AppText>
         </Card>
     );

@@ -1,0 +1,68 @@
+import type { ReactElement } from "react";
+import type { Account } from "../../../contract/accounts";
+import type { IraStanding } from "../../../contract/ira";
+import type { Plan } from "../../../contract/plans";
+import type { Day } from "../../../rules/days";
+import { formatDollars, formatRoundDollars } from "../../../rules/format";
+import { REGISTRATION_NAMES } from "../../../rules/terms";
+import ProgressBar from "../../components/feedback/ProgressBar";
+import StatusPill from "../../components/feedback/StatusPill";
+import Row from "../../components/layout/Row";
+import Stack from "../../components/layout/Stack";
+import CardRow from "../../components/rows/CardRow";
+import AppText from "../../components/text/AppText";
+import { useAppNavigation } from "../../navigation/useAppNavigation";
+import { KIND_LOOKS, PLAN_STATUS_LOOKS, standingWords } from "./planWords";
+
+interface PlanCardProps {
+    plan: Plan;
+    account: Account | undefined;
+    standing: IraStanding | undefined;
+    today: Day;
+}
+
+export default function PlanCard({ plan, account, standing, today }: PlanCardProps): ReactElement {
+    const navigation = useAppNavigation();
+    const { icon, tone } = KIND_LOOKS[plan.kind];
+    const contributes = plan.kind === "aip" && account?.registration === "ira";
+    const thisYear = contributes ? standing?.contributionYears[0] : undefined;
+
+    return (
+        <CardRow
+            icon={icon}
+            tone={tone}
+            title={plan.fundName}
+            subtitle={
+                account
+                    ? `${REGISTRATION_NAMES[account.registration]} · ${plan.frequency}`
+                    : plan.frequency
+            }
+            amount={formatDollars(plan.amount)}
+            onPress={() => navigation.navigate("Plan", { planId: plan.id })}
+        >
+            {thisYear && (
+                <Stack gap="xs">
+                    <ProgressBar
+                        label={`Share of the ${thisYear.year} limit used`}
+                        fraction={Number(thisYear.used) / Number(thisYear.limit)}
+                    />
+                    <AppText variant="label" color="muted">
+                        {thisYear.year}: {formatRoundDollars(thisYear.used)} of{" "}
+                        {formatRoundDollars(thisYear.limit)} contributed
+                    </AppText>
+                </Stack>
+            )}
+            <Row spread wrap>
+                <StatusPill {...PLAN_STATUS_LOOKS[plan.status]} />
+                <AppText variant="label" color="muted">
+                    {standingWords(plan, today)}
+                </AppText>
+            </Row>
+            {plan.pauseReason !== null && (
+                <AppText variant="label" color="amber">
+                    {plan.pauseReason}
+                </AppText>
+            )}
+        </CardRow>
+    );
+}

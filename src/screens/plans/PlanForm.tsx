@@ -1,0 +1,90 @@
+import { type ReactElement, useEffect, useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import type { Plan } from "../../../contract/plans";
+import { useWrite } from "../../api/useWrite";
+import Button from "../../components/buttons/Button";
+import InnerPage from "../../components/layout/InnerPage";
+import LeaveGuard from "../../components/overlays/LeaveGuard";
+import { useToast } from "../../components/overlays/toastContext";
+import OfflineNotice from "../../components/status/OfflineNotice";
+import WriteError from "../../components/status/WriteError";
+import { useAppNavigation } from "../../navigation/useAppNavigation";
+import { accountName } from "../../utils/accountNames";
+import DebitAuthority from "./DebitAuthority";
+import PlanAmountFields from "./PlanAmountFields";
+import PlanBankField from "./PlanBankField";
+import {
+    accountOf,
+    blankDraft,
+    draftOf,
+    newPlanFrom,
+    planChangeFrom,
+    type PlanChoices,
+    type PlanDraft,
+    type PlanTarget,
+    restOfYear,
+} from "./planDraft";
+import PlanIraNotes from "./PlanIraNotes";
+import PlanScheduleFields from "./PlanScheduleFields";
+import PlanTargetFields from "./PlanTargetFields";
+
+interface PlanFormProps {
+    title: string;
+    /** The plan being edited, if it is not a new one. */
+    plan: Plan | undefined;
+    wanted: Partial<PlanTarget>;
+    choices: PlanChoices;
+}
+
+export default function PlanForm({ title, plan, wanted, choices }: PlanFormProps): ReactElement {
+    const navigation = useAppNavigation();
+    const showToast = useToast();
+    const [opened] = useState(() => (plan ? draftOf(plan, choices) : blankDraft(wanted, choices)));
+    const [isSaved, setIsSaved] = useState(false);
+    const form = useForm({ defaultValues: opened });
+    const { control } = form;
+    const draft = { ...opened, ...useWatch({ control }) };
+    const account = accountOf(draft, choices);
+    const save = useWrite(
+        (api, values: PlanDraft) =>
+            plan
+                ? api.changePlan(plan.id, planChangeFrom(values, opened, choices))
+                : api.createPlan(newPlanFrom(values, choices)),
+        { form, onSuccess: () => setIsSaved(true) },
+    );
+    const submit = form.handleSubmit(save.run);
+
+    // Leaving waits for a render, so that the guard is down by then.
+    useEffect(() => {
+        if (!isSaved) return;
+        showToast("Plan saved");
+        navigation.goBack();
+    }, [isSaved, navigation, showToast]);
+
+    return (
+        <InnerPage
+            title={title}
+            subtitle={account && accountName(account)}
+            footer={
+                <>
+                    <WriteError write={save} />
+                    <Button label="Save plan" busy={save.isBusy || isSaved} onPress={submit} />
+                </>
+            }
+        >
+            {!save.message && <OfflineNotice />}
+            <PlanTargetFields control={control} choices={choices} plan={plan} />
+            <PlanAmountFields control={control} choices={choices} target={draft} />
+            <PlanScheduleFields control={control} today={choices.today} isNew={!plan} />
+            <PlanBankField control={control} banks={choices.banks} kind={draft.kind} />
+            {account?.registration === "ira" && (
+                <PlanIraNotes kind={draft.kind} restOfYear={restOfYear(draft, choices.today)} />
+            )}
+            {draft.kind === "aip" && <DebitAuthority />}
+            <LeaveGuard
+                when={form.formState.isDirty && !isSaved}
+                title={plan ? "Discard your changes?" : "Discard this plan?"}
+            />
+        </InnerPage>
+    );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+import type { Control } from "react-hook-form";
+import type { Day } from "../../../rules/days";
+import { checkStartDate } from "../../../rules/plans";
+import { FREQUENCIES } from "../../../rules/terms";
+import Segments from "../../components/choices/Segments";
+import DateField from "../../components/fields/DateField";
+import Field from "../../components/fields/Field";
+import { useField } from "../../components/fields/useField";
+import type { PlanDraft } from "./planDraft";
+import { FREQUENCY_NAMES, scheduleWords } from "./planWords";
+
+const FREQUENCY_OPTIONS = FREQUENCIES.map((value) => ({ value, label: FREQUENCY_NAMES[value] }));
+const MARKET_CLOSED = "When the market is closed, it runs the next business day.";
+
+interface PlanScheduleFieldsProps {
+    control: Control<PlanDraft>;
+    today: Day;
+    isNew: boolean;
+}
+
+export default function PlanScheduleFields({
+    control,
+    today,
+    isNew,
+}: PlanScheduleFieldsProps): ReactElement {
+    const frequency = useField(control, "frequency");
+    const startDate = useField(control, "startDate", (day) => checkStartDate(day, today));
+    const hint =
+        isNew && startDate.value
+            ? `${scheduleWords(frequency.value, startDate.value)}. ${MARKET_CLOSED}`
+            : MARKET_CLOSED;
+
+    return (
+        <>
+            <Field label="Frequency" error={frequency.error}>
+                <Segments label="Frequency" options={FREQUENCY_OPTIONS} {...frequency} />
+            </Field>
+            <DateField
+                label={isNew ? "Start date" : "Next run"}
+                min={today}
+                hint={hint}
+                {...startDate}
+            />
+        </>
+    );
+}

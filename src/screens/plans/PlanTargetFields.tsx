@@ -1,0 +1,83 @@
+import type { ReactElement } from "react";
+import type { Control } from "react-hook-form";
+import type { Plan } from "../../../contract/plans";
+import { unique } from "../../../rules/collections";
+import { PLAN_KINDS, type PlanKind } from "../../../rules/terms";
+import Segments from "../../components/choices/Segments";
+import PickerField from "../../components/fields/PickerField";
+import { required, useField } from "../../components/fields/useField";
+import { accountName } from "../../utils/accountNames";
+import { fundsFor, type PlanChoices, type PlanDraft, usableFundId } from "./planDraft";
+import { KIND_LOOKS } from "./planWords";
+
+const KIND_OPTIONS = PLAN_KINDS.map((value) => ({ value, label: KIND_LOOKS[value].verb }));
+
+interface PlanTargetFieldsProps {
+    control: Control<PlanDraft>;
+    choices: PlanChoices;
+    /** A plan being edited keeps its kind and its account. */
+    plan: Plan | undefined;
+}
+
+export default function PlanTargetFields({
+    control,
+    choices,
+    plan,
+}: PlanTargetFieldsProps): ReactElement {
+    const kind = useField(control, "kind");
+    const account = useField(control, "accountId");
+    const fund = useField(control, "fundId", required("Choose a fund."));
+    const target = { kind: kind.value, accountId: account.value, fundId: fund.value };
+    const canPickAccount = !plan && choices.accounts.length > 1;
+    // A plan's own fund stays on the list, even when it has since closed or been sold.
+    const funds = unique([
+        ...choices.funds.filter(({ id }) => id === plan?.fundId),
+        ...fundsFor(target, choices),
+    ]);
+
+    function changeKind(value: PlanKind): void {
+        kind.onChange(value);
+        fund.onChange(usableFundId({ ...target, kind: value }, choices));
+    }
+
+    function changeAccount(accountId: string): void {
+        account.onChange(accountId);
+        fund.onChange(usableFundId({ ...target, accountId, fundId: "" }, choices));
+    }
+
+    return (
+        <>
+            {!plan && (
+                <Segments
+                    label="Kind of plan"
+                    options={KIND_OPTIONS}
+                    value={kind.value}
+                    onChange={changeKind}
+                />
+            )}
+            {canPickAccount && (
+                <PickerField
+                    label="Account"
+                    options={choices.accounts.map((choice) => ({
+                        value: choice.id,
+                        label: accountName(choice),
+                    }))}
+                    {...account}
+                    onChange={changeAccount}
+                />
+            )}
+            <PickerField
+                label="Fund"
+                placeholder="Choose a fund"
+                options={funds.map(({ id, name }) => ({ value: id, label: name }))}
+                hint={
+                    funds.length === 0
+                        ? "This account has no fund that such a plan can use."
+                        : undefined
+                }
+                {...fund}
+                error={fund.error ?? (canPickAccount ? undefined : account.error)}
+            />
+        </>
+    );
+}

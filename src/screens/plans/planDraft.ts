@@ -1,0 +1,146 @@
+// A plan as its form holds it: where it starts, which funds it may use, and what is sent.
+
+import Big from "big.js";
+import type { Account, Position } from "../../../contract/accounts";
+import type { BankLink } from "../../../contract/banks";
+import type { Fund } from "../../../contract/funds";
+import type { Order } from "../../../contract/orders";
+import type { NewPlan, Plan, PlanChange } from "../../../contract/plans";
+import { unique } from "../../../rules/collections";
+import { addDays, type Day, dayOf, dayOfMonth, yearOf } from "../../../rules/days";
+import { type Dollars, toDollars } from "../../../rules/money";
+import { firstDateFrom, SMALLEST_PLAN_AMOUNT, upcomingDates } from "../../../rules/plans";
+import type { Frequency, PlanKind } from "../../../rules/terms";
+import { checkDollars } from "../../../rules/typedAmounts";
+import { checkWithholding, USUAL_WITHHOLDING } from "../../components/ira/iraChoices";
+import { scheduleOf } from "./planOutlook";
+
+/** The fields are named as the server names them, so its refusals land beside them. */
+export interface PlanDraft {
+    kind: PlanKind;
+    accountId: string;
+    fundId: string;
+    amount: string;
+    frequency: Frequency;
+    startDate: Day;
+    bankLinkId: string;
+    withholdingPercent: string;
+}
+
+export type PlanTarget = Pick<PlanDraft, "kind" | "accountId" | "fundId">;
+
+/** What a plan can be made from. */
+export interface PlanChoices {
+    accounts: Account[];
+    funds: Fund[];
+    banks: BankLink[];
+    openOrders: Order[];
+    today: Day;
+}
+
+export function accountOf(
+    { accountId }: PlanTarget,
+    { accounts }: PlanChoices,
+): Account | undefined {
+    return accounts.find(({ id }) => id === accountId);
+}
+
+export function positionOf(target: PlanTarget, choices: PlanChoices): Position | undefined {
+    return accountOf(target, choices)?.positions.find(({ fundId }) => fundId === target.fundId);
+}
+
+function isHeldOrOnOrder(target: PlanTarget, choices: PlanChoices): boolean {
+    const isOnOrder = choices.openOrders.some(
+        (order) =>
+            order.type !== "sell" &&
+            (order.toAccountId ?? order.accountId) === target.accountId &&
+            (order.toFundId ?? order.fundId) === target.fundId,
+    );
+    return isOnOrder || positionOf(target, choices) !== undefined;
+}
+
+/** Funds held or on order come first. Only they can be withdrawn from, and only open ones bought. */
+export function fundsFor(target: PlanTarget, choices: PlanChoices): Fund[] {
+    const owned = choices.funds.filter(({ id }) =>
+        isHeldOrOnOrder({ ...target, fundId: id }, choices),
+    );
+    if (target.kind === "swp") return owned;
+    return unique([...owned, ...choices.funds]).filter(({ status }) => status === "open");
+}
+
+/** The chosen fund while the plan may use it, or else the first that it may. */
+export function usableFundId(target: PlanTarget, choices: PlanChoices): string {
+    const funds = fundsFor(target, choices);
+    return (funds.find(({ id }) => id === target.fundId) ?? funds[0])?.id ?? "";
+}
+
+export function smallestAmount(target: PlanTarget, choices: PlanChoices): Dollars {
+    const fund = choices.funds.find(({ id }) => id === target.fundId);
+    if (!fund || target.kind === "swp") return SMALLEST_PLAN_AMOUNT;
+    const minimum = isHeldOrOnOrder(target, choices) ? fund.minSubsequent : fund.minInitial;
+    return new Big(minimum).gt(SMALLEST_PLAN_AMOUNT) ? minimum : SMALLEST_PLAN_AMOUNT;
+}
+
+export function withholdsTax(target: PlanTarget, choices: PlanChoices): boolean {
+    return target.kind === "swp" && accountOf(target, choices)?.registration === "ira";
+}
+
+/** What the plan would move from its start to the end of this year, once it is filled in. */
+export function restOfYear(
+    { amount, frequency, startDate }: PlanDraft,
+    today: Day,
+): Dollars | undefined {
+    const dollars = checkDollars(amount);
+    if (!dollars.ok || startDate < today) return undefined;
+    const schedule = { frequency, dayOfMonth: dayOfMonth(startDate), nextDate: startDate };
+    const runCount = upcomingDates(schedule, dayOf(yearOf(today), 12, 31)).length;
+    return toDollars(new Big(dollars.value).times(runCount));
+}
+
+export function blankDraft(wanted: Partial<PlanTarget>, choices: PlanChoices): PlanDraft {
+    const { accounts, banks, today } = choices;
+    const kind = wanted.kind === "swp" ? "swp" : "aip";
+    const accountId = (accounts.find(({ id }) => id === wanted.accountId) ?? accounts[0])?.id ?? "";
+    return {
+        kind,
+        accountId,
+        fundId: usableFundId({ kind, accountId, fundId: wanted.fundId ?? "" }, choices),
+        amount: "",
+        frequency: "monthly",
+        startDate: addDays(today, 1),
+        bankLinkId: banks[0]?.id ?? "",
+        withholdingPercent: USUAL_WITHHOLDING,
+    };
+}
+
+export function draftOf(plan: Plan, { banks, today }: PlanChoices): PlanDraft {
+    const { kind, accountId, fundId, amount, frequency } = plan;
+    return {
+        kind,
+        accountId,
+        fundId,
+        amount,
+        frequency,
+        startDate: firstDateFrom(scheduleOf(plan), today),
+        bankLinkId: banks.find(({ id }) => id === plan.bankLinkId)?.id ?? "",
+        withholdingPercent: String(plan.withholdingPercent ?? USUAL_WITHHOLDING),
+    };
+}
+
+export function newPlanFrom(draft: PlanDraft, choices: PlanChoices): NewPlan {
+    const percent = checkWithholding(draft.withholdingPercent);
+    return {
+        ...draft,
+        withholdingPercent: withholdsTax(draft, choices) && percent.ok ? percent.value : undefined,
+    };
+}
+
+/** An untouched date is not sent, so a plan for the 31st that is edited in February keeps its day. */
+export function planChangeFrom(
+    draft: PlanDraft,
+    opened: PlanDraft,
+    choices: PlanChoices,
+): PlanChange {
+    const { kind, accountId, startDate, ...terms } = newPlanFrom(draft, choices);
+    return startDate === opened.startDate ? terms : { ...terms, startDate };
+}
