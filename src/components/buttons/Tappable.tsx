@@ -32,8 +32,8 @@ export default function Tappable({
             {...(needsSpaceBar && keyProps({ " ": onPress }))}
             style={({ pressed }) => [
                 styles.focusRing,
-                style,
                 isHovered && !disabled && styles.hovered,
+                style,
                 pressed && styles.pressed,
                 disabled && styles.disabled,
             ]}
@@ -48,7 +48,11 @@ const useStyles = themedStyles((theme) => ({
         outlineOffset: 2,
         borderRadius: theme.radii.field,
     },
-    hovered: { filter: theme.isDark ? "brightness(1.04)" : "brightness(0.98)" },
+    // The tint shows on a control with no ground of its own, and the filter on one that has.
+    hovered: {
+        backgroundColor: "rgba(99, 102, 241, 0.08)",
+        filter: theme.isDark ? "brightness(1.05)" : "brightness(0.97)",
+    },
     pressed: { opacity: 0.7 },
     disabled: { opacity: 0.45 },
 }));

@@ -7,6 +7,7 @@ import { useTheme } from "../../theme/themeContext";
 import AppText from "../text/AppText";
 
 const CHIP_HEIGHT = 34;
+const SHORT_LABEL = 3;
 
 interface ChipFaceProps {
     label: string;
@@ -29,6 +30,7 @@ export default function ChipFace({
         <View
             style={[
                 styles.chip,
+                label.length <= SHORT_LABEL && styles.short,
                 Icon && styles.withIcon,
                 isChosen && styles.chosen,
                 isFocused && styles.focused,
@@ -59,6 +61,7 @@ const useStyles = themedStyles(({ colors, spacing, radii }) => ({
         borderColor: colors.rule,
         backgroundColor: colors.card,
     },
+    short: { paddingHorizontal: spacing.xs },
     withIcon: { paddingRight: spacing.s },
     chosen: { borderColor: colors.indigoFill, backgroundColor: colors.indigoFill },
     focused: {

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { CodeField as CodeCells } from "react-native-confirmation-code-field";
 import { themedStyles } from "../../styles/themedStyles";
 import AppText from "../text/AppText";
@@ -42,6 +42,7 @@ export default function CodeField({
                     textContentType="oneTimeCode"
                     onChangeText={handleTyping}
                     rootStyle={styles.cells}
+                    textInputStyle={Platform.OS === "web" && styles.unseen}
                     renderCell={({ index, symbol, isFocused }) => (
                         <View
                             key={index}
@@ -65,6 +66,8 @@ export default function CodeField({
 
 const useStyles = themedStyles(({ colors, spacing, radii }) => ({
     cells: { gap: spacing.s },
+    // The library leaves its input faintly visible, which only iOS needs for taking taps.
+    unseen: { opacity: 0 },
     cell: {
         flex: 1,
         minHeight: 56,

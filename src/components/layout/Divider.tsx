@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { Divider as PaperDivider } from "react-native-paper";
+import { paperTheme } from "../../theme/paperTheme";
 import { useTheme } from "../../theme/themeContext";
 
 export default function Divider(): ReactElement {
-    const { colors } = useTheme();
-    return <View style={{ height: 1, backgroundColor: colors.rule }} />;
+    return <PaperDivider bold theme={paperTheme(useTheme())} />;
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { KeyboardAvoidingView, Modal, Platform, Pressable } from "react-native";
+import { KeyboardAvoidingView, Modal, Platform, View } from "react-native";
 import { useIsWide } from "../../styles/layout";
 import { themedStyles } from "../../styles/themedStyles";
 import SheetPanel, { type SheetPanelProps } from "./SheetPanel";
@@ -15,6 +15,10 @@ interface SheetProps extends SheetPanelProps {
 export default function Sheet({ visible, ...panel }: SheetProps): ReactElement {
     const styles = useStyles();
     const isWide = useIsWide();
+    // Not a Pressable, which the focus trap would stop on.
+    const closeOnTap = {
+        [Platform.OS === "web" ? "onClick" : "onTouchEnd"]: () => panel.onClose(),
+    };
 
     return (
         <Modal
@@ -31,14 +35,7 @@ export default function Sheet({ visible, ...panel }: SheetProps): ReactElement {
                 style={[styles.window, isWide && styles.centered]}
             >
                 <SheetPanel {...panel} />
-                {/* After the panel, so that the focus starts inside the panel. */}
-                <Pressable
-                    aria-hidden
-                    accessible={false}
-                    tabIndex={-1}
-                    onPress={() => panel.onClose()}
-                    style={styles.scrim}
-                />
+                <View {...closeOnTap} style={styles.scrim} />
             </KeyboardAvoidingView>
         </Modal>
     );
@@ -47,5 +44,5 @@ export default function Sheet({ visible, ...panel }: SheetProps): ReactElement {
 const useStyles = themedStyles(({ colors }) => ({
     window: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
     centered: { justifyContent: "center" },
-    scrim: { position: "absolute", inset: 0, cursor: "auto", backgroundColor: colors.scrim },
+    scrim: { position: "absolute", inset: 0, backgroundColor: colors.scrim },
 }));

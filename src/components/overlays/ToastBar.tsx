@@ -1,40 +1,49 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
-import { Snackbar } from "react-native-paper";
-import { paperTheme } from "../../theme/paperTheme";
-import { useTheme } from "../../theme/themeContext";
+import { View } from "react-native";
+import { themedStyles } from "../../styles/themedStyles";
 import { useAnnouncement } from "../../utils/useAnnouncement";
 import AppText from "../text/AppText";
 
-const SHOWN_MS = 4000;
+const ABOVE_TAB_BAR = 96;
 
-export interface ToastBarProps {
-    message: string;
-    onDismiss: () => void;
+interface ToastBarProps {
+    message: string | undefined;
 }
 
-export default function ToastBar({ message, onDismiss }: ToastBarProps): ReactElement {
-    const theme = useTheme();
+/** The toast where the system has none. Paper's Snackbar would log a warning in every browser. */
+export default function ToastBar({ message }: ToastBarProps): ReactElement {
+    const styles = useStyles();
     useAnnouncement(message);
 
     return (
-        <Snackbar
-            visible
-            theme={paperTheme(theme)}
-            duration={SHOWN_MS}
-            elevation={0}
-            onDismiss={onDismiss}
-            wrapperStyle={styles.centered}
-            style={styles.bar}
-        >
-            <AppText variant="strong" style={{ color: theme.colors.page }}>
-                {message}
-            </AppText>
-        </Snackbar>
+        <View aria-live="polite" style={styles.place}>
+            {message !== undefined && (
+                <View style={styles.bar}>
+                    <AppText variant="strong" align="center" style={styles.message}>
+                        {message}
+                    </AppText>
+                </View>
+            )}
+        </View>
     );
 }
 
-const styles = StyleSheet.create({
-    centered: { maxWidth: 420, alignSelf: "center" },
-    bar: { pointerEvents: "none" },
-});
+const useStyles = themedStyles(({ colors, spacing, radii, shadows }) => ({
+    place: {
+        position: "absolute",
+        left: spacing.gutter,
+        right: spacing.gutter,
+        bottom: ABOVE_TAB_BAR,
+        alignItems: "center",
+        pointerEvents: "none",
+    },
+    bar: {
+        maxWidth: "100%",
+        paddingHorizontal: spacing.xl,
+        paddingVertical: spacing.m,
+        borderRadius: radii.gradient,
+        backgroundColor: colors.ink,
+        boxShadow: shadows.gradient,
+    },
+    message: { color: colors.page },
+}));

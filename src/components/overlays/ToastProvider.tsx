@@ -1,52 +1,33 @@
-import {
-    type ComponentType,
-    type ReactElement,
-    type ReactNode,
-    useCallback,
-    useState,
-} from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactElement, type ReactNode, useCallback, useEffect, useState } from "react";
 import { systemToast } from "./systemToast";
-import type { ToastBarProps } from "./ToastBar";
+import ToastBar from "./ToastBar";
 import { ToastContext } from "./toastContext";
 
-interface ShownToast {
-    Bar: ComponentType<ToastBarProps>;
-    message: string;
-}
+const SHOWN_MS = 4000;
 
 interface ToastProviderProps {
     children: ReactNode;
 }
 
 export default function ToastProvider({ children }: ToastProviderProps): ReactElement {
-    const [toast, setToast] = useState<ShownToast | null>(null);
+    // An object, so that the same words shown again get their full time.
+    const [toast, setToast] = useState<{ message: string }>();
 
     const showToast = useCallback((message: string) => {
-        if (systemToast) return void systemToast(message);
-        // Paper loads at the first toast. If the network drops just then, only the toast is lost.
-        import("./ToastBar").then(
-            ({ default: Bar }) => setToast({ Bar, message }),
-            () => setToast(null),
-        );
+        if (systemToast) void systemToast(message);
+        else setToast({ message });
     }, []);
+
+    useEffect(() => {
+        if (!toast) return;
+        const timer = setTimeout(() => setToast(undefined), SHOWN_MS);
+        return () => clearTimeout(timer);
+    }, [toast]);
 
     return (
         <ToastContext value={showToast}>
             {children}
-            <View aria-live="polite" style={styles.aboveTabBar}>
-                {toast && (
-                    <toast.Bar
-                        key={toast.message}
-                        message={toast.message}
-                        onDismiss={() => setToast(null)}
-                    />
-                )}
-            </View>
+            <ToastBar message={toast?.message} />
         </ToastContext>
     );
 }
-
-const styles = StyleSheet.create({
-    aboveTabBar: { position: "absolute", left: 0, right: 0, bottom: 80, pointerEvents: "none" },
-});

@@ -1,8 +1,14 @@
 import { useState } from "react";
 import { type LayoutChangeEvent, useWindowDimensions } from "react-native";
 
-// Outfit's widest digit, as a share of the font size.
-const CHARACTER_EMS = 0.66;
+// Widths in Outfit, as shares of the font size.
+const WIDEST_DIGIT_EMS = 0.68;
+const PUNCTUATION_EMS = 0.32;
+
+function emsOf(text: string): number {
+    const digitCount = text.replace(/[,. ]/g, "").length;
+    return digitCount * WIDEST_DIGIT_EMS + (text.length - digitCount) * PUNCTUATION_EMS;
+}
 
 interface FittedSize {
     /** Already scaled by the phone's text size, so the text must not scale again. */
@@ -14,7 +20,7 @@ interface FittedSize {
 export function useFittedSize(text: string, wantedSize: number): FittedSize {
     const { fontScale } = useWindowDimensions();
     const [width, setWidth] = useState(0);
-    const largestFit = width > 0 ? width / (text.length * CHARACTER_EMS) : wantedSize;
+    const largestFit = width > 0 ? width / emsOf(text) : wantedSize;
 
     return {
         fontSize: Math.floor(Math.min(wantedSize * fontScale, largestFit)),
