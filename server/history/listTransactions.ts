@@ -27,11 +27,12 @@ export async function listTransactions(
 
     // The limit is hidden in a subquery. Seeing it exceed the average history, the planner would
     // fetch and sort all of a long one.
-    const { rows } = await sql<Omit<HistoryEntry, "title">>`
-        select entry.id, entry.seq, entry.account_id, entry.date, entry.kind, entry.fund_id,
-            fund.name as fund_name, entry.shares, entry.amount, entry.price, entry.withheld,
-            entry.short_gain + entry.long_gain as capital_gain, entry.long_gain, entry.note,
-            entry.order_id, orders.order_no, orders.plan_id is not null as is_plan_run,
+    const page = sql`
+        select entry.id, entry.seq::text, entry.account_id as "accountId", entry.date, entry.kind,
+            entry.fund_id as "fundId", fund.name as "fundName", entry.shares::text,
+            entry.amount::text, entry.price::text, entry.withheld::text, entry.note,
+            (short_gain + long_gain)::text as "capitalGain", long_gain::text as "longGain",
+            order_id as "orderId", order_no::text as "orderNo", plan_id is not null as "isPlanRun",
             case
                 when entry.reverses_id is not null then 'reversal'
                 when (select true from transactions where reverses_id = entry.id) then 'reversed'
@@ -43,10 +44,14 @@ export async function listTransactions(
         where ${sql.join(conditions, sql` and `)}
             and (entry.date, entry.seq) < (${after.date}, ${after.seq})
         order by entry.date desc, entry.seq desc
-        limit (select ${query.limit + 1}::integer)
+        limit (select ${query.limit + 1}::integer)`;
+    // One JSON value is read much faster than a thousand fields.
+    const { rows } = await sql<{ found: Omit<HistoryEntry, "title">[] | null }>`
+        select json_agg(page) as found from (${page}) page
     `.execute(services.db);
 
-    if (rows.length === 0) await accountsInScope(services, scope);
-    const entries = rows.map((row) => Object.assign(row, { title: transactionTitle(row) }));
+    const found = rows[0]?.found ?? [];
+    if (found.length === 0) await accountsInScope(services, scope);
+    const entries = found.map((row) => Object.assign(row, { title: transactionTitle(row) }));
     return pageOf(entries, query.limit, datedCursorOf);
 }

@@ -2,6 +2,7 @@ import { exportRoutes } from "../exports/routes";
 import { documentRoutes } from "../documents/routes";
 import { performanceRoutes } from "../performance/routes";
 import { historyRoutes } from "../history/routes";
+import { holdingRoutes } from "../holdings/routes";
 import { fundRoutes } from "../funds/routes";
 import { accessRoutes } from "../access/routes";
 import { deviceRoutes } from "../devices/routes";
@@ -17,6 +18,7 @@ export function mountRoutes(api: Api, services: Services): void {
     profileRoutes(api, services);
     fundRoutes(api, services);
     historyRoutes(api, services);
+    holdingRoutes(api, services);
     performanceRoutes(api, services);
     documentRoutes(api, services);
     exportRoutes(api, services);
