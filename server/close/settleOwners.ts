@@ -7,7 +7,7 @@ import { formatDollars, formatNav, formatShares } from "../../rules/format";
 import { type Dollars, type Nav, type Shares } from "../../rules/money";
 import { type OrderType } from "../../rules/terms";
 import { issueConfirmations } from "../documents/confirmations";
-import { type FundNames, loadFundNames } from "../holdings/fundNames";
+import { type FundNames, loadFundNames } from "../ledger/fundNames";
 import { squareCash } from "../ledger/cash";
 import { recordEvents } from "../messages/events";
 import { type Services } from "../services";

@@ -4,7 +4,7 @@ import { type Day } from "../../rules/days";
 import { formatDollars, formatShares, formatShortDay } from "../../rules/format";
 import { isPaidInCash } from "../../rules/pricing/distributions";
 import { type Entry } from "../../rules/pricing/entry";
-import { loadFundNames } from "../holdings/fundNames";
+import { loadFundNames } from "./fundNames";
 import { recordEvents } from "../messages/events";
 import { type Services } from "../services";
 import { type Holding, type Position } from "./positions";
