@@ -1,6 +1,7 @@
 import { z } from "zod";
+import { checkName, checkTaxId } from "../rules/contact";
 import { ACCOUNT_STATUSES, REGISTRATIONS } from "../rules/terms";
-import { day, dollars, id, nav, shares, typedDay, typedDollars, typedLine } from "./common";
+import { day, dollars, id, nav, shares, typed, typedDay, typedDollars } from "./common";
 import { contribution } from "./ira";
 import { clientId, order } from "./orders";
 
@@ -46,9 +47,9 @@ export const accountDraft = z.object({
     registration: z.enum(REGISTRATIONS),
     coOwner: z
         .object({
-            name: typedLine(100, "Enter the co-owner’s full name."),
+            name: typed(checkName),
             birthDate: typedDay,
-            taxId: typedLine(20, "Enter the co-owner’s tax ID."),
+            taxId: typed(checkTaxId),
         })
         .optional(),
     contribution: contribution.optional(),

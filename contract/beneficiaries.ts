@@ -1,8 +1,9 @@
 import { z } from "zod";
+import { BENEFICIARY_TYPES } from "../rules/beneficiaries";
 import { LIMITS } from "../rules/limits";
 import { day, id, typedDay, typedLine } from "./common";
 
-const type = z.enum(["primary", "contingent"]);
+const type = z.enum(BENEFICIARY_TYPES);
 
 /** GET /beneficiaries?accountId= lists these. */
 export const beneficiary = z.object({

@@ -111,6 +111,9 @@ export const orderQuery = pageQuery.extend({
     clientId: clientId.optional(),
     accountId: id.optional(),
     planId: id.optional(),
-    state: z.enum(["open", "ended"]).optional().describe("Open: submitted, held or priced"),
+    state: z
+        .enum(["open", "ended"])
+        .optional()
+        .describe("Open: submitted, held or priced. Ended: cancelled or rejected"),
 });
 export type OrderQuery = z.input<typeof orderQuery>;

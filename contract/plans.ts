@@ -2,6 +2,7 @@ import { z } from "zod";
 import { FREQUENCIES, PLAN_KINDS } from "../rules/terms";
 import { day, dollars, id, typedDay, typedDollars } from "./common";
 import { withholdingPercent } from "./ira";
+import { clientId } from "./orders";
 
 /** GET /plans lists those not ended; DELETE /plans/:id ends one. Its runs: GET /orders?planId= */
 export const plan = z.object({
@@ -22,8 +23,7 @@ export const plan = z.object({
 });
 export type Plan = z.infer<typeof plan>;
 
-/** POST /plans */
-export const newPlan = z.object({
+const planTerms = z.object({
     accountId: id,
     kind: z.enum(PLAN_KINDS),
     fundId: id,
@@ -33,8 +33,15 @@ export const newPlan = z.object({
     bankLinkId: id,
     withholdingPercent: withholdingPercent.optional(),
 });
+
+/** POST /plans */
+export const newPlan = planTerms.extend({
+    clientId: clientId
+        .optional()
+        .describe("With it, sending the request again makes no second plan"),
+});
 export type NewPlan = z.input<typeof newPlan>;
 
 /** PATCH /plans/:id */
-export const planChange = newPlan.extend({ status: z.enum(["active", "paused"]) }).partial();
+export const planChange = planTerms.extend({ status: z.enum(["active", "paused"]) }).partial();
 export type PlanChange = z.input<typeof planChange>;

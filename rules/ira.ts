@@ -4,7 +4,7 @@
 import Big, { type BigSource } from "big.js";
 import { addDays, addMonths, type Day, dayOf, yearOf } from "./days";
 import { isWeekend, nearestWeekday } from "./holidays";
-import { atLeastZero, type Dollars, toDollars } from "./money";
+import { type Dollars, toDollars } from "./money";
 
 export const DEFAULT_WITHHOLDING_PERCENT = 10;
 
@@ -21,17 +21,9 @@ const OLDEST_DIVISOR = 2.0;
 
 export interface IraLimit {
     year: number;
-    baseLimit: Dollars;
+    contribution: Dollars;
     /** Allowed on top to someone who is 50 by the end of the year. */
     catchUp: Dollars;
-}
-
-export interface RequiredDistribution {
-    due: Dollars;
-    taken: Dollars;
-    scheduled: Dollars;
-    remaining: Dollars;
-    deadline: Day;
 }
 
 /** What one person may contribute for a year. The latest known year stands in for a missing one. */
@@ -44,7 +36,7 @@ export function contributionLimit(
     const limit = newestFirst.find((known) => known.year <= year) ?? newestFirst.at(-1);
     if (!limit) throw new Error("No IRA contribution limit is on record");
     const catchesUp = year - yearOf(birthDate) >= CATCH_UP_AGE;
-    return toDollars(new Big(limit.baseLimit).plus(catchesUp ? limit.catchUp : 0));
+    return toDollars(new Big(limit.contribution).plus(catchesUp ? limit.catchUp : 0));
 }
 
 /** 15 April of the year after, moved past a weekend and Washington's Emancipation Day. */
@@ -96,16 +88,4 @@ export function distributionDue(
 /** 31 December, except that the first year's distribution may wait until the next 1 April. */
 export function distributionDeadline(birthDate: Day, year: number): Day {
     return year === firstDistributionYear(birthDate) ? dayOf(year + 1, 4, 1) : dayOf(year, 12, 31);
-}
-
-export function requiredDistribution(
-    birthDate: Day,
-    year: number,
-    figures: { yearEndValue: Dollars; taken: Dollars; scheduled: Dollars },
-): RequiredDistribution | null {
-    const { yearEndValue, taken, scheduled } = figures;
-    const due = distributionDue(birthDate, year, yearEndValue);
-    if (due === null) return null;
-    const remaining = toDollars(atLeastZero(new Big(due).minus(taken).minus(scheduled)));
-    return { due, taken, scheduled, remaining, deadline: distributionDeadline(birthDate, year) };
 }

@@ -3,7 +3,7 @@
 // shut trades on the next business day.
 
 import Big from "big.js";
-import { addMonths, type Day } from "./days";
+import { addMonths, type Day, dayOfMonth } from "./days";
 import { formatRoundDollars } from "./format";
 import { type Dollars } from "./money";
 import { type Checked, invalid, valid } from "./refusal";
@@ -26,10 +26,19 @@ export interface Schedule {
     nextDate: Day;
 }
 
+export function scheduleOf(plan: {
+    frequency: Frequency;
+    startDate: Day;
+    nextDate: Day;
+}): Schedule {
+    const { frequency, startDate, nextDate } = plan;
+    return { frequency, dayOfMonth: dayOfMonth(startDate), nextDate };
+}
+
 export function checkPlanAmount(text: string): Checked<Dollars> {
     const amount = checkDollars(text);
     return amount.ok && new Big(amount.value).lt(SMALLEST_PLAN_AMOUNT)
-        ? invalid(`A plan's amount must be at least ${formatRoundDollars(SMALLEST_PLAN_AMOUNT)}.`)
+        ? invalid(`A plan’s amount must be at least ${formatRoundDollars(SMALLEST_PLAN_AMOUNT)}.`)
         : amount;
 }
 
@@ -42,8 +51,9 @@ export function checkStartDate(day: Day, today: Day): Checked<Day> {
 }
 
 /** The scheduled date that follows `nextDate`. */
-export function followingDate({ frequency, dayOfMonth, nextDate }: Schedule): Day {
-    return addMonths(nextDate, MONTHS_BETWEEN_RUNS[frequency], dayOfMonth);
+export function followingDate(schedule: Schedule): Day {
+    const months = MONTHS_BETWEEN_RUNS[schedule.frequency];
+    return addMonths(schedule.nextDate, months, schedule.dayOfMonth);
 }
 
 /** The first scheduled date on or after `day`: where a plan resumed on that day picks up. */

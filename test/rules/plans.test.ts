@@ -33,7 +33,7 @@ test("a plan is for $50 or more, starting today or later", () => {
     expect(checkPlanAmount("$50")).toEqual({ ok: true, value: "50.00" });
     expect(checkPlanAmount("49.99")).toEqual({
         ok: false,
-        message: "A plan's amount must be at least $50.",
+        message: "A plan’s amount must be at least $50.",
     });
     expect(checkStartDate("2027-01-07", "2027-01-07").ok).toBe(true);
     expect(checkStartDate("2027-01-06", "2027-01-07").ok).toBe(false);
