@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { checkName, checkTaxId } from "../../../rules/contact";
+import { useMarket } from "../../api/queries";
+import DateField from "../../components/fields/DateField";
+import TextField from "../../components/fields/TextField";
+import { required, useField } from "../../components/fields/useField";
+import type { StepProps } from "./application";
+
+export default function CoOwnerFields({ control }: StepProps): ReactElement {
+    const today = useMarket().data?.today;
+    const name = useField(control, "coOwner.name", checkName);
+    const birthDate = useField(
+        control,
+        "coOwner.birthDate",
+        required("Enter the co-owner’s date of birth."),
+    );
+    const taxId = useField(control, "coOwner.taxId", checkTaxId);
+
+    return (
+        <>
+            <TextField
+                label="Co-owner’s full name"
+                autoCapitalize="words"
+                autoComplete="off"
+                {...name}
+            />
+            <DateField label="Co-owner’s date of birth" max={today} {...birthDate} />
+            <TextField
+                label="Co-owner’s tax ID"
+                hint="Social Security or taxpayer number. We store it encrypted."
+                inputMode="numeric"
+                autoComplete="off"
+                {...taxId}
+            />
+        </>
+    );
+}

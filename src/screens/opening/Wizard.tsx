@@ -1,0 +1,113 @@
+import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+import type { BankLink } from "../../../contract/banks";
+import type { Fund } from "../../../contract/funds";
+import { useIsOnline } from "../../api/connection";
+import Button from "../../components/buttons/Button";
+import ProgressBar from "../../components/feedback/ProgressBar";
+import FieldMessage from "../../components/fields/FieldMessage";
+import InnerPage from "../../components/layout/InnerPage";
+import LeaveGuard from "../../components/overlays/LeaveGuard";
+import Sheet from "../../components/overlays/Sheet";
+import OfflineNotice from "../../components/status/OfflineNotice";
+import WriteError from "../../components/status/WriteError";
+import AppText from "../../components/text/AppText";
+import { useAppNavigation } from "../../navigation/useAppNavigation";
+import { useAnnouncement } from "../../utils/useAnnouncement";
+import Confirmation from "../trade/Confirmation";
+import ConfirmationButtons from "../trade/ConfirmationButtons";
+import PlaceButton from "../trade/PlaceButton";
+import UnansweredOrders from "../trade/UnansweredOrders";
+import { isUnsent } from "../trade/usePlacement";
+import { type ApplicationValues, STEP_TITLES } from "./application";
+import FundingStep from "./FundingStep";
+import FundStep from "./FundStep";
+import RegistrationStep from "./RegistrationStep";
+import ReviewStep from "./ReviewStep";
+import { useAndroidBack } from "./useAndroidBack";
+import { useApplication } from "./useApplication";
+
+interface WizardProps {
+    funds: readonly Fund[];
+    banks: readonly BankLink[];
+    startingValues: ApplicationValues;
+}
+
+export default function Wizard({ funds, banks, startingValues }: WizardProps): ReactElement {
+    const navigation = useAppNavigation();
+    const isConnected = useIsOnline();
+    const { form, step, reviewing, reviewed, placement, stepForward, stepBack } =
+        useApplication(startingValues);
+    const { control, formState } = form;
+    const fundId = useWatch({ control, name: "fundId" });
+    const fund = funds.find(({ id }) => id === fundId);
+    const stepWords = `Step ${step + 1} of ${STEP_TITLES.length}`;
+    const onBack = step > 0 && placement.doubt !== "unknown" ? stepBack : undefined;
+    useAndroidBack(onBack);
+    useAnnouncement(`${stepWords}: ${STEP_TITLES[step]}`);
+
+    const footer = reviewed ? (
+        <PlaceButton
+            label="Open account"
+            placement={placement}
+            draft={reviewed.draft}
+            opensAccount
+        />
+    ) : (
+        <>
+            {step === 1 && <FieldMessage error={formState.errors.fundId?.message} />}
+            {isConnected ? <WriteError write={reviewing} /> : <OfflineNotice />}
+            <Button label="Continue" busy={reviewing.isBusy} onPress={stepForward} />
+        </>
+    );
+
+    return (
+        <>
+            {/* Each step is a page of its own, which starts from its top. */}
+            <InnerPage
+                key={step}
+                title="Open an account"
+                subtitle={stepWords}
+                onBack={onBack}
+                footer={footer}
+            >
+                <ProgressBar label={stepWords} fraction={(step + 1) / STEP_TITLES.length} />
+                {step === 0 && !placement.doubt && <UnansweredOrders />}
+                <AppText variant="section" heading={2}>
+                    {STEP_TITLES[step]}
+                </AppText>
+                {step === 0 && <RegistrationStep control={control} />}
+                {step === 1 && <FundStep control={control} funds={funds} />}
+                {step === 2 && (
+                    <FundingStep
+                        control={control}
+                        fund={fund}
+                        banks={banks}
+                        onSubmit={stepForward}
+                    />
+                )}
+                {reviewed && <ReviewStep reviewed={reviewed} fund={fund} banks={banks} />}
+            </InnerPage>
+            {placement.order && (
+                <Sheet
+                    visible
+                    title="Account opened"
+                    onClose={navigation.goBack}
+                    footer={<ConfirmationButtons order={placement.order} />}
+                >
+                    <Confirmation
+                        order={placement.order}
+                        wasInDoubt={placement.doubt !== undefined}
+                    />
+                    <AppText variant="label" color="muted" align="center">
+                        The account is pending until this order settles.
+                    </AppText>
+                </Sheet>
+            )}
+            <LeaveGuard
+                title="Discard this application?"
+                when={formState.isDirty && isUnsent(placement)}
+            />
+        </>
+    );
+}

@@ -1,0 +1,78 @@
+// An application for a new account: what its four steps collect, and what the server is sent.
+
+import type { Control } from "react-hook-form";
+import type { AccountDraft } from "../../../contract/accounts";
+import type { BankLink } from "../../../contract/banks";
+import type { Fund } from "../../../contract/funds";
+import type { Registration } from "../../../rules/terms";
+import { checkDollars } from "../../../rules/typedAmounts";
+import { ApiError } from "../../api/apiError";
+import { toContribution } from "../../components/ira/iraChoices";
+import type { ScreenParams } from "../../navigation/routes";
+import { cleaned } from "../trade/draftOrder";
+
+export const STEP_TITLES = [
+    "Choose an account type",
+    "Choose a fund",
+    "Make your first investment",
+    "Review and sign",
+];
+
+/** The fields are named as the server names them, so its refusals land beside them. */
+export interface ApplicationValues {
+    registration: Registration;
+    coOwner: { name: string; birthDate: string; taxId: string };
+    contribution: string;
+    fundId: string;
+    amount: string;
+    bankLinkId: string;
+}
+
+/** What each step takes. */
+export interface StepProps {
+    control: Control<ApplicationValues>;
+}
+
+const STEP_OF_FIELD: Record<keyof ApplicationValues, number> = {
+    registration: 0,
+    coOwner: 0,
+    fundId: 1,
+    amount: 2,
+    contribution: 2,
+    bankLinkId: 2,
+};
+
+/** The earliest step that holds a field which the server refused. */
+export function stepAtFault(error: unknown): number | undefined {
+    const paths = error instanceof ApiError ? Object.keys(error.fields) : [];
+    return Object.entries(STEP_OF_FIELD).find(([field]) =>
+        paths.some((path) => path.startsWith(field)),
+    )?.[1];
+}
+
+export function startApplication(
+    link: ScreenParams["OpenAccount"],
+    funds: readonly Fund[],
+    banks: readonly BankLink[],
+): ApplicationValues {
+    return {
+        registration: "individual",
+        coOwner: { name: "", birthDate: "", taxId: "" },
+        contribution: "",
+        fundId: funds.find(({ id }) => id === link?.fundId)?.id ?? "",
+        amount: link?.amount ?? "",
+        bankLinkId: (banks.find(({ verified }) => verified) ?? banks[0])?.id ?? "",
+    };
+}
+
+export function draftAccount(values: ApplicationValues): AccountDraft {
+    const { registration, fundId, bankLinkId } = values;
+    return {
+        registration,
+        fundId,
+        bankLinkId,
+        amount: cleaned(checkDollars(values.amount)),
+        coOwner: registration === "joint" ? values.coOwner : undefined,
+        contribution: registration === "ira" ? toContribution(values.contribution) : undefined,
+    };
+}

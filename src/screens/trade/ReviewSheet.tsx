@@ -1,0 +1,102 @@
+import type { ReactElement } from "react";
+import type { OrderDraft, OrderReview } from "../../../contract/orders";
+import { CONSENTS } from "../../../rules/consents";
+import TermsCard from "../../components/cards/TermsCard";
+import Sheet from "../../components/overlays/Sheet";
+import AppText from "../../components/text/AppText";
+import { useAppNavigation } from "../../navigation/useAppNavigation";
+import { accountName } from "../../utils/accountNames";
+import Confirmation from "./Confirmation";
+import ConfirmationButtons from "./ConfirmationButtons";
+import { fundWords } from "./orderWords";
+import PlaceButton from "./PlaceButton";
+import { bankLine, contributionLine, type Lines } from "./receiptLines";
+import ReviewReceipt from "./ReviewReceipt";
+import type { Ticket } from "./ticket";
+import type { Placement } from "./usePlacement";
+
+/** An order as it stood when the server reviewed it. This, not the form, is what gets placed. */
+export interface ReviewedOrder {
+    ticket: Ticket;
+    draft: OrderDraft;
+    review: OrderReview;
+}
+
+function partyLinesOf({ ticket, draft }: ReviewedOrder): Lines {
+    const { type, account, toAccount, bank } = ticket;
+    return [
+        account && { label: "Account", value: accountName(account) },
+        type === "exchange" &&
+            toAccount !== account && {
+                label: "To account",
+                value: toAccount ? accountName(toAccount) : "A new account",
+            },
+        contributionLine(draft.contribution),
+        bank && bankLine(type, bank.last4),
+    ];
+}
+
+interface ReviewSheetProps {
+    reviewed: ReviewedOrder;
+    placement: Placement<OrderDraft>;
+    onEdit: () => void;
+}
+
+/** Review and then confirmation, in one sheet: iOS cannot open a second while the first closes. */
+export default function ReviewSheet({
+    reviewed,
+    placement,
+    onEdit,
+}: ReviewSheetProps): ReactElement {
+    const navigation = useAppNavigation();
+    const { ticket, draft, review } = reviewed;
+    const { order, doubt, isBusy } = placement;
+    const opensAccount = Boolean(draft.toNewAccount);
+
+    function handleClose(): void {
+        if (!isBusy) onEdit();
+    }
+
+    if (order) {
+        return (
+            <Sheet
+                visible
+                title="Order placed"
+                onClose={navigation.goBack}
+                footer={<ConfirmationButtons order={order} />}
+            >
+                <Confirmation order={order} wasInDoubt={doubt !== undefined} />
+            </Sheet>
+        );
+    }
+
+    return (
+        <Sheet
+            visible
+            title="Review order"
+            onClose={handleClose}
+            footer={
+                <PlaceButton
+                    label="Place order"
+                    placement={placement}
+                    draft={draft}
+                    opensAccount={opensAccount}
+                />
+            }
+        >
+            <ReviewReceipt
+                draft={draft}
+                review={review}
+                caption={fundWords(ticket.fund?.name ?? "", ticket.toFund?.name)}
+                partyLines={partyLinesOf(reviewed)}
+            />
+            {opensAccount && (
+                <TermsCard terms={CONSENTS.account_opening}>
+                    <AppText variant="label">
+                        The new account has the same type and owners as the one you exchange from.
+                    </AppText>
+                </TermsCard>
+            )}
+        </Sheet>
+    );
+}

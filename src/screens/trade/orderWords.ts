@@ -1,0 +1,90 @@
+// How an order reads and looks, alike in a list, at review and on its own page.
+
+import type { LucideIcon } from "lucide-react-native";
+import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import Ban from "lucide-react-native/icons/ban";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import CircleX from "lucide-react-native/icons/circle-x";
+import Clock from "lucide-react-native/icons/clock";
+import Minus from "lucide-react-native/icons/minus";
+import Plus from "lucide-react-native/icons/plus";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import Tag from "lucide-react-native/icons/tag";
+import type { Contribution } from "../../../contract/ira";
+import type { Order } from "../../../contract/orders";
+import { formatCutoff } from "../../../rules/calendar";
+import type { Day } from "../../../rules/days";
+import {
+    formatDay,
+    formatDollars,
+    formatLongWeekday,
+    formatShares,
+    formatShortDay,
+    formatWeekday,
+} from "../../../rules/format";
+import type { Dollars, Shares } from "../../../rules/money";
+import type { OrderStatus, OrderType } from "../../../rules/terms";
+import type { Tone } from "../../theme/theme";
+
+export const ORDER_TYPE_NAMES: Record<OrderType, string> = {
+    buy: "Buy",
+    sell: "Sell",
+    exchange: "Exchange",
+};
+
+export const ORDER_NOUNS: Record<OrderType, string> = {
+    buy: "purchase",
+    sell: "sale",
+    exchange: "exchange",
+};
+
+export const ORDER_TYPE_ICONS: Record<OrderType, LucideIcon> = {
+    buy: Plus,
+    sell: Minus,
+    exchange: ArrowLeftRight,
+};
+
+export const STATUS_LOOKS: Record<OrderStatus, { label: string; tone: Tone; icon: LucideIcon }> = {
+    submitted: { label: "Submitted", tone: "indigo", icon: Clock },
+    held: { label: "Held", tone: "amber", icon: ShieldCheck },
+    priced: { label: "Priced", tone: "indigo", icon: Tag },
+    settled: { label: "Settled", tone: "gain", icon: CircleCheck },
+    cancelled: { label: "Cancelled", tone: "muted", icon: Ban },
+    rejected: { label: "Rejected", tone: "loss", icon: CircleX },
+};
+
+interface OrderSize {
+    amount?: Dollars | null;
+    shares?: Shares | null;
+}
+
+/** What was asked for: $500.00, 12.0000 shares or All shares. */
+export function sizeWords({ amount, shares }: OrderSize): string {
+    if (amount) return formatDollars(amount);
+    return shares ? `${formatShares(shares)} shares` : "All shares";
+}
+
+/** Buy $500.00 */
+export function orderTitle(order: Order): string {
+    return `${ORDER_TYPE_NAMES[order.type]} ${sizeWords(order).toLowerCase()}`;
+}
+
+export function fundWords(fundName: string, toFundName?: string | null): string {
+    return toFundName ? `${fundName} to ${toFundName}` : fundName;
+}
+
+export function contributionWords(contribution: Contribution): string {
+    return contribution === "rollover" ? "Rollover" : `${contribution} contribution`;
+}
+
+/** Where an order stands in time, in the few words that fit a row. */
+export function timingWords({ status, tradeDate }: Order, today: Day | undefined): string {
+    if (status === "held") return "under review";
+    if (status !== "submitted" || today === undefined) return formatDay(tradeDate);
+    if (tradeDate < today) return `awaits the ${formatShortDay(tradeDate)} price`;
+    return `prices ${tradeDate === today ? "today" : formatWeekday(tradeDate)}`;
+}
+
+export function cancelDeadlineWords({ tradeDate }: Order): string {
+    return `You can cancel until ${formatCutoff(tradeDate)} on ${formatLongWeekday(tradeDate)}.`;
+}
