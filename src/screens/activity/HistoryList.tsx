@@ -1,0 +1,131 @@
+import { FlashList } from "@shopify/flash-list";
+import ReceiptText from "lucide-react-native/icons/receipt-text";
+import SearchX from "lucide-react-native/icons/search-x";
+import { type ReactElement, useMemo, useState } from "react";
+import { View } from "react-native";
+import type { Transaction } from "../../../contract/history";
+import type { Day } from "../../../rules/days";
+import { useMarket, usePortfolio, useTransactions } from "../../api/queries";
+import { useRefreshAll } from "../../api/useRefreshAll";
+import Button from "../../components/buttons/Button";
+import EmptyCard from "../../components/cards/EmptyCard";
+import Section from "../../components/layout/Section";
+import { useRefresh } from "../../components/layout/useRefresh";
+import MoreRows from "../../components/status/MoreRows";
+import QueryState from "../../components/status/QueryState";
+import StaleBanner from "../../components/status/StaleBanner";
+import { useAppNavigation } from "../../navigation/useAppNavigation";
+import { useIsWide } from "../../styles/layout";
+import { themedStyles } from "../../styles/themedStyles";
+import PendingOrders from "../trade/PendingOrders";
+import DayLabel from "./DayLabel";
+import HistoryControls from "./HistoryControls";
+import { underDays } from "./transactionLook";
+import TransactionRow from "./TransactionRow";
+import TransactionSheet from "./TransactionSheet";
+import type { HistoryFiltering } from "./useHistoryFilter";
+import WideTransactionRow from "./WideTransactionRow";
+
+interface HistoryListProps {
+    /** All accounts, unless given. */
+    accountId?: string;
+    filtering: HistoryFiltering;
+}
+
+/** The search field, its chips, and the transactions they find, a page at a time. */
+export default function HistoryList({ accountId, filtering }: HistoryListProps): ReactElement {
+    const styles = useStyles();
+    const navigation = useAppNavigation();
+    const isWide = useIsWide();
+    const refresh = useRefresh(useRefreshAll());
+    const query = useTransactions(accountId, filtering.filter);
+    const accounts = usePortfolio().data?.items;
+    const today = useMarket().data?.today;
+    const [opened, setOpened] = useState<Transaction>();
+    const rows = useMemo(() => underDays(query.data?.items ?? []), [query.data]);
+
+    function loadMore(): void {
+        if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
+    }
+
+    function renderRow({ item }: { item: Day | Transaction }): ReactElement {
+        if (typeof item === "string") return <DayLabel day={item} today={today} />;
+        const row = { transaction: item, onPress: () => setOpened(item) };
+        if (!isWide) return <TransactionRow {...row} />;
+        return (
+            <WideTransactionRow
+                {...row}
+                account={accountId ? undefined : accounts?.find(({ id }) => id === item.accountId)}
+            />
+        );
+    }
+
+    function renderNothing(): ReactElement {
+        return filtering.isFiltered ? (
+            <EmptyCard
+                icon={SearchX}
+                title="Nothing matches"
+                message="Try other words, dates or filters."
+                action={{ label: "Clear filters", onPress: filtering.clear }}
+            />
+        ) : (
+            <EmptyCard
+                icon={ReceiptText}
+                title="No transactions yet."
+                message="Purchases, sales and dividends show here once they are priced."
+            />
+        );
+    }
+
+    const header = (
+        <View style={styles.header}>
+            {!filtering.isFiltered && <PendingOrders accountId={accountId} />}
+            <Section
+                title="Transactions"
+                action={
+                    <Button
+                        kind="link"
+                        label="All orders"
+                        onPress={() => navigation.navigate("Orders", { accountId })}
+                    />
+                }
+            />
+        </View>
+    );
+
+    return (
+        <>
+            <HistoryControls filtering={filtering} />
+            <StaleBanner query={query} />
+            <FlashList
+                // Another filter is another list, which starts from its top.
+                key={JSON.stringify(filtering.filter)}
+                data={rows}
+                keyExtractor={(row) => (typeof row === "string" ? row : row.id)}
+                getItemType={(row) => typeof row}
+                renderItem={renderRow}
+                ListHeaderComponent={header}
+                ListEmptyComponent={
+                    <View style={styles.nothing}>
+                        <QueryState query={query}>{renderNothing}</QueryState>
+                    </View>
+                }
+                ListFooterComponent={<MoreRows query={query} />}
+                onEndReached={loadMore}
+                maintainVisibleContentPosition={{ disabled: true }}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+                {...refresh}
+            />
+            {opened && (
+                <TransactionSheet transaction={opened} onClose={() => setOpened(undefined)} />
+            )}
+        </>
+    );
+}
+
+const useStyles = themedStyles(({ spacing }) => ({
+    header: { gap: spacing.m, paddingTop: spacing.xs },
+    nothing: { paddingTop: spacing.m },
+    content: { paddingBottom: spacing.xl },
+}));

@@ -1,0 +1,56 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import type { Account } from "../../../contract/accounts";
+import { unique } from "../../../rules/collections";
+import Button from "../../components/buttons/Button";
+import Section from "../../components/layout/Section";
+import { useAppNavigation } from "../../navigation/useAppNavigation";
+import { themedStyles } from "../../styles/themedStyles";
+import AccountCard from "./AccountCard";
+
+interface AccountListProps {
+    accounts: readonly Account[];
+}
+
+export default function AccountList({ accounts }: AccountListProps): ReactElement {
+    const styles = useStyles();
+    const navigation = useAppNavigation();
+    const closedLast = unique([
+        ...accounts.filter(({ status }) => status !== "closed"),
+        ...accounts,
+    ]);
+
+    return (
+        <Section
+            title="Your accounts"
+            action={
+                <Button
+                    kind="link"
+                    label="Open an account"
+                    onPress={() => navigation.navigate("OpenAccount")}
+                />
+            }
+        >
+            <View style={styles.list}>
+                <FlashList
+                    data={closedLast}
+                    keyExtractor={({ id }) => id}
+                    scrollEnabled={false}
+                    maintainVisibleContentPosition={{ disabled: true }}
+                    renderItem={({ item }) => (
+                        <View style={styles.cell}>
+                            <AccountCard account={item} />
+                        </View>
+                    )}
+                />
+            </View>
+        </Section>
+    );
+}
+
+// The list clips its cells, so each keeps room around its card for the shadow.
+const useStyles = themedStyles(({ spacing }) => ({
+    list: { margin: -spacing.m / 2 },
+    cell: { padding: spacing.m / 2 },
+}));
