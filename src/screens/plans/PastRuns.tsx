@@ -1,16 +1,11 @@
 import type { ReactElement } from "react";
-import type { Order } from "../../../contract/orders";
-import { formatDay } from "../../../rules/format";
-import { useOrders } from "../../api/queries";
+import { useMarket, useOrders } from "../../api/queries";
 import Card from "../../components/cards/Card";
-import StatusPill from "../../components/feedback/StatusPill";
 import Section from "../../components/layout/Section";
-import CardRow from "../../components/rows/CardRow";
 import MoreRows from "../../components/status/MoreRows";
 import QueryState from "../../components/status/QueryState";
 import AppText from "../../components/text/AppText";
-import { useAppNavigation } from "../../navigation/useAppNavigation";
-import { orderTitle, STATUS_LOOKS } from "../trade/orderWords";
+import OrderRow from "../trade/OrderRow";
 
 const RUNS_PER_PAGE = 6;
 
@@ -19,30 +14,17 @@ interface PastRunsProps {
 }
 
 export default function PastRuns({ planId }: PastRunsProps): ReactElement {
-    const navigation = useAppNavigation();
     const runs = useOrders({ planId, limit: RUNS_PER_PAGE });
-
-    function renderRun(order: Order): ReactElement {
-        const { icon, label, tone } = STATUS_LOOKS[order.status];
-        return (
-            <CardRow
-                key={order.id}
-                icon={icon}
-                tone={tone}
-                title={orderTitle(order)}
-                subtitle={formatDay(order.tradeDate)}
-                trailing={<StatusPill label={label} tone={tone} />}
-                onPress={() => navigation.navigate("Order", { orderId: order.id })}
-            />
-        );
-    }
+    const today = useMarket().data?.today;
 
     return (
         <Section title="Past runs">
             <QueryState query={runs}>
                 {({ items }) =>
                     items.length > 0 ? (
-                        items.map(renderRun)
+                        items.map((order) => (
+                            <OrderRow key={order.id} order={order} today={today} />
+                        ))
                     ) : (
                         <Card>
                             <AppText color="muted">

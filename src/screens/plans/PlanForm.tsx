@@ -1,3 +1,4 @@
+import { randomUUID } from "expo-crypto";
 import { type ReactElement, useEffect, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import type { Plan } from "../../../contract/plans";
@@ -40,6 +41,8 @@ export default function PlanForm({ title, plan, wanted, choices }: PlanFormProps
     const navigation = useAppNavigation();
     const showToast = useToast();
     const [opened] = useState(() => (plan ? draftOf(plan, choices) : blankDraft(wanted, choices)));
+    // Saving again after a lost reply gives back the first plan, not a second.
+    const [clientId] = useState(() => randomUUID());
     const [isSaved, setIsSaved] = useState(false);
     const form = useForm({ defaultValues: opened });
     const { control } = form;
@@ -49,7 +52,7 @@ export default function PlanForm({ title, plan, wanted, choices }: PlanFormProps
         (api, values: PlanDraft) =>
             plan
                 ? api.changePlan(plan.id, planChangeFrom(values, opened, choices))
-                : api.createPlan(newPlanFrom(values, choices)),
+                : api.createPlan({ ...newPlanFrom(values, choices), clientId }),
         { form, onSuccess: () => setIsSaved(true) },
     );
     const submit = form.handleSubmit(save.run);

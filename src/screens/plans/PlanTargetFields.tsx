@@ -4,10 +4,10 @@ import type { Plan } from "../../../contract/plans";
 import { unique } from "../../../rules/collections";
 import { PLAN_KINDS, type PlanKind } from "../../../rules/terms";
 import Segments from "../../components/choices/Segments";
-import PickerField from "../../components/fields/PickerField";
 import { required, useField } from "../../components/fields/useField";
-import { accountName } from "../../utils/accountNames";
-import { fundsFor, type PlanChoices, type PlanDraft, usableFundId } from "./planDraft";
+import AccountPicker from "../trade/AccountPicker";
+import FundPicker from "../trade/FundPicker";
+import { accountOf, fundsFor, type PlanChoices, type PlanDraft, usableFundId } from "./planDraft";
 import { KIND_LOOKS } from "./planWords";
 
 const KIND_OPTIONS = PLAN_KINDS.map((value) => ({ value, label: KIND_LOOKS[value].verb }));
@@ -28,7 +28,6 @@ export default function PlanTargetFields({
     const account = useField(control, "accountId");
     const fund = useField(control, "fundId", required("Choose a fund."));
     const target = { kind: kind.value, accountId: account.value, fundId: fund.value };
-    const canPickAccount = !plan && choices.accounts.length > 1;
     // A plan's own fund stays on the list, even when it has since closed or been sold.
     const funds = unique([
         ...choices.funds.filter(({ id }) => id === plan?.fundId),
@@ -55,28 +54,25 @@ export default function PlanTargetFields({
                     onChange={changeKind}
                 />
             )}
-            {canPickAccount && (
-                <PickerField
-                    label="Account"
-                    options={choices.accounts.map((choice) => ({
-                        value: choice.id,
-                        label: accountName(choice),
-                    }))}
-                    {...account}
-                    onChange={changeAccount}
-                />
-            )}
-            <PickerField
+            <AccountPicker
+                label="Account"
+                accounts={choices.accounts.filter(({ id }) => !plan || id === plan.accountId)}
+                account={accountOf(target, choices)}
+                offersNew={false}
+                onChange={changeAccount}
+                error={account.error}
+            />
+            <FundPicker
                 label="Fund"
-                placeholder="Choose a fund"
-                options={funds.map(({ id, name }) => ({ value: id, label: name }))}
+                funds={funds}
+                fund={funds.find(({ id }) => id === fund.value)}
+                onChange={fund.onChange}
+                error={fund.error}
                 hint={
                     funds.length === 0
                         ? "This account has no fund that such a plan can use."
                         : undefined
                 }
-                {...fund}
-                error={fund.error ?? (canPickAccount ? undefined : account.error)}
             />
         </>
     );

@@ -7,13 +7,17 @@ import type { Fund } from "../../../contract/funds";
 import type { Order } from "../../../contract/orders";
 import type { NewPlan, Plan, PlanChange } from "../../../contract/plans";
 import { unique } from "../../../rules/collections";
-import { addDays, type Day, dayOf, dayOfMonth, yearOf } from "../../../rules/days";
+import { addDays, type Day, dayOf, yearOf } from "../../../rules/days";
 import { type Dollars, toDollars } from "../../../rules/money";
-import { firstDateFrom, SMALLEST_PLAN_AMOUNT, upcomingDates } from "../../../rules/plans";
+import {
+    firstDateFrom,
+    scheduleOf,
+    SMALLEST_PLAN_AMOUNT,
+    upcomingDates,
+} from "../../../rules/plans";
 import type { Frequency, PlanKind } from "../../../rules/terms";
 import { checkDollars } from "../../../rules/typedAmounts";
 import { checkWithholding, USUAL_WITHHOLDING } from "../../components/ira/iraChoices";
-import { scheduleOf } from "./planOutlook";
 
 /** The fields are named as the server names them, so its refusals land beside them. */
 export interface PlanDraft {
@@ -92,7 +96,7 @@ export function restOfYear(
 ): Dollars | undefined {
     const dollars = checkDollars(amount);
     if (!dollars.ok || startDate < today) return undefined;
-    const schedule = { frequency, dayOfMonth: dayOfMonth(startDate), nextDate: startDate };
+    const schedule = scheduleOf({ frequency, startDate, nextDate: startDate });
     const runCount = upcomingDates(schedule, dayOf(yearOf(today), 12, 31)).length;
     return toDollars(new Big(dollars.value).times(runCount));
 }

@@ -1,9 +1,9 @@
 // What the active plans will do over the coming year.
 
 import type { Plan } from "../../../contract/plans";
-import { addMonths, type Day, dayOfMonth } from "../../../rules/days";
+import { addMonths, type Day } from "../../../rules/days";
 import { type Dollars, sum, toDollars } from "../../../rules/money";
-import { type Schedule, upcomingDates } from "../../../rules/plans";
+import { scheduleOf, upcomingDates } from "../../../rules/plans";
 import { PLAN_KINDS, type PlanKind } from "../../../rules/terms";
 
 const MONTH_COUNT = 12;
@@ -18,10 +18,6 @@ export interface Outlook {
     months: Day[];
     /** Only the kinds of plan that run in those months. */
     flows: { kind: PlanKind; amounts: Dollars[]; total: Dollars }[];
-}
-
-export function scheduleOf({ frequency, startDate, nextDate }: Plan): Schedule {
-    return { frequency, dayOfMonth: dayOfMonth(startDate), nextDate };
 }
 
 function monthStart(day: Day): Day {
