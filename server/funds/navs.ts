@@ -34,6 +34,11 @@ export interface NavLoad {
     acceptMoves?: boolean;
 }
 
+export interface LargeMove extends Omit<NavEntry, "nav"> {
+    before: Nav;
+    after: Nav;
+}
+
 export interface LoadedNavs {
     added: number;
     alreadyLoaded: number;
@@ -94,23 +99,36 @@ function faultIn(
         : `${ticker} already has the NAV ${known.nav} for ${day}. Change it with a NAV correction (navs correct).`;
 }
 
-function largeMovesIn(series: Series): string[] {
+function largeMovesIn(series: Series): LargeMove[] {
     const points = [...series].sort(([first], [second]) => (first < second ? -1 : 1));
     return points.flatMap(([day, after], index) => {
         const before = points[index - 1]?.[1];
         const entry = after.entry ?? before?.entry;
         if (!before || !entry || !isLargeMove(before.nav, after.nav)) return [];
-        const move = formatSignedPercent(navMove(before.nav, after.nav), 2);
-        return (
-            `${entry.place}: ${entry.ticker} moves ${move} on ${day}, from ${before.nav} to ${after.nav}. ` +
-            "A move over 5% must be accepted (--accept-moves)."
-        );
+        return {
+            place: entry.place,
+            ticker: entry.ticker,
+            day,
+            before: before.nav,
+            after: after.nav,
+        };
     });
 }
 
-/** The entries not yet stored, once all have passed every check. */
-async function newEntries(tx: Services, load: NavLoad): Promise<NavEntry[]> {
-    const entries = load.entries.map((entry) => ({ ...entry, nav: toNav(entry.nav) }));
+function describeMove({ place, ticker, day, before, after }: LargeMove): string {
+    const move = formatSignedPercent(navMove(before, after), 2);
+    return (
+        `${place}: ${ticker} moves ${move} on ${day}, from ${before} to ${after}. ` +
+        "A move over 5% must be accepted (--accept-moves)."
+    );
+}
+
+/** Refuses bad entries; otherwise gives those not yet stored, and their moves over 5%. */
+async function checkEntries(
+    tx: Services,
+    given: readonly NavEntry[],
+): Promise<{ fresh: NavEntry[]; largeMoves: LargeMove[] }> {
+    const entries = given.map((entry) => ({ ...entry, nav: toNav(entry.nav) }));
     const closures = await loadClosures(tx);
     const market = { closures, openDay: tradeDateAt(tx.clock.now(), closures) };
     const firstDay = entries.reduce(
@@ -132,9 +150,14 @@ async function newEntries(tx: Services, load: NavLoad): Promise<NavEntry[]> {
     }
     if (faults.length > 0) refuseFile(faults);
 
-    const largeMoves = load.acceptMoves ? [] : [...seriesOf.values()].flatMap(largeMovesIn);
-    if (largeMoves.length > 0) refuseFile(largeMoves, { code: "large_move" });
-    return fresh;
+    return { fresh, largeMoves: [...seriesOf.values()].flatMap(largeMovesIn) };
+}
+
+export async function findLargeMoves(
+    services: Services,
+    entries: readonly NavEntry[],
+): Promise<LargeMove[]> {
+    return (await checkEntries(services, entries)).largeMoves;
 }
 
 function describeLoad(entries: readonly NavEntry[]): string {
@@ -149,7 +172,10 @@ function describeLoad(entries: readonly NavEntry[]): string {
 export function loadNavs(services: Services, load: NavLoad, by: StaffAction): Promise<LoadedNavs> {
     return inTransaction(services, async (tx) => {
         await takeTurn(tx, "navs");
-        const fresh = await newEntries(tx, load);
+        const { fresh, largeMoves } = await checkEntries(tx, load.entries);
+        if (largeMoves.length > 0 && !load.acceptMoves) {
+            refuseFile(largeMoves.map(describeMove), { code: "large_move" });
+        }
         if (fresh.length > 0) {
             const fundIdOf = await fundIdsByTicker(tx);
             const prices = fresh.map(({ ticker, day, nav }) => ({
@@ -166,7 +192,7 @@ export function loadNavs(services: Services, load: NavLoad, by: StaffAction): Pr
             }
             await refreshLatestNavs(tx, unique(prices.map(({ fundId }) => fundId)));
             await recordStaffAction(tx, by, {
-                detail: `${describeLoad(fresh)}${load.acceptMoves ? ", accepting moves over 5%" : ""}.`,
+                detail: `${describeLoad(fresh)}${largeMoves.length > 0 ? ", accepting moves over 5%" : ""}.`,
             });
             await reissueForPrices(tx, prices);
         }

@@ -26,9 +26,14 @@ const CONTENT_POLICY = {
     frameAncestors: ["'none'"],
 };
 
-/** The shareholder's server, not yet listening. Entry points may add to it. */
-export function buildApi(services: Services, settings: Settings): FastifyInstance {
+/** The shareholder's server, not yet listening. `prepare` adds plugins that must see every route. */
+export function buildApi(
+    services: Services,
+    settings: Settings,
+    prepare?: (server: FastifyInstance) => void,
+): FastifyInstance {
     const server = baseServer(services, settings);
+    prepare?.(server);
     server.setErrorHandler(replyWithError);
     server.register(helmet, {
         contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },

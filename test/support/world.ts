@@ -1,22 +1,21 @@
 // A whole server on a database of its own, with a stopped clock and an inbox.
 
-import { randomBytes } from "node:crypto";
 import { inject, onTestFinished } from "vitest";
-import { createDatabase, databaseName, siblingUrl } from "../../dev/databases";
+import { createDatabase, databaseName } from "../../dev/databases";
 import { devSettings } from "../../dev/settings";
 import { easternInstant } from "../../server/clock";
 import { buildApi } from "../../server/http/buildApi";
 import { deliverWaiting } from "../../server/messages/deliver";
 import { openServices } from "../../server/openServices";
+import { newDatabaseUrl } from "./testDatabases";
 
 export const STAFF = { actor: "tester", reason: "A test" };
 
 /** The address of a new, migrated database. */
 export async function freshDatabase() {
     const templateUrl = inject("templateUrl");
-    const template = databaseName(templateUrl);
-    const url = siblingUrl(templateUrl, `${template}_${randomBytes(4).toString("hex")}`);
-    await createDatabase(url, template);
+    const url = newDatabaseUrl(templateUrl);
+    await createDatabase(url, databaseName(templateUrl));
     return url;
 }
 

@@ -1,0 +1,75 @@
+// Invented prices, so that days can be closed without a NAV file.
+
+import { createHash } from "node:crypto";
+import Big from "big.js";
+import { nextBusinessDay, previousBusinessDay } from "../rules/calendar";
+import { type Day } from "../rules/days";
+import { type Nav, sum } from "../rules/money";
+import { loadClosures } from "../server/calendar/calendar";
+import { tradeDateAt } from "../server/calendar/cutoff";
+import { closeThrough } from "../server/close/closeDays";
+import { listDistributions } from "../server/funds/distributions";
+import { listFunds } from "../server/funds/funds";
+import { loadNavs, type NavEntry } from "../server/funds/navs";
+import { type StaffAction } from "../server/messages/staffActions";
+import { markCollected } from "../server/payments/bankFiles";
+import { writeBankFile } from "../server/payments/writeBankFile";
+import { type Services } from "../server/services";
+import { SAMPLE_FUNDS } from "./sample/funds";
+
+export const DEV_STAFF: StaffAction = { actor: "dev", reason: "Sample data" };
+
+const FIRST_NAV = "10.00";
+const CASH_RETURN_A_DAY = 0.00014;
+const MARKET_RETURN_A_DAY = 0.00034;
+const MARKET_SWING = 0.007;
+const FUND_SWING = 0.003;
+
+/** Between −1 and 1, and always the same for the same seed. */
+function noise(seed: string): number {
+    return createHash("sha256").update(seed).digest().readInt32BE() / 2 ** 31;
+}
+
+function nextNav(ticker: string, day: Day, before: Nav, paidOut: Big): Nav {
+    const marketShare =
+        SAMPLE_FUNDS.find(({ details }) => details.ticker === ticker)?.marketShare ?? 1;
+    const move = MARKET_RETURN_A_DAY + MARKET_SWING * noise(day) + FUND_SWING * noise(ticker + day);
+    return new Big(before)
+        .times(1 + CASH_RETURN_A_DAY + marketShare * move)
+        .minus(paidOut)
+        .toFixed(4);
+}
+
+async function makeUpNavs(
+    services: Services,
+    through: Day,
+    closures: ReadonlySet<Day>,
+): Promise<NavEntry[]> {
+    const payouts = new Map(
+        (await listDistributions(services)).map((each) => [
+            each.ticker + each.exDate,
+            [each.income, each.shortGain, each.longGain],
+        ]),
+    );
+    const entries: NavEntry[] = [];
+    for (const { ticker, nav: lastNav, navDate } of await listFunds(services)) {
+        let nav = lastNav ?? FIRST_NAV;
+        let day = navDate ? nextBusinessDay(navDate, closures) : through;
+        for (; day <= through; day = nextBusinessDay(day, closures)) {
+            nav = nextNav(ticker, day, nav, sum(payouts.get(ticker + day) ?? []));
+            entries.push({ place: ticker, ticker, day, nav: new Big(nav).toFixed(2) });
+        }
+    }
+    return entries;
+}
+
+/** A clerk's evening for every day whose cutoff has passed: NAVs, the close and the bank file. */
+export async function closeWithMadeUpNavs(services: Services): Promise<void> {
+    const closures = await loadClosures(services);
+    const through = previousBusinessDay(tradeDateAt(services.clock.now(), closures), closures);
+    const entries = await makeUpNavs(services, through, closures);
+    await loadNavs(services, { entries, acceptMoves: true }, DEV_STAFF);
+    await closeThrough(services, through, DEV_STAFF);
+    const file = await writeBankFile(services, DEV_STAFF);
+    if (file) await markCollected(services, file, DEV_STAFF);
+}
