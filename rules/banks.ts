@@ -6,6 +6,9 @@ import { type Checked, invalid, valid } from "./refusal";
 /** Tries at naming the two small deposits. */
 export const VERIFICATION_TRIES = 3;
 
+/** An opening purchase waits this long for its bank to be verified, and is then reversed. */
+export const DAYS_TO_VERIFY = 10;
+
 const CHECK_DIGIT_WEIGHTS = [3, 7, 1, 3, 7, 1, 3, 7, 1];
 
 export function checkRoutingNumber(text: string): Checked<string> {

@@ -1,11 +1,10 @@
 import { sql } from "kysely";
+import { DAYS_TO_VERIFY } from "../../rules/banks";
 import { DAY_MS } from "../../rules/days";
 import { reversePurchase } from "../corrections/reversePurchase";
 import { inTransaction } from "../db/transaction";
 import { lockOwners } from "../ledger/locks";
 import { type Services } from "../services";
-
-const DAYS_TO_VERIFY = 10;
 
 async function unfundedPurchases(services: Services): Promise<{ id: string; userId: string }[]> {
     const placedBy = new Date(services.clock.now().getTime() - DAYS_TO_VERIFY * DAY_MS);
