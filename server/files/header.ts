@@ -1,8 +1,7 @@
 // Finding a table's header: which separator the file uses, and which row names the columns.
 
-import { pipeline } from "node:stream";
-import { CsvError, type Info, parse } from "csv-parse";
 import { placeIn, refuseFile } from "./faults";
+import { rowsOf } from "./rows";
 import { type SourceFile } from "./sourceFile";
 
 export interface Column {
@@ -20,37 +19,8 @@ export interface Header<Key extends string> {
     places: Partial<Record<Key, number>>;
 }
 
-export interface FileRow {
-    line: number;
-    cells: string[];
-}
-
 const SEPARATORS = [",", ";", "\t", "|"];
 const ROWS_SEARCHED = 30;
-const LONGEST_ROW = 64 * 1024;
-
-/** Every row that is not blank. Throws csv-parse's error at a quote that never closes. */
-export async function* rowsOf(file: SourceFile, separator: string): AsyncGenerator<FileRow> {
-    const parser = parse({
-        bom: true,
-        delimiter: separator,
-        record_delimiter: ["\r\n", "\n", "\r"],
-        info: true,
-        max_record_size: LONGEST_ROW,
-        relax_column_count: true,
-        relax_quotes: true,
-    });
-    // A read error destroys the parser, and so reaches the loop below.
-    const records: AsyncIterable<{ record: string[]; info: Info }> = pipeline(
-        file.open(),
-        parser,
-        () => undefined,
-    );
-    for await (const { record, info } of records) {
-        const cells = record.map((cell) => cell.trim());
-        if (cells.some((cell) => cell !== "")) yield { line: info.lines, cells };
-    }
-}
 
 export function plainHeading(cell: string): string {
     return cell.toLowerCase().replace(/\((\$|usd)\)|[^a-z0-9]/g, "");
@@ -78,17 +48,12 @@ async function likeliestHeader<Key extends string>(
     let best: Header<Key> | undefined;
     for (const separator of SEPARATORS) {
         let rowsSeen = 0;
-        try {
-            for await (const row of rowsOf(file, separator)) {
-                const places = placesIn(row.cells, columns);
-                if (!best || Object.keys(places).length > Object.keys(best.places).length) {
-                    best = { ...row, separator, places };
-                }
-                if (++rowsSeen === ROWS_SEARCHED) break;
+        for await (const row of rowsOf(file, separator)) {
+            const places = placesIn(row.cells, columns);
+            if (!best || Object.keys(places).length > Object.keys(best.places).length) {
+                best = { ...row, separator, places };
             }
-        } catch (error) {
-            // Quotes look broken under the wrong separator; under the right one, reading says so.
-            if (!(error instanceof CsvError)) throw error;
+            if (++rowsSeen === ROWS_SEARCHED) break;
         }
     }
     return best;

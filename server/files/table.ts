@@ -1,11 +1,11 @@
 // Tables as spreadsheets save them: any common separator, title rows, blank rows, columns in any
 // order. Rows are streamed, so a file's size does not matter.
 
-import { CsvError } from "csv-parse";
 import { type Day } from "../../rules/days";
 import { type Checked, invalid, valid } from "../../rules/refusal";
 import { placeIn, refuseFile } from "./faults";
-import { type Column, findHeader, type Header, rowsOf } from "./header";
+import { type Column, findHeader, type Header } from "./header";
+import { rowsOf } from "./rows";
 import { type SourceFile } from "./sourceFile";
 import { checkWrittenDay } from "./writtenDays";
 import { numberChecker } from "./writtenNumbers";
@@ -82,22 +82,16 @@ export async function* readTable<Key extends string, Value>(
 ): AsyncGenerator<Checked<Value>> {
     const header = await findHeader(file, format.columns);
     const readRow = rowReader(file, format, header);
-    let lastLine = header.line;
-    try {
-        for await (const { line, cells } of rowsOf(file, header.separator)) {
-            const repeatsHeader = header.cells.every((heading, place) => heading === cells[place]);
-            if (line <= header.line || repeatsHeader) continue;
-            lastLine = line;
-            try {
-                yield valid(readRow(line, cells));
-            } catch (error) {
-                if (!(error instanceof RowFault)) throw error;
-                yield invalid(`${placeIn(file, line)}: ${error.message}`);
-            }
+    for await (const { line, cells, isBroken } of rowsOf(file, header.separator)) {
+        const repeatsHeader = header.cells.every((heading, place) => heading === cells[place]);
+        if (line <= header.line || repeatsHeader) continue;
+        try {
+            if (isBroken) reject("A quotation mark is never closed.");
+            yield valid(readRow(line, cells));
+        } catch (error) {
+            if (!(error instanceof RowFault)) throw error;
+            yield invalid(`${placeIn(file, line)}: ${error.message}`);
         }
-    } catch (error) {
-        if (!(error instanceof CsvError)) throw error;
-        yield invalid(`${placeIn(file, lastLine + 1)} or later: A quotation mark is never closed.`);
     }
 }
 

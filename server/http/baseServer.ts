@@ -1,4 +1,4 @@
-import { fastify, type FastifyBaseLogger, type FastifyInstance } from "fastify";
+import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from "fastify";
 import { LIMITS } from "../../rules/limits";
 import { type Services } from "../services";
 import { type Settings } from "../settings";
@@ -9,7 +9,7 @@ const REQUEST_TIMEOUT_MS = 120_000;
 export function baseServer(services: Services, settings: Settings): FastifyInstance {
     const server = fastify({
         loggerInstance: services.log as FastifyBaseLogger,
-        disableRequestLogging: true,
+        logController: new LogController({ disableRequestLogging: true }),
         bodyLimit: LIMITS.requestBytes,
         requestTimeout: REQUEST_TIMEOUT_MS,
         trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
