@@ -1,25 +1,29 @@
-import { sql } from "kysely";
+import { type RawBuilder, sql } from "kysely";
+import { DISPUTE_ITEM } from "../alerts/dispute";
 import { type Services } from "../services";
 
 /** How much waits for a person. */
 export interface Workload {
     holds: number;
     approvals: number;
-    items: number;
+    bankItems: number;
+    disputes: number;
     unsent: number;
 }
 
+function count(rows: RawBuilder<unknown>): RawBuilder<number> {
+    return sql`(select count(*)::int from ${rows})`;
+}
+
 export function countWorkload(services: Services): Promise<Workload> {
+    const openItems = sql`staff_items where resolved_at is null`;
     return services.db
         .selectNoFrom([
-            sql<number>`(select count(*)::int from orders where status = 'held')`.as("holds"),
-            sql<number>`(select count(*)::int from approvals where status = 'waiting')`.as(
-                "approvals",
-            ),
-            sql<number>`(select count(*)::int from staff_items where resolved_at is null)`.as(
-                "items",
-            ),
-            sql<number>`(select count(*)::int from outbox where attempts > 0)`.as("unsent"),
+            count(sql`orders where status = 'held'`).as("holds"),
+            count(sql`approvals where status = 'waiting'`).as("approvals"),
+            count(sql`${openItems} and kind <> ${DISPUTE_ITEM}`).as("bankItems"),
+            count(sql`${openItems} and kind = ${DISPUTE_ITEM}`).as("disputes"),
+            count(sql`outbox where attempts > 0`).as("unsent"),
         ])
         .executeTakeFirstOrThrow();
 }

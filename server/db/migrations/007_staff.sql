@@ -38,7 +38,6 @@ create table approvals (
     request jsonb not null,
     summary text not null,
     reason text not null,
-    user_id uuid references users,
     asked_by uuid not null references staff,
     asked_at timestamptz not null,
     status approval_status not null default 'waiting',
@@ -47,6 +46,11 @@ create table approvals (
     check (status <> 'approved' or decided_by <> asked_by)
 );
 create unique index on approvals (subject) where status = 'waiting';
+
+-- Forms already acted on, where acting twice would charge twice.
+create table sent_forms (
+    fingerprint bytea primary key
+);
 
 create type run_kind as enum ('preview', 'close', 'proof');
 
@@ -57,6 +61,11 @@ create table runs (
     through date,
     started_by uuid not null references staff,
     started_at timestamptz not null,
+    -- The PostgreSQL process that holds its lock while it runs.
+    lease_id integer not null,
     progress jsonb,
     outcome jsonb
 );
+
+-- Lets the console total a past day's orders, at almost no cost to placing one.
+create index on orders using brin (trade_date) with (autosummarize = on);

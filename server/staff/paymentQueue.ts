@@ -1,0 +1,45 @@
+// The payments not yet sent: what the next bank file would take, and why the rest would stay.
+
+import { sql } from "kysely";
+import { nextBankDay } from "../../rules/calendar";
+import { type Dollars } from "../../rules/money";
+import { today } from "../clock";
+import { clearingDays } from "../payments/clearing";
+import { type Services } from "../services";
+
+export interface QueuedPayments {
+    state: "ready" | "later" | "disputed" | "unverified" | "uncleared";
+    count: number;
+    debits: Dollars;
+    credits: Dollars;
+}
+
+export async function paymentQueue(services: Services): Promise<QueuedPayments[]> {
+    const payees = await sql<{ userId: string }>`
+        select distinct user_id from payments
+        where status = 'due' and direction = 'credit' and order_id is not null
+    `.execute(services.db);
+    const uncleared = await clearingDays(
+        services,
+        payees.rows.map(({ userId }) => userId),
+    );
+
+    // The amounts of verification deposits are a secret, so they are counted but not totalled.
+    const { rows } = await sql<QueuedPayments>`
+        select case
+                when disputed_at is not null then 'disputed'
+                when not verified and purpose <> 'verification' then 'unverified'
+                when order_id = any(${[...uncleared.keys()]}) then 'uncleared'
+                when due_on > ${nextBankDay(today(services.clock))} then 'later'
+                else 'ready'
+            end as state,
+            count(*)::int as count,
+            coalesce(sum(amount) filter (where direction = 'debit' and purpose <> 'verification'), 0) as debits,
+            coalesce(sum(amount) filter (where direction = 'credit' and purpose <> 'verification'), 0) as credits
+        from payments
+        join users on users.id = payments.user_id
+        join bank_links on bank_links.id = bank_link_id
+        where status = 'due' group by 1 order by 1
+    `.execute(services.db);
+    return rows;
+}
