@@ -1,0 +1,122 @@
+import { statSync } from "node:fs";
+import { access, constants, rename, writeFile } from "node:fs/promises";
+import { dirname } from "node:path";
+import { type Command, InvalidArgumentError } from "commander";
+import { formatDollars } from "../../rules/format";
+import { inTransaction } from "../../server/db/transaction";
+import { type SourceFile } from "../../server/files/sourceFile";
+import {
+    type BankFile,
+    bankFileText,
+    findBankFile,
+    listBankFiles,
+    markCollected,
+} from "../../server/payments/bankFiles";
+import { readReturns } from "../../server/payments/returns";
+import { writeBankFile } from "../../server/payments/writeBankFile";
+import { refuse } from "../../server/refusals";
+import { NOTICE_OUTCOMES } from "../wording";
+import { type Ops } from "./ops";
+import { asFile, by, type Reasoned, reasonOption } from "./options";
+import { type TableRow } from "./terminal";
+
+interface SaveOptions extends Reasoned {
+    out: string;
+}
+
+const OWNER_ONLY = 0o600;
+
+function asFileNo(text: string): number {
+    if (/^\d{1,9}$/.test(text)) return Number(text);
+    throw new InvalidArgumentError("Give a number that `bank-file list` shows.");
+}
+
+function bankFileRow(file: BankFile): TableRow {
+    return {
+        File: String(file.fileNo),
+        Written: file.writtenOn,
+        Effective: file.effectiveOn,
+        Entries: file.entryCount,
+        Debits: formatDollars(file.debitTotal),
+        Credits: formatDollars(file.creditTotal),
+    };
+}
+
+/** What is already there may be a file that the bank has not had yet. */
+async function requireFreePath(path: string): Promise<void> {
+    await access(dirname(path), constants.W_OK);
+    const existing = statSync(path, { throwIfNoEntry: false });
+    if (existing && (existing.size > 0 || !existing.isFile())) {
+        refuse({
+            code: "file_exists",
+            message: `${path} already exists. Give the new file another name.`,
+        });
+    }
+}
+
+/** The file gets its name only once it is whole, so half of one never reaches the bank. */
+async function saveBankFile(ops: Ops, file: BankFile, options: SaveOptions): Promise<void> {
+    const services = await ops.open();
+    const unfinished = `${options.out}.part`;
+    await writeFile(unfinished, bankFileText(services, file), { mode: OWNER_ONLY, flush: true });
+    await rename(unfinished, options.out);
+    await markCollected(services, file, by(options));
+    ops.table([bankFileRow(file)]);
+    ops.say(`Saved as ${options.out}.`);
+}
+
+async function writeDuePayments(ops: Ops, options: SaveOptions): Promise<void> {
+    const file = await inTransaction(await ops.open(), async (tx) => {
+        const written = await writeBankFile(tx, by(options), ops.progress);
+        if (written) await requireFreePath(options.out);
+        return written;
+    });
+    if (file) await saveBankFile(ops, file, options);
+    else ops.say("No payments are due, so no file was written.");
+}
+
+export function addBankCommands(program: Command, ops: Ops): void {
+    const bankFile = program
+        .command("bank-file")
+        .description("write ACH files and read the bank’s returns");
+
+    bankFile
+        .command("write")
+        .description("one NACHA file of every payment that is due")
+        .requiredOption("--out <file>", "where to save it")
+        .addOption(reasonOption("Daily bank file"))
+        .action((options: SaveOptions) => writeDuePayments(ops, options));
+
+    bankFile
+        .command("list")
+        .description("the newest files")
+        .action(async () => {
+            const files = await listBankFiles(await ops.open());
+            ops.table(files.map(bankFileRow), "No bank file has been written yet.");
+        });
+
+    bankFile
+        .command("again")
+        .description("save a file again, byte for byte")
+        .argument("<number>", "its number in the list", asFileNo)
+        .requiredOption("--out <file>", "where to save it")
+        .addOption(reasonOption("Another copy"))
+        .action(async (fileNo: number, options: SaveOptions) => {
+            await requireFreePath(options.out);
+            await saveBankFile(ops, await findBankFile(await ops.open(), fileNo), options);
+        });
+
+    bankFile
+        .command("returns")
+        .description("read returns and notices of change; a second reading changes nothing")
+        .argument("<file>", "a NACHA file from the bank", asFile)
+        .addOption(reasonOption("Returns from the bank"))
+        .action(async (file: SourceFile, options: Reasoned) => {
+            const notices = await readReturns(await ops.open(), file, by(options));
+            const rows = notices.map(({ outcome, detail }) => ({
+                Outcome: NOTICE_OUTCOMES[outcome],
+                Notice: detail,
+            }));
+            ops.table(rows, "The file holds no returns or notices of change.");
+        });
+}
