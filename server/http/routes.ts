@@ -5,6 +5,8 @@ import { historyRoutes } from "../history/routes";
 import { holdingRoutes } from "../holdings/routes";
 import { fundRoutes } from "../funds/routes";
 import { accessRoutes } from "../access/routes";
+import { alertRoutes } from "../alerts/routes";
+import { bankRoutes } from "../banks/routes";
 import { deviceRoutes } from "../devices/routes";
 import { profileRoutes } from "../profile/routes";
 import { accountRoutes } from "../accounts/routes";
@@ -22,6 +24,8 @@ export function mountRoutes(api: Api, services: Services): void {
     accessRoutes(api, services);
     deviceRoutes(api, services);
     profileRoutes(api, services);
+    bankRoutes(api, services);
+    alertRoutes(api, services);
     fundRoutes(api, services);
     calendarRoutes(api, services);
     accountRoutes(api, services);
