@@ -1,0 +1,60 @@
+import { Landmark } from "lucide-react";
+import { type ReactElement } from "react";
+import { formatCount } from "../../../rules/format";
+import { type ReadNotice } from "../../../server/payments/returns";
+import { NOTICE_OUTCOMES } from "../../wording";
+import Button from "../components/Button";
+import Card from "../components/Card";
+import Empty from "../components/Empty";
+import Page from "../components/Page";
+import Pill from "../components/Pill";
+import Table from "../components/Table";
+import { type Tone } from "../components/tones";
+
+const TONES: Partial<Record<ReadNotice["outcome"], Tone>> = {
+    reversed: "indigo",
+    already_read: "plain",
+};
+
+interface ReturnsPageProps {
+    fileName: string;
+    notices: ReadNotice[];
+}
+
+export default function ReturnsPage({ fileName, notices }: ReturnsPageProps): ReactElement {
+    return (
+        <Page section="Bank files" backTo="/bank-files" title="Returns read">
+            <Card title={formatCount(notices.length, "notice")} note={fileName}>
+                <Table
+                    items={notices}
+                    whenEmpty={
+                        <Empty
+                            icon={Landmark}
+                            title="Nothing came back"
+                            note="The file holds no returns or notices of change."
+                        />
+                    }
+                    columns={[
+                        {
+                            title: "Notice",
+                            kind: "prose",
+                            cell: ({ detail }) => <span className="sentence">{detail}</span>,
+                        },
+                        {
+                            title: "Outcome",
+                            kind: "prose",
+                            cell: ({ outcome }) => (
+                                <Pill tone={TONES[outcome] ?? "amber"}>
+                                    {NOTICE_OUTCOMES[outcome]}
+                                </Pill>
+                            ),
+                        },
+                    ]}
+                />
+                <div className="buttons">
+                    <Button href="/bank-files">Done</Button>
+                </div>
+            </Card>
+        </Page>
+    );
+}

@@ -1,0 +1,19 @@
+import { type ReactElement } from "react";
+import { type Tone } from "./tones";
+
+interface FiguresProps {
+    figures: { label: string; value: string | number; tone?: Tone }[];
+}
+
+export default function Figures({ figures }: FiguresProps): ReactElement {
+    return (
+        <dl className="figures">
+            {figures.map(({ label, value, tone = "plain" }) => (
+                <div key={label} className={tone}>
+                    <dt>{label}</dt>
+                    <dd>{value.toLocaleString("en-US")}</dd>
+                </div>
+            ))}
+        </dl>
+    );
+}

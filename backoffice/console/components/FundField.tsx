@@ -1,0 +1,19 @@
+import { type ReactElement } from "react";
+import Field from "./Field";
+
+interface FundFieldProps {
+    funds: { ticker: string; name: string }[];
+    /** The first choice, which picks no fund. */
+    blank?: string;
+}
+
+export default function FundField({
+    funds,
+    blank = "Choose a fund",
+}: FundFieldProps): ReactElement {
+    const choices = funds.map(({ ticker, name }): [string, string] => [
+        ticker,
+        `${name} (${ticker})`,
+    ]);
+    return <Field name="ticker" label="Fund" choices={[["", blank], ...choices]} />;
+}

@@ -1,0 +1,63 @@
+import { type ReactElement } from "react";
+import { type Fund } from "../../../contract/funds";
+import Banner from "../components/Banner";
+import Button from "../components/Button";
+import Card from "../components/Card";
+import Field from "../components/Field";
+import FileForm from "../components/FileForm";
+import Form from "../components/Form";
+import FundField from "../components/FundField";
+import Page from "../components/Page";
+
+interface DeclarePageProps {
+    funds: Fund[];
+}
+
+export default function DeclarePage({ funds }: DeclarePageProps): ReactElement {
+    const fromFile = (
+        <Card title="From a file" note="A bad line loads nothing.">
+            <FileForm
+                label="Distribution file"
+                hint="Columns: ticker, ex date and income; pay date, short gain and long gain if there are any."
+                button="Load distributions"
+                funds={funds}
+            />
+        </Card>
+    );
+
+    return (
+        <Page
+            section="Distributions"
+            backTo="/distributions"
+            title="Declare a distribution"
+            side={fromFile}
+        >
+            <Card title="By hand" note="Amounts are dollars a share.">
+                <Form action="declare">
+                    <FundField funds={funds} />
+                    <div className="fields">
+                        <Field name="exDate" label="Ex-date" type="date" />
+                        <Field
+                            name="payDate"
+                            label="Pay date"
+                            type="date"
+                            hint="The ex-date, unless given."
+                        />
+                    </div>
+                    <div className="fields">
+                        <Field name="income" label="Income" inputMode="decimal" />
+                        <Field name="shortGain" label="Short-term gain" inputMode="decimal" />
+                        <Field name="longGain" label="Long-term gain" inputMode="decimal" />
+                    </div>
+                    <Banner tone="amber">
+                        If its ex-date is already closed, it is paid at once and cannot be
+                        withdrawn.
+                    </Banner>
+                    <div className="buttons">
+                        <Button>Declare</Button>
+                    </div>
+                </Form>
+            </Card>
+        </Page>
+    );
+}

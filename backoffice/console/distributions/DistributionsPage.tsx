@@ -1,0 +1,110 @@
+import { Plus, Sprout, Undo2 } from "lucide-react";
+import { type ReactElement } from "react";
+import { type List } from "../../../contract/common";
+import { formatDay } from "../../../rules/format";
+import { type Distribution } from "../../../server/funds/distributions";
+import { formatPerShare } from "../../wording";
+import Button from "../components/Button";
+import Card from "../components/Card";
+import Empty from "../components/Empty";
+import Field from "../components/Field";
+import Lines from "../components/Lines";
+import Page from "../components/Page";
+import Pager from "../components/Pager";
+import Pill from "../components/Pill";
+import ReasonField from "../components/ReasonField";
+import Table from "../components/Table";
+import Task from "../components/Task";
+import { useMayAct } from "../http/visit";
+
+interface DistributionsPageProps {
+    page: List<Distribution>;
+    unpaid: Distribution[];
+}
+
+export default function DistributionsPage({ page, unpaid }: DistributionsPageProps): ReactElement {
+    const mayAct = useMayAct();
+    return (
+        <Page section="Dividends and capital gains" title="Distributions">
+            <Card
+                title="Dollars a share"
+                note="Each is paid by the close of its ex-date."
+                corner={
+                    mayAct && (
+                        <Button look="outline" icon={Plus} href="/distributions/new">
+                            Declare
+                        </Button>
+                    )
+                }
+            >
+                {unpaid.length > 0 && (
+                    <Task
+                        action="withdraw"
+                        icon={Undo2}
+                        title="Withdraw a distribution"
+                        note="Until anyone has been paid it"
+                    >
+                        <Field
+                            name="id"
+                            label="Distribution"
+                            choices={unpaid.map(({ id, fundName, exDate }) => [
+                                id,
+                                `${fundName}, ${formatDay(exDate)}`,
+                            ])}
+                        />
+                        <ReasonField />
+                        <div className="buttons">
+                            <Button look="caution">Withdraw</Button>
+                        </div>
+                    </Task>
+                )}
+                <Table
+                    items={page.items}
+                    whenEmpty={
+                        <Empty
+                            icon={Sprout}
+                            title="No distributions yet"
+                            note="Declare one by hand, or load them from a file."
+                        />
+                    }
+                    columns={[
+                        {
+                            title: "Fund",
+                            kind: "prose",
+                            cell: ({ fundName, ticker }) => (
+                                <Lines first={fundName} second={ticker} />
+                            ),
+                        },
+                        { title: "Ex-date", cell: ({ exDate }) => formatDay(exDate) },
+                        { title: "Pay date", cell: ({ payDate }) => formatDay(payDate) },
+                        {
+                            title: "Income",
+                            kind: "figure",
+                            cell: ({ income }) => formatPerShare(income),
+                        },
+                        {
+                            title: "Short gain",
+                            kind: "figure",
+                            cell: ({ shortGain }) => formatPerShare(shortGain),
+                        },
+                        {
+                            title: "Long gain",
+                            kind: "figure",
+                            cell: ({ longGain }) => formatPerShare(longGain),
+                        },
+                        {
+                            title: "Status",
+                            kind: "control",
+                            cell: ({ paidAt }) => (
+                                <Pill tone={paidAt ? "gain" : "indigo"}>
+                                    {paidAt ? "Paid" : "Declared"}
+                                </Pill>
+                            ),
+                        },
+                    ]}
+                />
+                <Pager next={page.next} />
+            </Card>
+        </Page>
+    );
+}

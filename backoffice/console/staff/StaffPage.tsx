@@ -1,0 +1,61 @@
+import { type ReactElement } from "react";
+import { formatCount } from "../../../rules/format";
+import { type StaffListing } from "../../../server/staff/members";
+import { ROLE_NAMES } from "../../../server/staff/roles";
+import Button from "../components/Button";
+import Card from "../components/Card";
+import Field from "../components/Field";
+import Form from "../components/Form";
+import Lines from "../components/Lines";
+import Moment from "../components/Moment";
+import Page from "../components/Page";
+import Table from "../components/Table";
+import RoleField from "./RoleField";
+import Standing from "./Standing";
+
+interface StaffPageProps {
+    members: StaffListing[];
+}
+
+export default function StaffPage({ members }: StaffPageProps): ReactElement {
+    const newLogin = (
+        <Card title="Add someone" note="You get a link for them to set up their login.">
+            <Form action="add">
+                <Field name="name" label="Full name" />
+                <Field name="loginId" label="Login" autoCapitalize="none" />
+                <RoleField initial="viewer" />
+                <Button>Add to the staff</Button>
+            </Form>
+        </Card>
+    );
+
+    return (
+        <Page section="Who may sign in" title="Staff" side={newLogin}>
+            <Card title={formatCount(members.length, "login")}>
+                <Table
+                    items={members}
+                    columns={[
+                        {
+                            title: "Name",
+                            kind: "prose",
+                            cell: ({ id, name, loginId }) => (
+                                <Lines href={`/staff/${id}`} first={name} second={loginId} />
+                            ),
+                        },
+                        { title: "Role", cell: ({ role }) => ROLE_NAMES[role] },
+                        {
+                            title: "Last sign-in",
+                            cell: ({ signedInAt }) =>
+                                signedInAt ? <Moment at={signedInAt} /> : "Never",
+                        },
+                        {
+                            title: "Status",
+                            kind: "control",
+                            cell: (member) => <Standing member={member} />,
+                        },
+                    ]}
+                />
+            </Card>
+        </Page>
+    );
+}
