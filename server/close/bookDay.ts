@@ -47,8 +47,8 @@ export async function bookDay(
     };
 
     async function bookOwners(tx: Services, userIds: string[]): Promise<void> {
-        const { dividendsPaid, corrected } = await priceOwners(tx, userIds, day);
-        const ordersSettled = await settleOwners(tx, userIds, day);
+        const { filled, dividendsPaid, corrected } = await priceOwners(tx, userIds, day);
+        const ordersSettled = await settleOwners(tx, userIds, day, filled);
         await requireProof(tx, userIds, day);
         summary.dividendsPaid += dividendsPaid;
         summary.ordersSettled += ordersSettled;

@@ -17,6 +17,7 @@ import { type Progress } from "../db/batches";
 import { lastClosedDay } from "../ledger/closedDays";
 import { lockAllBooksIfInTransaction } from "../ledger/locks";
 import { type StaffAction, recordStaffAction } from "../messages/staffActions";
+import { reverseUnfundedPurchases } from "../payments/unfunded";
 import { runDuePlans } from "../plans/runPlans";
 import { refuse } from "../refusals";
 import { type Services } from "../services";
@@ -32,7 +33,10 @@ export interface CloseSummary {
     waiting: MissingNav[];
 }
 
-/** The first day later than `after` with an order, a distribution or a plan to see to. */
+/**
+ * The first day later than `after` with an order, a distribution or a plan to see to. The very
+ * first close also stops on the day of an import, since statements start from the first closed day.
+ */
 async function nextDayWithWork(
     services: Services,
     closures: Closures,
@@ -45,7 +49,9 @@ async function nextDayWithWork(
                 where status in ('submitted', 'priced') and trade_date >= ${from}),
             (select min(ex_date) from distributions where paid_at is null and ex_date >= ${from}),
             (select greatest(next_date, ${from}) from plans
-                where status = 'active' order by next_date limit 1)
+                where status = 'active' order by next_date limit 1),
+            (select min(opened_on) from positions
+                where opened_on >= ${from} and not exists (select from closed_days))
         ) as day
     `.execute(services.db);
     const day = rows[0]?.day;
@@ -77,12 +83,13 @@ export async function closeThrough(
     const days: DaySummary[] = [];
     let day = await nextDayWithWork(services, closures);
     while (day && day <= lastDay) {
-        await runDuePlans(services, day, onProgress);
+        await runDuePlans(services, day, onProgress, chunkSize);
         days.push(await bookDay(services, day, { onProgress, chunkSize }));
         if (day < lastDay) await markClosed(services, day);
         day = await nextDayWithWork(services, closures, day);
     }
     await markClosed(services, lastDay);
+    await reverseUnfundedPurchases(services);
 
     return {
         lastClosed: await lastClosedDay(services),

@@ -13,11 +13,24 @@ import { type CorrectionSummary } from "../corrections/summary";
 import { squareCash } from "../ledger/cash";
 import { isClosedDay } from "../ledger/closedDays";
 import { announceDividends, dividendsOwed } from "../ledger/dividends";
-import { type LedgerOrder, lockOrders, recordOutcomes } from "../ledger/orders";
+import {
+    type FilledOrder,
+    type LedgerOrder,
+    lockOrders,
+    outcomesOf,
+    rejectUnfilled,
+} from "../ledger/orders";
 import { type Position, holdingOf, openPositions, positionKey } from "../ledger/positions";
 import { postEntries } from "../ledger/post";
 import { type Prices, loadPrices } from "../ledger/prices";
 import { type Services } from "../services";
+
+interface Pricing {
+    /** For the caller to save, so that an order that settles at once is written only once. */
+    filled: FilledOrder[];
+    dividendsPaid: number;
+    corrected: CorrectionSummary;
+}
 
 interface ReadyWork {
     orders: LedgerOrder[];
@@ -62,11 +75,10 @@ async function postDay(
     positions: readonly Position[],
     orders: readonly LedgerOrder[],
     prices: Prices,
-): Promise<void> {
+): Promise<FilledOrder[]> {
     const openings = positions.map((position) => ({ ...position, from: day }));
     const entries = priceActivity({ ...prices, positions: openings, orders, fees: [] });
     await postEntries(tx, day, positions, entries);
-    await recordOutcomes(tx, orders, entries, prices.navOf);
 
     const dividends = entries.filter((entry) => entry.kind === "dividend");
     const inCash = dividends.filter(isPaidInCash);
@@ -75,6 +87,10 @@ async function postDay(
         inCash.map((entry) => ({ ...holdingOf(entry.positionKey), date: day })),
     );
     await announceDividends(tx, positions, dividends);
+
+    const { filled, unfilled } = outcomesOf(orders, entries);
+    await rejectUnfilled(tx, unfilled, prices.navOf);
+    return filled;
 }
 
 /** The caller holds the owners' locks. */
@@ -82,7 +98,7 @@ export async function priceOwners(
     tx: Services,
     userIds: readonly string[],
     day: Day,
-): Promise<{ dividendsPaid: number; corrected: CorrectionSummary }> {
+): Promise<Pricing> {
     const { orders, earningKeys, prices } = await findReadyWork(tx, userIds, day);
     const positions = await openPositions(tx, [...orders.flatMap(positionsOf), ...earningKeys]);
     const isClosed = await isClosedDay(tx, day);
@@ -94,7 +110,7 @@ export async function priceOwners(
         orders,
     );
 
-    await postDay(
+    const filled = await postDay(
         tx,
         day,
         positions.filter((position) => !late.has(position.key)),
@@ -108,5 +124,5 @@ export async function priceOwners(
         lateOrderIds,
         reason: `${lateOrderIds.length > 0 ? "An order" : "A distribution"} was booked after its date.`,
     });
-    return { dividendsPaid: earningKeys.length, corrected };
+    return { filled, dividendsPaid: earningKeys.length, corrected };
 }

@@ -1,5 +1,6 @@
 import { type CorrectionSummary } from "../corrections/summary";
 import { lockOwners } from "../ledger/locks";
+import { saveFills } from "../ledger/orders";
 import { type Services } from "../services";
 import { priceOwners } from "./priceOwners";
 
@@ -17,6 +18,7 @@ export async function priceReleasedOrder(
         .where("id", "=", orderId)
         .executeTakeFirstOrThrow();
     await lockOwners(tx, [userId]);
-    const { corrected } = await priceOwners(tx, [userId], tradeDate);
+    const { filled, corrected } = await priceOwners(tx, [userId], tradeDate);
+    await saveFills(tx, filled);
     return corrected;
 }

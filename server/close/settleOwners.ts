@@ -4,32 +4,17 @@ import Big from "big.js";
 import { sql } from "kysely";
 import { type Day } from "../../rules/days";
 import { formatDollars, formatNav, formatShares } from "../../rules/format";
-import { type Dollars, type Nav, type Shares } from "../../rules/money";
 import { type OrderType } from "../../rules/terms";
 import { issueConfirmations } from "../documents/confirmations";
 import { type FundNames, loadFundNames } from "../ledger/fundNames";
 import { squareCash } from "../ledger/cash";
+import { type FilledOrder, saveFills } from "../ledger/orders";
 import { recordEvents } from "../messages/events";
 import { type Services } from "../services";
 
-interface SettledOrder {
-    id: string;
-    orderNo: string;
-    userId: string;
-    type: OrderType;
-    accountId: string;
-    fundId: string;
-    toAccountId: string | null;
-    toFundId: string | null;
-    price: Nav;
-    pricedAmount: Dollars;
-    pricedShares: Shares;
-    withheld: Dollars;
-}
-
 const VERBS: Record<OrderType, string> = { buy: "bought", sell: "sold", exchange: "exchanged" };
 
-function settlementNotice(order: SettledOrder, fundName: FundNames): string {
+function settlementNotice(order: FilledOrder, fundName: FundNames): string {
     const shares = `${formatShares(order.pricedShares)} shares of ${fundName(order.fundId)}`;
     const target = order.toFundId ? ` of ${fundName(order.toFundId)}` : "";
     const tax = new Big(order.withheld).gt(0)
@@ -41,22 +26,34 @@ function settlementNotice(order: SettledOrder, fundName: FundNames): string {
     );
 }
 
+/** Those that a release or a restatement priced. */
+async function ordersPricedEarlier(
+    tx: Services,
+    userIds: readonly string[],
+    day: Day,
+): Promise<FilledOrder[]> {
+    const { rows } = await sql<FilledOrder>`
+        select id, order_no, user_id, type, status, account_id, fund_id, to_account_id, to_fund_id,
+            price, priced_amount, priced_shares, withheld
+        from orders where status = 'priced' and trade_date = ${day} and user_id = any(${userIds})
+        order by order_no
+    `.execute(tx.db);
+    return rows;
+}
+
 /** The caller holds the owners' locks. Returns how many orders settled. */
 export async function settleOwners(
     tx: Services,
     userIds: readonly string[],
     day: Day,
+    justFilled: readonly FilledOrder[],
 ): Promise<number> {
-    const { rows: orders } = await sql<SettledOrder>`
-        with settled as (
-            update orders set status = 'settled'
-            where status = 'priced' and trade_date = ${day} and user_id = any(${userIds})
-            returning id, order_no, user_id, type, account_id, fund_id, to_account_id, to_fund_id,
-                price, priced_amount, priced_shares, withheld
-        )
-        select * from settled order by order_no
-    `.execute(tx.db);
+    const orders = [...(await ordersPricedEarlier(tx, userIds, day)), ...justFilled];
     if (orders.length === 0) return 0;
+    await saveFills(
+        tx,
+        orders.map((order) => ({ ...order, status: "settled" })),
+    );
 
     const fundedAccountIds = orders.map((order) => order.toAccountId ?? order.accountId);
     await sql`

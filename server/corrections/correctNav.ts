@@ -34,7 +34,7 @@ interface RightNav {
     nav: Nav;
 }
 
-function checkNav(text: string): Checked<Nav> {
+export function checkNav(text: string): Checked<Nav> {
     const nav = text.trim().replace(/^\$\s*/, "");
     return /^\d{1,6}(\.\d{1,4})?$/.test(nav) && Number(nav) > 0
         ? valid(toNav(nav))

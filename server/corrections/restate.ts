@@ -6,7 +6,7 @@ import { formatDay } from "../../rules/format";
 import { reissueDocuments } from "../documents/reissue";
 import { squareCash } from "../ledger/cash";
 import { announceDividends } from "../ledger/dividends";
-import { recordOutcomes } from "../ledger/orders";
+import { outcomesOf, rejectUnfilled, saveFills } from "../ledger/orders";
 import { type Rebooking, rebook } from "../ledger/rebook";
 import { recordEvents } from "../messages/events";
 import { type Services } from "../services";
@@ -57,12 +57,12 @@ export async function restate(tx: Services, restatement: Restatement): Promise<C
     );
 
     const changedSources = new Set(changed.map((entry) => entry.sourceId));
-    await recordOutcomes(
-        tx,
+    const { filled, unfilled } = outcomesOf(
         orders.filter((order) => order.status === "submitted" || changedSources.has(order.id)),
         replays.flatMap((replay) => replay.replayed),
-        navOf,
     );
+    await saveFills(tx, filled);
+    await rejectUnfilled(tx, unfilled, navOf);
     const cash = await squareCash(tx, changed);
     await tellOwners(tx, rebookings, restatement);
 

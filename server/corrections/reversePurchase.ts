@@ -3,12 +3,11 @@
 
 import { closeUnfundedAccounts } from "../accounts/lifecycle";
 import { lockOwners } from "../ledger/locks";
+import { REJECTED } from "../ledger/orders";
 import { pausePlans } from "../plans/pausePlans";
 import { type Services } from "../services";
 import { restate } from "./restate";
 import { type CorrectionSummary, NOTHING_CORRECTED } from "./summary";
-
-const UNPRICED = { price: null, pricedAmount: null, pricedShares: null, withheld: null };
 
 /**
  * `reason` is a sentence for the owner. Mark a returned debit as such first: one that still
@@ -29,7 +28,7 @@ export async function reversePurchase(
 
     const { numUpdatedRows } = await tx.db
         .updateTable("orders")
-        .set({ status: "rejected", endReason: reason, ...UNPRICED })
+        .set({ ...REJECTED, endReason: reason, price: null })
         .where("id", "=", orderId)
         .where("status", "in", ["priced", "settled"])
         .executeTakeFirstOrThrow();

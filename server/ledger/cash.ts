@@ -43,7 +43,9 @@ function balanceOf(source: CashSource): Balance {
 
 /** Null when staff must settle it by hand. */
 function bankFor({ source, cash, isDifference }: Balance): string | null {
-    return isDifference && (cash.lt(0) || source.isBankRemoved) ? null : source.bankLinkId;
+    const isOverpaid = isDifference && cash.lt(0);
+    const hasLostItsBank = source.isBankRemoved && source.records.length > 0;
+    return isOverpaid || hasLostItsBank ? null : source.bankLinkId;
 }
 
 function paymentFor(

@@ -1,6 +1,16 @@
+import { type BigSource } from "big.js";
+import { type Movement } from "../../rules/basis/book";
 import { totalGains } from "../../rules/basis/gainTotals";
 import { type Day } from "../../rules/days";
-import { type Dollars, type Nav, type Shares, least, toShares, valueOf } from "../../rules/money";
+import {
+    type Dollars,
+    type Nav,
+    type Shares,
+    least,
+    sum,
+    toShares,
+    valueOf,
+} from "../../rules/money";
 import { type Services } from "../services";
 import { loadLots } from "./lots";
 import { type Holding, findPositions } from "./positions";
@@ -12,6 +22,11 @@ interface ProposedSale extends Holding {
     day: Day;
 }
 
+function saleOf({ shares, nav, day }: ProposedSale, held: BigSource): Movement {
+    const sold = least(shares, held).neg();
+    return { id: "estimate", date: day, shares: toShares(sold), amount: valueOf(sold, nav) };
+}
+
 /** What the sale would realise as the books stand, after wash sales. Null in an IRA. */
 export async function estimateGain(
     services: Services,
@@ -20,12 +35,12 @@ export async function estimateGain(
     const [position] = await findPositions(services, [proposed]);
     if (!position?.isTaxable) return null;
 
-    const { day, nav } = proposed;
-    const shares = toShares(least(proposed.shares, position.shares).neg());
-    const sale = [{ id: "estimate", date: day, shares, amount: valueOf(shares, nav) }];
-    const lots = await loadLots(services, day, [
-        { positionId: position.id, shares: sharesReached(position, day, sale) },
+    const reach = sharesReached(position, proposed.day, [saleOf(proposed, position.shares)]);
+    const lots = await loadLots(services, proposed.day, [
+        { positionId: position.id, shares: reach },
     ]);
-    const totals = totalGains(bookAfter(bookOf(position, lots), position, sale).gains);
+    // Nothing is locked, so a close may have taken shares since the position was read.
+    const sale = saleOf(proposed, least(position.shares, sum(lots.map((lot) => lot.shares))));
+    const totals = totalGains(bookAfter(bookOf(position, lots), position, [sale]).gains);
     return { short: totals.shortTerm, long: totals.longTerm };
 }

@@ -3,7 +3,7 @@
 import Big from "big.js";
 import { type RawBuilder, sql } from "kysely";
 import { keyBy } from "../../rules/collections";
-import { toDollars, toShares } from "../../rules/money";
+import { type Dollars, type Nav, type Shares, toDollars, toShares } from "../../rules/money";
 import { type DatedOrder, type NavLookup } from "../../rules/pricing/activity";
 import { type Entry } from "../../rules/pricing/entry";
 import { type OrderStatus } from "../../rules/terms";
@@ -15,11 +15,36 @@ import { type Holding, positionKey } from "./positions";
 
 const NO_SHARES_LEFT = "There were no shares left to sell.";
 
+export const REJECTED = {
+    status: "rejected",
+    pricedAmount: null,
+    pricedShares: null,
+    withheld: null,
+} as const;
+
 export interface LedgerOrder extends DatedOrder, Holding {
     userId: string;
     status: OrderStatus;
     toAccountId: string | null;
     toFundId: string | null;
+}
+
+export interface FilledOrder extends Pick<
+    LedgerOrder,
+    | "id"
+    | "orderNo"
+    | "userId"
+    | "type"
+    | "status"
+    | "accountId"
+    | "fundId"
+    | "toAccountId"
+    | "toFundId"
+> {
+    price: Nav;
+    pricedAmount: Dollars;
+    pricedShares: Shares;
+    withheld: Dollars;
 }
 
 /** Locks the rows, so an order is either cancelled before this or priced before a cancel sees it. */
@@ -36,8 +61,60 @@ export async function lockOrders(tx: Services, where: RawBuilder<boolean>): Prom
     });
 }
 
-async function announceRejections(tx: Services, orders: readonly LedgerOrder[]): Promise<void> {
-    if (orders.length === 0) return;
+/** What each order came to, if anything. An exchange shows its selling leg. */
+export function outcomesOf(
+    orders: readonly LedgerOrder[],
+    entries: readonly Entry[],
+): { filled: FilledOrder[]; unfilled: LedgerOrder[] } {
+    const shownLegs = entries.filter((entry) => entry.kind !== "exchange_in");
+    const legOf = keyBy(shownLegs, (entry) => entry.sourceId);
+    const filled = orders.flatMap((order): FilledOrder | [] => {
+        const leg = legOf.get(order.id);
+        if (!leg) return [];
+        return {
+            ...order,
+            status: order.status === "settled" ? "settled" : "priced",
+            price: leg.price,
+            pricedAmount: toDollars(new Big(leg.amount).abs()),
+            pricedShares: toShares(new Big(leg.shares).abs()),
+            withheld: leg.withheld,
+        };
+    });
+    return { filled, unfilled: orders.filter((order) => !legOf.has(order.id)) };
+}
+
+export async function saveFills(tx: Services, orders: readonly FilledOrder[]): Promise<void> {
+    const rows = orders.map(({ id, status, price, pricedAmount, pricedShares, withheld }) => ({
+        id,
+        status,
+        price,
+        pricedAmount,
+        pricedShares,
+        withheld,
+        endReason: null,
+    }));
+    await updateMany(tx.db, "orders", rows);
+}
+
+/**
+ * A sale that found no shares is rejected but keeps its price, so that it stays in every replay
+ * and is filled if a correction brings the shares back.
+ */
+export async function rejectUnfilled(
+    tx: Services,
+    orders: readonly LedgerOrder[],
+    navOf: NavLookup,
+): Promise<void> {
+    await updateMany(
+        tx.db,
+        "orders",
+        orders.map(({ id, fundId, tradeDate }) => ({
+            ...REJECTED,
+            id,
+            endReason: NO_SHARES_LEFT,
+            price: navOf(fundId, tradeDate),
+        })),
+    );
     await recordEvents(
         tx,
         orders.map(({ userId, orderNo }) => ({
@@ -49,37 +126,5 @@ async function announceRejections(tx: Services, orders: readonly LedgerOrder[]):
     await closeUnfundedAccounts(
         tx,
         orders.flatMap((order) => order.toAccountId ?? []),
-    );
-}
-
-/**
- * Writes what each order came to. A sale that found no shares is rejected but keeps its price, so
- * that it stays in every replay and is filled if a correction brings the shares back.
- */
-export async function recordOutcomes(
-    tx: Services,
-    orders: readonly LedgerOrder[],
-    entries: readonly Entry[],
-    navOf: NavLookup,
-): Promise<void> {
-    const shownLegs = entries.filter((entry) => entry.kind !== "exchange_in");
-    const legOf = keyBy(shownLegs, (entry) => entry.sourceId);
-    const rows = orders.map((order) => {
-        const leg = legOf.get(order.id);
-        const filledStatus: OrderStatus = order.status === "settled" ? "settled" : "priced";
-        return {
-            id: order.id,
-            status: leg ? filledStatus : ("rejected" as const),
-            endReason: leg ? null : NO_SHARES_LEFT,
-            price: navOf(order.fundId, order.tradeDate),
-            pricedAmount: leg ? toDollars(new Big(leg.amount).abs()) : null,
-            pricedShares: leg ? toShares(new Big(leg.shares).abs()) : null,
-            withheld: leg ? leg.withheld : null,
-        };
-    });
-    await updateMany(tx.db, "orders", rows);
-    await announceRejections(
-        tx,
-        orders.filter((order) => !legOf.has(order.id) && order.status !== "rejected"),
     );
 }

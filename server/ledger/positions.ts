@@ -6,7 +6,7 @@ import { type Dollars, type Shares } from "../../rules/money";
 import { type Election } from "../../rules/pricing/elections";
 import { type Entry } from "../../rules/pricing/entry";
 import { type BasisMethod } from "../../rules/terms";
-import { updateMany } from "../db/batches";
+import { insertMany, updateMany } from "../db/batches";
 import { type Services } from "../services";
 
 export interface Holding {
@@ -72,13 +72,19 @@ export async function findPositions(
 
 /** Gives an empty position to each holding that has none. The caller holds the owners' locks. */
 export async function openPositions(tx: Services, keys: Iterable<string>): Promise<Position[]> {
-    const holdings = unique(keys).map(holdingOf);
-    await sql`
-        insert into positions (account_id, fund_id, shares, cost_basis, updated_at)
-        select account_id, fund_id, 0, 0, ${tx.clock.now()} from ${holdingTable(holdings)}
-        on conflict (account_id, fund_id) do nothing
-    `.execute(tx.db);
-    return findPositions(tx, holdings);
+    const wanted = unique(keys);
+    const found = await findPositions(tx, wanted.map(holdingOf));
+    if (found.length === wanted.length) return found;
+
+    const foundKeys = new Set(found.map((position) => position.key));
+    const missing = wanted.filter((key) => !foundKeys.has(key)).map(holdingOf);
+    const empty = { shares: "0", costBasis: "0", updatedAt: tx.clock.now() };
+    await insertMany(
+        tx.db,
+        "positions",
+        missing.map((holding) => ({ ...holding, ...empty })),
+    );
+    return [...found, ...(await findPositions(tx, missing))];
 }
 
 export async function savePositions(

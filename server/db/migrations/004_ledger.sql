@@ -77,9 +77,11 @@ create table transactions (
     created_at timestamptz not null,
     foreign key (account_id, fund_id) references positions (account_id, fund_id)
 );
-create index on transactions (account_id, date, seq);
+-- The included columns let the proof add up a position without visiting its scattered rows.
+create index on transactions (account_id, date, seq) include (fund_id, shares, amount, reverses_id);
 create index on transactions (user_id, date, seq);
 create index on transactions (order_id) where order_id is not null;
+create index on transactions (distribution_id) where distribution_id is not null;
 create unique index on transactions (reverses_id) where reverses_id is not null;
 create trigger only_grows before update or delete or truncate on transactions
     for each statement execute function refuse_change();
@@ -130,7 +132,7 @@ create table lots (
     is_replacement boolean not null default false,
     shares numeric(14, 4) not null check (shares > 0),
     basis numeric(14, 2) not null check (basis >= 0),
-    primary key (position_id, acquired, id)
+    primary key (position_id, acquired, id) include (shares, basis)
 );
 
 create type gain_term as enum ('short', 'long');
