@@ -12,6 +12,11 @@ export function numberChecker(separator: string): (text: string) => Checked<stri
 
     return (text) => {
         const digits = text.replace(/^(\$|usd)\s*|\s*(\$|usd)$/gi, "");
+        if (/^[\d.]+e[+-]?\d+$/i.test(digits)) {
+            return invalid(
+                `“${text}” may have lost digits to scientific notation. Write it in full.`,
+            );
+        }
         const hasPointForm = WITH_POINT.test(digits);
         const hasCommaForm = WITH_COMMA.test(digits);
         if (!hasPointForm && !hasCommaForm) {
