@@ -17,6 +17,7 @@ import type { ChartRange, Performance } from "../../contract/performance";
 import type { Plan } from "../../contract/plans";
 import type { Profile } from "../../contract/profile";
 import { MINUTE_MS } from "../../rules/days";
+import { isOpenOrder } from "../../rules/orders/status";
 import { useApi } from "./apiContext";
 import { type PagedQuery, usePages } from "./usePages";
 
@@ -24,10 +25,6 @@ const WATCH_ORDERS_EVERY_MS = 15_000;
 
 function itemsOf<Item>(list: List<Item>): Item[] {
     return list.items;
-}
-
-function isOpen({ status }: Order): boolean {
-    return status === "submitted" || status === "held" || status === "priced";
 }
 
 function watchWhile(hasOpenOrders: boolean | undefined): number | false {
@@ -163,7 +160,7 @@ export function useOrders(query: OrderQuery = {}): PagedQuery<List<Order>> {
     return usePages(
         ["orders", query],
         (cursor) => api.orders({ ...query, cursor }),
-        ({ items }) => watchWhile(items.some(isOpen)),
+        ({ items }) => watchWhile(items.some(isOpenOrder)),
     );
 }
 
@@ -172,7 +169,7 @@ export function useOrder(orderId: string): UseQueryResult<Order> {
     return useQuery({
         queryKey: ["order", orderId],
         queryFn: () => api.order(orderId),
-        refetchInterval: ({ state }) => watchWhile(state.data && isOpen(state.data)),
+        refetchInterval: ({ state }) => watchWhile(state.data && isOpenOrder(state.data)),
     });
 }
 

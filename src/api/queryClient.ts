@@ -1,4 +1,5 @@
-import { QueryClient } from "@tanstack/react-query";
+import { focusManager, QueryClient } from "@tanstack/react-query";
+import { AppState } from "react-native";
 
 const FRESH_FOR_MS = 5_000;
 
@@ -23,4 +24,15 @@ export function createQueryClient(): QueryClient {
 /** Screens stay mounted behind each other, so coming back to one has to ask for a refresh. */
 export function refreshStale(client: QueryClient): void {
     void client.refetchQueries({ type: "active", stale: true }, { cancelRefetch: false });
+}
+
+/** Refreshes what is on screen each time the app comes to the front. Returns the way to stop. */
+export function refreshWhenReopened(): () => void {
+    const subscription = AppState.addEventListener("change", (state) =>
+        focusManager.setFocused(state !== "background"),
+    );
+    return () => {
+        subscription.remove();
+        focusManager.setFocused(undefined);
+    };
 }

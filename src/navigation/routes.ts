@@ -21,7 +21,7 @@ export type ScreenParams = {
     Plans: { accountId?: string } | undefined;
     Plan: { planId: string };
     PlanForm: { planId?: string; accountId?: string; fundId?: string; kind?: PlanKind } | undefined;
-    Documents: { accountId?: string } | undefined;
+    Documents: { accountId?: string; kind?: string; year?: string } | undefined;
     Settings: undefined;
     Profile: undefined;
     Banks: undefined;
