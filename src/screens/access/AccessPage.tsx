@@ -1,0 +1,86 @@
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import type { ReactElement, ReactNode } from "react";
+import { KeyboardAvoidingView, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Mark from "../../components/brand/Mark";
+import IconButton from "../../components/buttons/IconButton";
+import Scroller from "../../components/layout/Scroller";
+import Wash from "../../components/layout/Wash";
+import AppText from "../../components/text/AppText";
+import { themedStyles } from "../../styles/themedStyles";
+
+interface AccessPageProps {
+    title: string;
+    subtitle: string;
+    /** Given on every page but the first, where the mark is larger instead. */
+    onBack?: () => void;
+    footer?: ReactNode;
+    children: ReactNode;
+}
+
+/** A page from before signing in: the mark on the wash, over one card. */
+export default function AccessPage({
+    title,
+    subtitle,
+    onBack,
+    footer,
+    children,
+}: AccessPageProps): ReactElement {
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    const isTall = useWindowDimensions().height - insets.top >= 740;
+
+    return (
+        <KeyboardAvoidingView role="main" behavior="padding" style={styles.page}>
+            <View style={[styles.underStatusBar, { height: insets.top }]} />
+            <Scroller contentContainerStyle={{ paddingBottom: insets.bottom }}>
+                <Wash height={onBack ? 260 : 330} />
+                <View style={styles.column}>
+                    {onBack && (
+                        <View style={styles.back}>
+                            <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />
+                        </View>
+                    )}
+                    <View style={[styles.heading, isTall && !onBack && styles.lowered]}>
+                        <Mark size={onBack ? 56 : 80} />
+                        <AppText
+                            variant="figure"
+                            heading={1}
+                            align="center"
+                            maxFontSizeMultiplier={1.5}
+                            style={[styles.title, !onBack && styles.name]}
+                        >
+                            {title}
+                        </AppText>
+                        <AppText color="muted" align="center">
+                            {subtitle}
+                        </AppText>
+                    </View>
+                    <View role="form" aria-label={title} style={styles.card}>
+                        {children}
+                    </View>
+                    {footer}
+                </View>
+            </Scroller>
+        </KeyboardAvoidingView>
+    );
+}
+
+const useStyles = themedStyles(({ colors, spacing, radii, shadows }) => ({
+    page: { flex: 1, backgroundColor: colors.page },
+    underStatusBar: { backgroundColor: colors.wash },
+    column: { width: "100%", maxWidth: 440, alignSelf: "center", padding: spacing.gutter },
+    back: { position: "absolute", top: spacing.gutter, left: spacing.s, zIndex: 1 },
+    heading: { alignItems: "center", paddingBottom: spacing.xl },
+    lowered: { paddingTop: 60 },
+    title: { marginTop: spacing.s },
+    name: { fontSize: 32, lineHeight: 38 },
+    card: {
+        gap: spacing.l,
+        marginBottom: spacing.s,
+        padding: spacing.xl,
+        borderRadius: radii.gradient,
+        backgroundColor: colors.card,
+        boxShadow: shadows.raised,
+    },
+}));

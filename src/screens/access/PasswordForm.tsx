@@ -1,0 +1,76 @@
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import type { Challenge } from "../../../contract/access";
+import { MINUTE_MS } from "../../../rules/days";
+import { IDLE_LIMIT_MS } from "../../../rules/signIn";
+import { useWrite } from "../../api/useWrite";
+import Button from "../../components/buttons/Button";
+import Notice from "../../components/feedback/Notice";
+import { enterMovesTo, enterSubmits } from "../../components/fields/enterKey";
+import PasswordField from "../../components/fields/PasswordField";
+import { required, useField } from "../../components/fields/useField";
+import Stack from "../../components/layout/Stack";
+import WriteError from "../../components/status/WriteError";
+import { deviceLabel } from "../../device/deviceLabel";
+import { savedDeviceToken } from "../../session/deviceTrust";
+import { useSession, useSessionStore } from "../../session/sessionContext";
+import type { Ending } from "../../types";
+import LoginIdField from "./LoginIdField";
+import PhoneUnlock from "./PhoneUnlock";
+
+const ENDINGS: Record<Ending, string> = {
+    signedOut: "You’re signed out.",
+    idle: `We signed you out after ${IDLE_LIMIT_MS / MINUTE_MS} minutes without activity.`,
+    revoked: "Your sign-in has ended. Please sign in again.",
+    reconnected: "You’re back online. Sign in to see today’s values.",
+};
+
+const BLANK = { loginId: "", password: "" };
+
+interface PasswordFormProps {
+    onChallenge: (challenge: Challenge, loginId: string) => void;
+    onForgot: () => void;
+}
+
+export default function PasswordForm({ onChallenge, onForgot }: PasswordFormProps): ReactElement {
+    const session = useSession();
+    const { signIn } = useSessionStore();
+    const form = useForm({ defaultValues: BLANK });
+    const loginId = useField(form.control, "loginId", required("Enter your user ID."));
+    const password = useField(form.control, "password", required("Enter your password."));
+    const login = useWrite(
+        async (api, typed: typeof BLANK) =>
+            api.login({
+                ...typed,
+                deviceToken: await savedDeviceToken(typed.loginId),
+                deviceLabel: deviceLabel(),
+            }),
+        {
+            form,
+            onSuccess: (reply, typed) =>
+                "token" in reply ? signIn(reply) : onChallenge(reply, typed.loginId),
+        },
+    );
+    const submit = form.handleSubmit(login.run);
+    const ending = session.status === "signedOut" && !form.formState.isSubmitted && session.ending;
+
+    function handleForgot(): void {
+        login.reset();
+        form.resetField("password");
+        onForgot();
+    }
+
+    return (
+        <>
+            {ending && <Notice>{ENDINGS[ending]}</Notice>}
+            <LoginIdField {...loginId} {...enterMovesTo(form, "password")} />
+            <PasswordField label="Password" {...password} {...enterSubmits(submit)} />
+            <WriteError write={login} />
+            <Stack>
+                <Button label="Sign in" busy={login.isBusy} onPress={submit} />
+                <PhoneUnlock />
+                <Button kind="link" label="Forgot password" onPress={handleForgot} />
+            </Stack>
+        </>
+    );
+}

@@ -1,0 +1,70 @@
+import Landmark from "lucide-react-native/icons/landmark";
+import { type ReactElement, useState } from "react";
+import type { BankLink } from "../../../contract/banks";
+import { formatCount } from "../../../rules/format";
+import Button from "../../components/buttons/Button";
+import StatusPill from "../../components/feedback/StatusPill";
+import Row from "../../components/layout/Row";
+import CardRow from "../../components/rows/CardRow";
+import AppText from "../../components/text/AppText";
+import { bankAccountLine, bankStatus } from "./bankWords";
+import RemoveBankSheet from "./RemoveBankSheet";
+import VerifyBankSheet from "./VerifyBankSheet";
+
+interface BankCardProps {
+    bank: BankLink;
+    banks: BankLink[];
+}
+
+export default function BankCard({ bank, banks }: BankCardProps): ReactElement {
+    const [sheet, setSheet] = useState<"verify" | "remove">();
+    const close = () => setSheet(undefined);
+    const canVerify = !bank.verified && bank.triesLeft > 0;
+
+    return (
+        <CardRow
+            icon={Landmark}
+            title={bank.bankName}
+            subtitle={bankAccountLine(bank)}
+            trailing={
+                <Button
+                    kind="link"
+                    label="Remove"
+                    aria-label={`Remove ${bank.bankName}`}
+                    onPress={() => setSheet("remove")}
+                />
+            }
+        >
+            <Row spread>
+                <StatusPill {...bankStatus(bank)} />
+                {bank.planCount > 0 && (
+                    <AppText variant="label" color="muted">
+                        Used by {formatCount(bank.planCount, "plan")}
+                    </AppText>
+                )}
+            </Row>
+            {!bank.verified && (
+                <AppText variant="label" color="muted">
+                    {canVerify
+                        ? "Two deposits under $1 should reach this account within three business days."
+                        : "The amounts didn’t match. Remove this bank and add it again for new deposits."}
+                </AppText>
+            )}
+            {canVerify && (
+                <Button
+                    kind="outline"
+                    compact
+                    label="Enter the deposits"
+                    onPress={() => setSheet("verify")}
+                />
+            )}
+            <VerifyBankSheet visible={sheet === "verify"} bank={bank} onClose={close} />
+            <RemoveBankSheet
+                visible={sheet === "remove"}
+                bank={bank}
+                banks={banks}
+                onClose={close}
+            />
+        </CardRow>
+    );
+}

@@ -1,0 +1,50 @@
+import Landmark from "lucide-react-native/icons/landmark";
+import Plus from "lucide-react-native/icons/plus";
+import { type ReactElement, useState } from "react";
+import { useBankLinks } from "../../api/queries";
+import { useRefreshAll } from "../../api/useRefreshAll";
+import Button from "../../components/buttons/Button";
+import EmptyCard from "../../components/cards/EmptyCard";
+import InnerPage from "../../components/layout/InnerPage";
+import Stack from "../../components/layout/Stack";
+import QueryState from "../../components/status/QueryState";
+import StaleBanner from "../../components/status/StaleBanner";
+import AddBankSheet from "./AddBankSheet";
+import BankCard from "./BankCard";
+
+export default function BanksScreen(): ReactElement {
+    const query = useBankLinks();
+    const refresh = useRefreshAll();
+    const [isAdding, setIsAdding] = useState(false);
+    const add = { label: "Add a bank", onPress: () => setIsAdding(true) };
+
+    return (
+        <InnerPage
+            title="Banks"
+            subtitle="Where your money comes from and goes"
+            onRefresh={refresh}
+            footer={Boolean(query.data?.length) && <Button icon={Plus} {...add} />}
+        >
+            <StaleBanner query={query} />
+            <QueryState query={query}>
+                {(banks) =>
+                    banks.length === 0 ? (
+                        <EmptyCard
+                            icon={Landmark}
+                            title="No bank yet"
+                            message="Link a bank to pay for purchases and receive money from sales."
+                            action={add}
+                        />
+                    ) : (
+                        <Stack>
+                            {banks.map((bank) => (
+                                <BankCard key={bank.id} bank={bank} banks={banks} />
+                            ))}
+                        </Stack>
+                    )
+                }
+            </QueryState>
+            <AddBankSheet visible={isAdding} onClose={() => setIsAdding(false)} />
+        </InnerPage>
+    );
+}

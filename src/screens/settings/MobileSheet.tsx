@@ -1,0 +1,81 @@
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { checkMobile } from "../../../rules/mobile";
+import { enterSubmits } from "../../components/fields/enterKey";
+import { useField } from "../../components/fields/useField";
+import { useToast } from "../../components/overlays/toastContext";
+import AppText from "../../components/text/AppText";
+import MobileField from "../access/MobileField";
+import ChangeSheet from "./ChangeSheet";
+import { useSensitiveChange } from "./useSensitiveChange";
+
+const BLANK = { mobile: "" };
+
+export type MobileStep = "changeMobile" | "verifyMobile";
+
+interface MobileSheetProps {
+    /** Undefined while the sheet is closed. */
+    step: MobileStep | undefined;
+    onStep: (step: MobileStep | undefined) => void;
+}
+
+/** A code to the old number commits the change, and then a code to the new one verifies it. */
+export default function MobileSheet({ step, onStep }: MobileSheetProps): ReactElement {
+    const toast = useToast();
+    const form = useForm({ defaultValues: BLANK });
+    const mobile = useField(form.control, "mobile", checkMobile);
+    const close = () => onStep(undefined);
+    const change = useSensitiveChange(
+        (api, proof, typed: typeof BLANK) => api.changeProfile({ ...typed, ...proof }),
+        {
+            form,
+            onDone: ({ mobileVerified }) => {
+                form.reset();
+                onStep(mobileVerified ? undefined : "verifyMobile");
+            },
+        },
+    );
+    const verification = useSensitiveChange((api, proof) => api.verifyMobile(proof), {
+        onDone: () => {
+            toast("Mobile number verified.");
+            close();
+        },
+    });
+    const submit = form.handleSubmit(change.askForCode);
+
+    if (step === "verifyMobile") {
+        return (
+            <ChangeSheet
+                visible
+                title="Verify your new number"
+                confirmLabel="Verify number"
+                change={verification}
+                onSubmit={verification.askForCode}
+                onClose={close}
+            >
+                <AppText color="muted">
+                    Your new number is saved. We’ll start sending codes and alerts to it once you
+                    enter a code from it.
+                </AppText>
+            </ChangeSheet>
+        );
+    }
+
+    return (
+        <ChangeSheet
+            visible={step === "changeMobile"}
+            title="Change mobile number"
+            confirmLabel="Save number"
+            change={change}
+            onSubmit={submit}
+            onClose={close}
+        >
+            <MobileField
+                label="New mobile number"
+                hint="We confirm this with a code to your current number. If you no longer have it, call us."
+                {...mobile}
+                {...enterSubmits(submit)}
+            />
+        </ChangeSheet>
+    );
+}
