@@ -12,6 +12,7 @@ export const lightTheme = {
         page: "#F9FAFB",
         card: "#FFFFFF",
         inset: "#F3F4F6",
+        track: "rgba(136, 146, 164, 0.16)",
         wash: "#E6ECFD",
         rule: "#E5E7EB",
         outline: "#8892A4",

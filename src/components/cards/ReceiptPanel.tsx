@@ -43,7 +43,12 @@ const useStyles = themedStyles(({ colors, spacing, radii, shadows }) => ({
         borderRadius: radii.panel,
         backgroundColor: colors.inset,
     },
-    onPage: { backgroundColor: colors.card, boxShadow: shadows.card },
+    onPage: {
+        padding: spacing.l,
+        borderRadius: radii.card,
+        backgroundColor: colors.card,
+        boxShadow: shadows.card,
+    },
     line: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.l },
     value: { flexGrow: 1, textAlign: "right" },
 }));

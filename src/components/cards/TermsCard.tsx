@@ -6,8 +6,8 @@ import Card from "./Card";
 
 interface TermsCardProps {
     terms: ConsentText;
-    /** How the terms are agreed to: a checkbox, or a sentence about the button. */
-    children: ReactNode;
+    /** The checkbox, where the terms are agreed to by one. */
+    children?: ReactNode;
 }
 
 export default function TermsCard({ terms, children }: TermsCardProps): ReactElement {
@@ -21,7 +21,7 @@ export default function TermsCard({ terms, children }: TermsCardProps): ReactEle
                     {paragraph}
                 </AppText>
             ))}
-            <Divider />
+            {children && <Divider />}
             {children}
         </Card>
     );

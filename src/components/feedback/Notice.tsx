@@ -11,6 +11,7 @@ import type { Tone } from "../../theme/theme";
 import { useTheme } from "../../theme/themeContext";
 import { useAnnouncement } from "../../utils/useAnnouncement";
 import Button, { type Action } from "../buttons/Button";
+import { useReveal } from "../layout/useReveal";
 import AppText from "../text/AppText";
 
 const TONE_ICONS: Record<Tone, LucideIcon> = {
@@ -47,10 +48,12 @@ export default function Notice({
     const styles = useStyles();
     const { colors, tints } = useTheme();
     const isError = tone === "loss";
+    const notice = useReveal(isError);
     useAnnouncement(isError ? wordsOf([title, " ", children]) : undefined);
 
     return (
         <View
+            ref={notice}
             role={isError ? "alert" : "status"}
             style={[styles.notice, { backgroundColor: tints[tone] }]}
         >

@@ -41,7 +41,7 @@ const useStyles = themedStyles(({ colors, radii }) => ({
     track: {
         height: 8,
         borderRadius: radii.round,
-        backgroundColor: colors.inset,
+        backgroundColor: colors.track,
         overflow: "hidden",
     },
     fill: { height: "100%", borderRadius: radii.round },

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "../../theme/themeContext";
 import { useAnnouncement } from "../../utils/useAnnouncement";
+import { useReveal } from "../layout/useReveal";
 import AppText from "../text/AppText";
 
 interface FieldMessageProps {
@@ -14,11 +15,12 @@ interface FieldMessageProps {
 /** The line under a field: what is wrong with it, or else its hint. */
 export default function FieldMessage({ id, error, hint }: FieldMessageProps): ReactElement | null {
     const { colors } = useTheme();
+    const message = useReveal(Boolean(error));
     useAnnouncement(error);
 
     if (error) {
         return (
-            <View id={id} role="alert" style={styles.error}>
+            <View ref={message} id={id} role="alert" style={styles.error}>
                 <View style={styles.icon}>
                     <CircleAlert size={14} color={colors.loss} />
                 </View>

@@ -35,7 +35,6 @@ export default function InnerPage({
     const isWide = useIsWide();
     const insets = useSafeAreaInsets();
     const column = usePageColumn(wide ? PAGE_WIDTH : FORM_WIDTH);
-    const isFooterPinned = !isWide || !scroll;
 
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.page}>
@@ -46,7 +45,7 @@ export default function InnerPage({
                     {isWide && actionBar && <ActionBar>{actionBar}</ActionBar>}
                 </BackHeader>
             </View>
-            <PageBody onRefresh={onRefresh} scroll={scroll}>
+            <PageBody onRefresh={onRefresh} scroll={scroll} isSnug={isWide && Boolean(footer)}>
                 <View
                     style={[
                         column,
@@ -55,10 +54,9 @@ export default function InnerPage({
                     ]}
                 >
                     {children}
-                    {!isFooterPinned && footer && <View style={styles.footer}>{footer}</View>}
                 </View>
             </PageBody>
-            {isFooterPinned && footer && (
+            {footer && (
                 <View
                     style={[
                         column,

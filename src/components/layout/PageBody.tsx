@@ -11,11 +11,17 @@ export interface PageBodyProps {
     children: ReactNode;
 }
 
+interface SizedBodyProps extends PageBodyProps {
+    /** No taller than its content, so that a footer follows a short form and stays under a long one. */
+    isSnug?: boolean;
+}
+
 export default function PageBody({
     onRefresh,
     scroll = true,
+    isSnug,
     children,
-}: PageBodyProps): ReactElement {
+}: SizedBodyProps): ReactElement {
     const { colors } = useTheme();
     const refresh = useRefresh(onRefresh);
     const canPull = onRefresh !== undefined && Platform.OS !== "web";
@@ -23,6 +29,7 @@ export default function PageBody({
     if (!scroll) return <View style={styles.fill}>{children}</View>;
     return (
         <Scroller
+            style={isSnug && styles.snug}
             refreshControl={
                 canPull ? (
                     <RefreshControl
@@ -40,4 +47,5 @@ export default function PageBody({
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
+    snug: { flexGrow: 0 },
 });

@@ -14,7 +14,7 @@ export const TYPE_WORDS: Record<BeneficiaryType, { name: string; meaning: string
     primary: { name: "Primary", meaning: "They inherit this account." },
     contingent: {
         name: "Contingent",
-        meaning: "They inherit only if no primary beneficiary outlives you.",
+        meaning: "They inherit if no primary beneficiary outlives you.",
     },
 };
 

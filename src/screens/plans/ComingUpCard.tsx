@@ -5,8 +5,9 @@ import { formatSignedDollars } from "../../../rules/format";
 import Card from "../../components/cards/Card";
 import Section from "../../components/layout/Section";
 import Table, { type Column } from "../../components/layout/Table";
+import AppText from "../../components/text/AppText";
 import { type UpcomingRun, upcomingRuns } from "./planOutlook";
-import { runDayWords } from "./planWords";
+import { MARKET_CLOSED, runDayWords } from "./planWords";
 
 const RUNS_SHOWN = 6;
 
@@ -37,6 +38,9 @@ export default function ComingUpCard({ plans, today }: ComingUpCardProps): React
                     rows={runs}
                     keyOf={({ plan, date }) => `${plan.id} ${date}`}
                 />
+                <AppText variant="caption" color="muted">
+                    {MARKET_CLOSED}
+                </AppText>
             </Card>
         </Section>
     );

@@ -2,16 +2,18 @@ import { randomUUID } from "expo-crypto";
 import { type ReactElement, useEffect, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import type { Plan } from "../../../contract/plans";
+import { CONSENTS } from "../../../rules/consents";
 import { useWrite } from "../../api/useWrite";
 import Button from "../../components/buttons/Button";
+import TermsCard from "../../components/cards/TermsCard";
 import InnerPage from "../../components/layout/InnerPage";
 import LeaveGuard from "../../components/overlays/LeaveGuard";
 import { useToast } from "../../components/overlays/toastContext";
 import OfflineNotice from "../../components/status/OfflineNotice";
 import WriteError from "../../components/status/WriteError";
+import AppText from "../../components/text/AppText";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { accountName } from "../../utils/accountNames";
-import DebitAuthority from "./DebitAuthority";
 import PlanAmountFields from "./PlanAmountFields";
 import PlanBankField from "./PlanBankField";
 import {
@@ -71,6 +73,11 @@ export default function PlanForm({ title, plan, wanted, choices }: PlanFormProps
             footer={
                 <>
                     <WriteError write={save} />
+                    {draft.kind === "aip" && (
+                        <AppText variant="caption" color="muted" align="center">
+                            {CONSENTS.plan_debits.agreement}
+                        </AppText>
+                    )}
                     <Button label="Save plan" busy={save.isBusy || isSaved} onPress={submit} />
                 </>
             }
@@ -83,7 +90,7 @@ export default function PlanForm({ title, plan, wanted, choices }: PlanFormProps
             {account?.registration === "ira" && (
                 <PlanIraNotes kind={draft.kind} restOfYear={restOfYear(draft, choices.today)} />
             )}
-            {draft.kind === "aip" && <DebitAuthority />}
+            {draft.kind === "aip" && <TermsCard terms={CONSENTS.plan_debits} />}
             <LeaveGuard
                 when={form.formState.isDirty && !isSaved}
                 title={plan ? "Discard your changes?" : "Discard this plan?"}

@@ -8,10 +8,9 @@ import DateField from "../../components/fields/DateField";
 import Field from "../../components/fields/Field";
 import { useField } from "../../components/fields/useField";
 import type { PlanDraft } from "./planDraft";
-import { FREQUENCY_NAMES, scheduleWords } from "./planWords";
+import { FREQUENCY_NAMES, MARKET_CLOSED, scheduleWords } from "./planWords";
 
 const FREQUENCY_OPTIONS = FREQUENCIES.map((value) => ({ value, label: FREQUENCY_NAMES[value] }));
-const MARKET_CLOSED = "When the market is closed, it runs the next business day.";
 
 interface PlanScheduleFieldsProps {
     control: Control<PlanDraft>;

@@ -21,7 +21,7 @@ interface KindLook {
 
 export const KIND_LOOKS: Record<PlanKind, KindLook> = {
     aip: {
-        name: "Automatic investment",
+        name: "Investment plan",
         groupName: "Automatic investments",
         verb: "Invest",
         flow: "going in",
@@ -30,7 +30,7 @@ export const KIND_LOOKS: Record<PlanKind, KindLook> = {
         tone: "indigo",
     },
     swp: {
-        name: "Systematic withdrawal",
+        name: "Withdrawal plan",
         groupName: "Systematic withdrawals",
         verb: "Withdraw",
         flow: "coming out",
@@ -52,11 +52,15 @@ export const PLAN_STATUS_LOOKS: Record<Plan["status"], { label: string; tone: To
     ended: { label: "Ended", tone: "muted" },
 };
 
+export const MARKET_CLOSED = "A run due when the market is closed trades the next business day.";
+
 const DAYS_IN_EVERY_MONTH = 28;
+const ORDINAL_SUFFIXES: Record<number, string> = { 1: "st", 2: "nd", 3: "rd" };
 
 function ordinal(date: number): string {
     const isTeen = date > 10 && date < 20;
-    return `${date}${(!isTeen && ["th", "st", "nd", "rd"][date % 10]) || "th"}`;
+    const suffix = isTeen ? undefined : ORDINAL_SUFFIXES[date % 10];
+    return `${date}${suffix ?? "th"}`;
 }
 
 /** Monthly on the 4th */
