@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import type { Account } from "../../../contract/accounts";
+import { useIraStanding } from "../../api/queries";
 import Card from "../../components/cards/Card";
+import ContributionMeter from "../../components/ira/ContributionMeter";
 import Columns from "../../components/layout/Columns";
 import Stack from "../../components/layout/Stack";
 import AppText from "../../components/text/AppText";
@@ -10,7 +12,7 @@ import AccountLinks from "./AccountLinks";
 import AccountSummary from "./AccountSummary";
 import FundMix from "./FundMix";
 import GrowthCard from "./GrowthCard";
-import IraStatus from "./IraStatus";
+import IraNotices from "./IraNotices";
 import PositionList from "./PositionList";
 import RecentTransactions from "./RecentTransactions";
 
@@ -21,11 +23,13 @@ interface AccountDetailProps {
 export default function AccountDetail({ account }: AccountDetailProps): ReactElement {
     const isWide = useIsWide();
     const { id, registration, status, positions } = account;
+    const isOpenIra = registration === "ira" && status !== "closed";
+    const standing = useIraStanding(isOpenIra).data;
 
     const summary = (
         <>
             <AccountSummary account={account} />
-            {registration === "ira" && status !== "closed" && <IraStatus accountId={id} />}
+            {isOpenIra && <IraNotices accountId={id} />}
         </>
     );
     const holdings = (
@@ -42,6 +46,10 @@ export default function AccountDetail({ account }: AccountDetailProps): ReactEle
     );
     const extras = (
         <>
+            {isOpenIra &&
+                standing?.contributionYears.map((each) => (
+                    <ContributionMeter key={each.year} contributionYear={each} />
+                ))}
             <FundMix positions={positions} />
             <AccountLinks account={account} />
         </>

@@ -1,4 +1,3 @@
-import Big from "big.js";
 import ChartLine from "lucide-react-native/icons/chart-line";
 import type { ReactElement } from "react";
 import type { Account, Position } from "../../../contract/accounts";
@@ -9,7 +8,7 @@ import Columns from "../../components/layout/Columns";
 import SettingsRow from "../../components/rows/SettingsRow";
 import QueryState from "../../components/status/QueryState";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
-import { asOfWords, sharesAtNav } from "./accountLook";
+import { asOfWords, sharesAtNav, unrealizedGain } from "./accountLook";
 import Elections from "./Elections";
 import LotList from "./LotList";
 import ValueCard from "./ValueCard";
@@ -25,7 +24,7 @@ export default function HoldingDetail({ account, position }: HoldingDetailProps)
     const holding = useHolding(account.id, fundId);
     const figures = [
         { label: "Cost basis", value: formatDollars(costBasis) },
-        { label: "Unrealized gain", value: formatSignedDollars(new Big(value).minus(costBasis)) },
+        { label: "Unrealized gain", value: formatSignedDollars(unrealizedGain(position)) },
     ];
 
     return (

@@ -5,11 +5,10 @@ import type { Holding } from "../../../contract/holdings";
 import { formatCount, formatDay, formatDollars, formatShares } from "../../../rules/format";
 import Button from "../../components/buttons/Button";
 import Card from "../../components/cards/Card";
-import Table, { type Column } from "../../components/layout/Table";
 import AppText from "../../components/text/AppText";
-import { useIsWide } from "../../styles/layout";
 import { TERM_NAMES } from "./accountLook";
 import FigureLine from "./FigureLine";
+import FigureTable, { type FigureColumn, gainColumn } from "./FigureTable";
 import GainText from "./GainText";
 
 type Lot = Holding["lots"][number];
@@ -17,17 +16,32 @@ type Lot = Holding["lots"][number];
 // Years of monthly purchases and dividends make hundreds of lots.
 const LOTS_AT_FIRST = 12;
 
-const COLUMNS: Column<Lot>[] = [
-    { title: "Bought", cell: ({ acquired }) => formatDay(acquired) },
-    { title: "Term", flex: 0.8, align: "left", cell: ({ term }) => TERM_NAMES[term] },
-    { title: "Shares", cell: ({ shares }) => formatShares(shares) },
-    { title: "Cost basis", cell: ({ basis }) => formatDollars(basis) },
-    { title: "Gain", cell: (lot) => <GainText gain={gainOn(lot)} /> },
-    { title: "Value", cell: ({ value }) => formatDollars(value) },
+const COLUMNS: FigureColumn<Lot>[] = [
+    { title: "Bought", isWords: true, text: ({ acquired }) => formatDay(acquired) },
+    { title: "Term", isWords: true, text: ({ term }) => TERM_NAMES[term] },
+    { title: "Shares", text: ({ shares }) => formatShares(shares) },
+    { title: "Cost basis", text: ({ basis }) => formatDollars(basis) },
+    gainColumn(gainOn),
+    { title: "Value", isExtra: true, text: ({ value }) => formatDollars(value) },
 ];
 
 function gainOn({ value, basis }: Lot): Big {
     return new Big(value).minus(basis);
+}
+
+function renderLine(lot: Lot, index: number): ReactElement {
+    return (
+        <FigureLine
+            key={index}
+            title={formatDay(lot.acquired)}
+            subtitle={`${formatShares(lot.shares)} shares · ${TERM_NAMES[lot.term]}\nCost basis ${formatDollars(lot.basis)}`}
+        >
+            <AppText variant="strong" align="right">
+                {formatDollars(lot.value)}
+            </AppText>
+            <GainText variant="caption" gain={gainOn(lot)} />
+        </FigureLine>
+    );
 }
 
 interface LotListProps {
@@ -35,7 +49,6 @@ interface LotListProps {
 }
 
 export default function LotList({ lots }: LotListProps): ReactElement {
-    const isWide = useIsWide();
     const [showsAll, setShowsAll] = useState(false);
     const shown = showsAll ? lots : lots.slice(0, LOTS_AT_FIRST);
 
@@ -49,27 +62,13 @@ export default function LotList({ lots }: LotListProps): ReactElement {
                     Every purchase and reinvested dividend is a lot. The oldest are sold first.
                 </AppText>
             </View>
-            {isWide ? (
-                <Table
-                    label="Lots"
-                    columns={COLUMNS}
-                    rows={shown}
-                    keyOf={(_lot, index) => String(index)}
-                />
-            ) : (
-                shown.map((lot, index) => (
-                    <FigureLine
-                        key={index}
-                        title={`${formatDay(lot.acquired)} · ${TERM_NAMES[lot.term]}`}
-                        subtitle={`${formatShares(lot.shares)} shares · cost ${formatDollars(lot.basis)}`}
-                    >
-                        <AppText variant="strong" align="right">
-                            {formatDollars(lot.value)}
-                        </AppText>
-                        <GainText variant="caption" gain={gainOn(lot)} />
-                    </FigureLine>
-                ))
-            )}
+            <FigureTable
+                label="Lots"
+                columns={COLUMNS}
+                rows={shown}
+                sizedFor={lots}
+                renderLine={renderLine}
+            />
             {shown.length < lots.length && (
                 <Button
                     kind="link"

@@ -1,50 +1,47 @@
-import Big from "big.js";
 import type { ReactElement } from "react";
 import type { Account, Position } from "../../../contract/accounts";
 import { formatDollars, formatNav, formatShares } from "../../../rules/format";
 import Tappable from "../../components/buttons/Tappable";
-import Stack from "../../components/layout/Stack";
-import Table, { type Column } from "../../components/layout/Table";
 import AppText from "../../components/text/AppText";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
-import { useIsWide } from "../../styles/layout";
 import { accountName } from "../../utils/accountNames";
-import { sharesAtNav } from "./accountLook";
+import { sharesAtNav, unrealizedGain } from "./accountLook";
 import FigureLine from "./FigureLine";
-import GainText from "./GainText";
+import FigureTable, { type FigureColumn, gainColumn } from "./FigureTable";
 
-const COLUMNS: Column<Position>[] = [
-    { title: "Fund", flex: 1.7, cell: ({ fundName }) => fundName },
-    { title: "Shares", cell: ({ shares }) => formatShares(shares) },
-    { title: "NAV", flex: 0.7, cell: ({ nav }) => formatNav(nav) },
-    { title: "Cost basis", flex: 1.1, cell: ({ costBasis }) => formatDollars(costBasis) },
-    {
-        title: "Gain",
-        flex: 1.1,
-        cell: ({ value, costBasis }) => <GainText gain={new Big(value).minus(costBasis)} />,
-    },
-    { title: "Value", flex: 1.15, cell: renderValue },
+const COLUMNS: FigureColumn<Position>[] = [
+    { title: "Fund", isWords: true, text: ({ fundName }) => fundName },
+    { title: "Shares", text: ({ shares }) => formatShares(shares) },
+    { title: "NAV", text: ({ nav }) => formatNav(nav) },
+    { title: "Cost basis", isExtra: true, text: ({ costBasis }) => formatDollars(costBasis) },
+    { ...gainColumn(unrealizedGain), isExtra: true },
+    { title: "Value", isStrong: true, text: ({ value }) => formatDollars(value) },
 ];
-
-function renderValue({ value }: Position): ReactElement {
-    return (
-        <AppText variant="strong" align="right">
-            {formatDollars(value)}
-        </AppText>
-    );
-}
 
 interface PositionListProps {
     account: Account;
+    /** The positions of every account on the page, so that their tables line up. */
+    among?: readonly Position[];
 }
 
 /** An account's funds, each leading to its holding. It goes in a card. */
-export default function PositionList({ account }: PositionListProps): ReactElement {
+export default function PositionList({ account, among }: PositionListProps): ReactElement {
     const navigation = useAppNavigation();
-    const isWide = useIsWide();
 
     function openHolding({ fundId }: Position): void {
         navigation.navigate("Holding", { accountId: account.id, fundId });
+    }
+
+    function renderLine(position: Position): ReactElement {
+        return (
+            <Tappable key={position.fundId} onPress={() => openHolding(position)}>
+                <FigureLine title={position.fundName} subtitle={sharesAtNav(position)}>
+                    <AppText variant="strong" align="right">
+                        {formatDollars(position.value)}
+                    </AppText>
+                </FigureLine>
+            </Tappable>
+        );
     }
 
     if (account.positions.length === 0) {
@@ -57,27 +54,14 @@ export default function PositionList({ account }: PositionListProps): ReactEleme
         );
     }
 
-    if (isWide) {
-        return (
-            <Table
-                label={`Holdings in ${accountName(account)}`}
-                columns={COLUMNS}
-                rows={account.positions}
-                keyOf={({ fundId }) => fundId}
-                onPressRow={openHolding}
-            />
-        );
-    }
-
     return (
-        <Stack>
-            {account.positions.map((position) => (
-                <Tappable key={position.fundId} onPress={() => openHolding(position)}>
-                    <FigureLine title={position.fundName} subtitle={sharesAtNav(position)}>
-                        {renderValue(position)}
-                    </FigureLine>
-                </Tappable>
-            ))}
-        </Stack>
+        <FigureTable
+            label={`Holdings in ${accountName(account)}`}
+            columns={COLUMNS}
+            rows={account.positions}
+            sizedFor={among}
+            renderLine={renderLine}
+            onPressRow={openHolding}
+        />
     );
 }

@@ -4,27 +4,23 @@ import { formatDollars, formatShares, formatShortDay } from "../../../rules/form
 import { ZERO } from "../../../rules/money";
 import Card from "../../components/cards/Card";
 import Notice from "../../components/feedback/Notice";
-import Table, { type Column } from "../../components/layout/Table";
 import AppText from "../../components/text/AppText";
-import { useIsWide } from "../../styles/layout";
 import { TERM_NAMES } from "./accountLook";
 import FigureLine from "./FigureLine";
+import FigureTable, { type FigureColumn, gainColumn } from "./FigureTable";
 import GainText from "./GainText";
 
 type Sale = Gains["items"][number];
 
-const COLUMNS: Column<Sale>[] = [
-    { title: "Sold", flex: 0.6, cell: ({ date }) => formatShortDay(date) },
-    { title: "Fund", flex: 1.8, align: "left", cell: ({ fundName }) => fundName },
-    { title: "Term", flex: 0.8, align: "left", cell: ({ term }) => TERM_NAMES[term] },
-    { title: "Shares", cell: ({ shares }) => formatShares(shares) },
-    { title: "Proceeds", cell: ({ proceeds }) => formatDollars(proceeds) },
-    { title: "Cost basis", cell: ({ basis }) => formatDollars(basis) },
-    {
-        title: "Wash sale",
-        cell: (sale) => (isWashed(sale) ? formatDollars(sale.washDisallowed) : "None"),
-    },
-    { title: "Gain", cell: ({ gain }) => <GainText variant="strong" gain={gain} /> },
+const COLUMNS: FigureColumn<Sale>[] = [
+    { title: "Sold", isWords: true, text: ({ date }) => formatShortDay(date) },
+    { title: "Fund", isWords: true, text: ({ fundName }) => fundName },
+    { title: "Term", isWords: true, text: ({ term }) => TERM_NAMES[term] },
+    { title: "Shares", text: ({ shares }) => formatShares(shares) },
+    { title: "Proceeds", text: ({ proceeds }) => formatDollars(proceeds) },
+    { title: "Cost basis", text: ({ basis }) => formatDollars(basis) },
+    { title: "Wash sale", text: ({ washDisallowed }) => formatDollars(washDisallowed) },
+    { ...gainColumn(({ gain }: Sale) => gain), isStrong: true },
 ];
 
 function isWashed({ washDisallowed }: Sale): boolean {
@@ -40,35 +36,33 @@ function saleWords(sale: Sale): string {
     return lines.join("\n");
 }
 
+function renderLine(sale: Sale, index: number): ReactElement {
+    return (
+        <FigureLine key={index} title={sale.fundName} subtitle={saleWords(sale)}>
+            <GainText variant="strong" gain={sale.gain} />
+            <AppText variant="caption" color="muted" align="right">
+                {TERM_NAMES[sale.term]}
+            </AppText>
+        </FigureLine>
+    );
+}
+
 interface SaleListProps {
     sales: readonly Sale[];
 }
 
 export default function SaleList({ sales }: SaleListProps): ReactElement {
-    const isWide = useIsWide();
-
     return (
         <Card>
             <AppText variant="row" heading={2}>
                 Sales and exchanges
             </AppText>
-            {isWide ? (
-                <Table
-                    label="Sales and exchanges"
-                    columns={COLUMNS}
-                    rows={sales}
-                    keyOf={(_sale, index) => String(index)}
-                />
-            ) : (
-                sales.map((sale, index) => (
-                    <FigureLine key={index} title={sale.fundName} subtitle={saleWords(sale)}>
-                        <GainText variant="strong" gain={sale.gain} />
-                        <AppText variant="caption" color="muted" align="right">
-                            {TERM_NAMES[sale.term]}
-                        </AppText>
-                    </FigureLine>
-                ))
-            )}
+            <FigureTable
+                label="Sales and exchanges"
+                columns={COLUMNS}
+                rows={sales}
+                renderLine={renderLine}
+            />
             {sales.some(isWashed) && (
                 <Notice title="About wash sales.">
                     A loss doesn’t count yet if you bought the same fund within 30 days of the sale.

@@ -3,7 +3,7 @@ import type { LucideIcon } from "lucide-react-native";
 import Umbrella from "lucide-react-native/icons/umbrella";
 import User from "lucide-react-native/icons/user";
 import Users from "lucide-react-native/icons/users";
-import type { Position } from "../../../contract/accounts";
+import type { Account, Position } from "../../../contract/accounts";
 import type { Performance } from "../../../contract/performance";
 import type { Term } from "../../../rules/basis/holdingPeriod";
 import { formatCutoff } from "../../../rules/calendar";
@@ -14,7 +14,7 @@ import {
     formatShortDay,
     formatSignedPercent,
 } from "../../../rules/format";
-import type { Registration } from "../../../rules/terms";
+import { ACCOUNT_STATUSES, type Registration } from "../../../rules/terms";
 import type { TextColor } from "../../components/text/AppText";
 
 export const REGISTRATION_ICONS: Record<Registration, LucideIcon> = {
@@ -24,6 +24,14 @@ export const REGISTRATION_ICONS: Record<Registration, LucideIcon> = {
 };
 
 export const TERM_NAMES: Record<Term, string> = { short: "Short-term", long: "Long-term" };
+
+/** One being opened, then the rest from the oldest, so that an account keeps its place. */
+export function inUsualOrder(newestFirst: readonly Account[]): Account[] {
+    const oldestFirst = [...newestFirst].reverse();
+    return ACCOUNT_STATUSES.flatMap((wanted) =>
+        oldestFirst.filter(({ status }) => status === wanted),
+    );
+}
 
 /** Funds are priced once a day, so a value is as of that day's cutoff. */
 export function asOfWords(navDate: Day): string {
@@ -39,6 +47,10 @@ export function sharesAtNav({ shares, nav }: Position): string {
 export function returnWords({ annualReturn, periodReturn }: Performance): string | undefined {
     if (annualReturn !== null) return `${formatSignedPercent(annualReturn)} a year`;
     return periodReturn === null ? undefined : formatSignedPercent(periodReturn, 2);
+}
+
+export function unrealizedGain({ value, costBasis }: Position): Big {
+    return new Big(value).minus(costBasis);
 }
 
 export function gainColor(amount: BigSource): TextColor {

@@ -1,27 +1,35 @@
 import type { ReactElement } from "react";
-import type { Account } from "../../../contract/accounts";
+import type { Account, Position } from "../../../contract/accounts";
 import { formatDollars, masked } from "../../../rules/format";
+import { ZERO } from "../../../rules/money";
 import { REGISTRATION_NAMES } from "../../../rules/terms";
 import Tappable from "../../components/buttons/Tappable";
 import Card from "../../components/cards/Card";
+import StatusPill from "../../components/feedback/StatusPill";
 import RowHead from "../../components/rows/RowHead";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { accountName } from "../../utils/accountNames";
 import { REGISTRATION_ICONS } from "../accounts/accountLook";
 import PositionList from "../accounts/PositionList";
 
-function standingWords({ accountNo, status, openOrderCount }: Account): string {
-    if (status === "pending") return `${masked(accountNo)} · Pending`;
-    if (status === "closed") return `${masked(accountNo)} · Closed`;
+const STATUS_PILLS = {
+    pending: <StatusPill label="Pending" tone="amber" />,
+    active: undefined,
+    closed: <StatusPill label="Closed" tone="muted" />,
+};
+
+function standingWords({ accountNo, openOrderCount }: Account): string {
     return masked(accountNo) + (openOrderCount > 0 ? ` · ${openOrderCount} pending` : "");
 }
 
 interface AccountCardProps {
     account: Account;
+    among: readonly Position[];
 }
 
-export default function AccountCard({ account }: AccountCardProps): ReactElement {
+export default function AccountCard({ account, among }: AccountCardProps): ReactElement {
     const navigation = useAppNavigation();
+    const pill = STATUS_PILLS[account.status];
 
     return (
         <Card aria-label={accountName(account)}>
@@ -29,11 +37,14 @@ export default function AccountCard({ account }: AccountCardProps): ReactElement
                 <RowHead
                     icon={REGISTRATION_ICONS[account.registration]}
                     title={REGISTRATION_NAMES[account.registration]}
-                    subtitle={standingWords(account)}
-                    amount={formatDollars(account.value)}
+                    subtitle={pill ? masked(account.accountNo) : standingWords(account)}
+                    amount={
+                        pill && ZERO.eq(account.value) ? undefined : formatDollars(account.value)
+                    }
+                    trailing={pill}
                 />
             </Tappable>
-            {account.status !== "closed" && <PositionList account={account} />}
+            {account.status !== "closed" && <PositionList account={account} among={among} />}
         </Card>
     );
 }

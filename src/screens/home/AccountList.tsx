@@ -2,11 +2,11 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { Account } from "../../../contract/accounts";
-import { unique } from "../../../rules/collections";
 import Button from "../../components/buttons/Button";
 import Section from "../../components/layout/Section";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { themedStyles } from "../../styles/themedStyles";
+import { inUsualOrder } from "../accounts/accountLook";
 import AccountCard from "./AccountCard";
 
 interface AccountListProps {
@@ -16,10 +16,7 @@ interface AccountListProps {
 export default function AccountList({ accounts }: AccountListProps): ReactElement {
     const styles = useStyles();
     const navigation = useAppNavigation();
-    const closedLast = unique([
-        ...accounts.filter(({ status }) => status !== "closed"),
-        ...accounts,
-    ]);
+    const positions = accounts.flatMap((account) => account.positions);
 
     return (
         <Section
@@ -34,13 +31,13 @@ export default function AccountList({ accounts }: AccountListProps): ReactElemen
         >
             <View style={styles.list}>
                 <FlashList
-                    data={closedLast}
+                    data={inUsualOrder(accounts)}
                     keyExtractor={({ id }) => id}
                     scrollEnabled={false}
                     maintainVisibleContentPosition={{ disabled: true }}
                     renderItem={({ item }) => (
                         <View style={styles.cell}>
-                            <AccountCard account={item} />
+                            <AccountCard account={item} among={positions} />
                         </View>
                     )}
                 />

@@ -8,6 +8,7 @@ import TabPage from "../../components/layout/TabPage";
 import QueryState from "../../components/status/QueryState";
 import StaleBanner from "../../components/status/StaleBanner";
 import type { ScreenProps } from "../../navigation/routes";
+import DisputeNotice from "../settings/DisputeNotice";
 import UnansweredOrders from "../trade/UnansweredOrders";
 import Overview from "./Overview";
 
@@ -39,6 +40,7 @@ export default function HomeScreen({ navigation }: ScreenProps<"Home">): ReactEl
         >
             <StaleBanner query={portfolio} />
             <UnansweredOrders />
+            <DisputeNotice />
             <QueryState query={portfolio}>{(loaded) => <Overview portfolio={loaded} />}</QueryState>
         </TabPage>
     );

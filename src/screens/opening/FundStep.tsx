@@ -1,17 +1,19 @@
 import Info from "lucide-react-native/icons/info";
 import type { ReactElement } from "react";
 import type { Fund } from "../../../contract/funds";
-import { formatPercent, formatRoundDollars } from "../../../rules/format";
+import { formatPercent } from "../../../rules/format";
 import IconButton from "../../components/buttons/IconButton";
 import ChoiceTiles from "../../components/choices/ChoiceTiles";
 import Notice from "../../components/feedback/Notice";
 import { required, useField } from "../../components/fields/useField";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
+import { minimumWords } from "../trade/ticket";
 import type { StepProps } from "./application";
 
-function fundFacts({ category, ticker, expenseRatio, minInitial }: Fund): string {
-    const cost = expenseRatio === null ? "" : ` · ${formatPercent(expenseRatio, 2)} a year`;
-    return `${category ?? ticker}\n${formatRoundDollars(minInitial)} minimum${cost}`;
+function fundFacts(fund: Fund): string {
+    const { category, ticker, expenseRatio } = fund;
+    const expenses = expenseRatio === null ? "" : ` · ${formatPercent(expenseRatio, 2)} expenses`;
+    return `${category ?? ticker}\n${minimumWords(fund)}${expenses}`;
 }
 
 interface FundStepProps extends StepProps {

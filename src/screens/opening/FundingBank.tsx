@@ -2,6 +2,7 @@ import Landmark from "lucide-react-native/icons/landmark";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import type { BankLink } from "../../../contract/banks";
+import { DAYS_TO_VERIFY } from "../../../rules/banks";
 import Button from "../../components/buttons/Button";
 import Notice from "../../components/feedback/Notice";
 import FieldMessage from "../../components/fields/FieldMessage";
@@ -39,7 +40,11 @@ export default function FundingBank({ control, banks }: FundingBankProps): React
                 <FieldMessage error={bankLinkId.error} hint="Link the bank that will pay for it." />
             )}
             {chosen?.verified === false && (
-                <Notice tone="amber" icon={Landmark} title="Verify this bank within 10 days.">
+                <Notice
+                    tone="amber"
+                    icon={Landmark}
+                    title={`Verify this bank within ${DAYS_TO_VERIFY} days.`}
+                >
                     We send it two small deposits to confirm in Settings. Your purchase is priced
                     now, and reversed if the bank isn’t verified in time.
                 </Notice>

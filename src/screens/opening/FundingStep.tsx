@@ -5,6 +5,7 @@ import type { Fund } from "../../../contract/funds";
 import { checkDollars } from "../../../rules/typedAmounts";
 import { useIraStanding } from "../../api/queries";
 import AmountField from "../../components/fields/AmountField";
+import { enterSubmits } from "../../components/fields/enterKey";
 import { useField } from "../../components/fields/useField";
 import ContributionField from "../../components/ira/ContributionField";
 import QueryState from "../../components/status/QueryState";
@@ -37,9 +38,9 @@ export default function FundingStep({
             <AmountField
                 label="Amount"
                 hint={estimate ? estimateWords(estimate, "dollars") : fund?.name}
-                aside={fund && minimumWords(fund, undefined)}
+                aside={fund && minimumWords(fund)}
                 autoFocus
-                onSubmitEditing={onSubmit}
+                {...enterSubmits(onSubmit)}
                 {...amount}
             />
             {isIra && (

@@ -7,7 +7,7 @@ import Button from "../../components/buttons/Button";
 import Card from "../../components/cards/Card";
 import TermsCard from "../../components/cards/TermsCard";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
-import { bankLine, contributionLine } from "../trade/receiptLines";
+import { bankLine } from "../trade/receiptLines";
 import ReviewReceipt from "../trade/ReviewReceipt";
 import type { ReviewedApplication } from "./useApplication";
 
@@ -24,7 +24,7 @@ export default function ReviewStep({ reviewed, fund, banks }: ReviewStepProps): 
     const partyLines = [
         { label: "Account type", value: REGISTRATION_NAMES[registration] },
         coOwner && { label: "Co-owner", value: coOwner.name },
-        contributionLine(contribution),
+
         bank && bankLine("buy", bank.last4),
     ];
 
@@ -32,7 +32,8 @@ export default function ReviewStep({ reviewed, fund, banks }: ReviewStepProps): 
         <>
             <Card>
                 <ReviewReceipt
-                    draft={{ type: "buy", amount }}
+                    draft={{ type: "buy", amount, contribution }}
+                    registration={registration}
                     review={reviewed.review}
                     caption={fund?.name ?? ""}
                     partyLines={partyLines}

@@ -12,6 +12,7 @@ import Sheet from "../../components/overlays/Sheet";
 import OfflineNotice from "../../components/status/OfflineNotice";
 import WriteError from "../../components/status/WriteError";
 import AppText from "../../components/text/AppText";
+import { useAndroidBack } from "../../navigation/useAndroidBack";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { useAnnouncement } from "../../utils/useAnnouncement";
 import Confirmation from "../trade/Confirmation";
@@ -24,7 +25,6 @@ import FundingStep from "./FundingStep";
 import FundStep from "./FundStep";
 import RegistrationStep from "./RegistrationStep";
 import ReviewStep from "./ReviewStep";
-import { useAndroidBack } from "./useAndroidBack";
 import { useApplication } from "./useApplication";
 
 interface WizardProps {

@@ -3,6 +3,7 @@ import type { Order } from "../../../contract/orders";
 import Button from "../../components/buttons/Button";
 import EvenRow from "../../components/layout/EvenRow";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
+import TapShield from "./TapShield";
 
 interface ConfirmationButtonsProps {
     order: Order;
@@ -12,13 +13,15 @@ export default function ConfirmationButtons({ order }: ConfirmationButtonsProps)
     const navigation = useAppNavigation();
 
     return (
-        <EvenRow leastWidth={120}>
-            <Button
-                kind="outline"
-                label="View order"
-                onPress={() => navigation.replace("Order", { orderId: order.id })}
-            />
-            <Button label="Done" onPress={navigation.goBack} />
-        </EvenRow>
+        <TapShield>
+            <EvenRow leastWidth={120}>
+                <Button
+                    kind="outline"
+                    label="View order"
+                    onPress={() => navigation.replace("Order", { orderId: order.id })}
+                />
+                <Button label="Done" onPress={navigation.goBack} />
+            </EvenRow>
+        </TapShield>
     );
 }

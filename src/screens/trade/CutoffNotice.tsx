@@ -30,9 +30,9 @@ export default function CutoffNotice(): ReactElement | null {
     }
 
     return (
-        <Notice icon={Clock} title="The market is closed.">
-            Place it before {market.cutoffTime} on {formatLongWeekday(market.tradeDate)} to get that
-            day’s closing price.
+        <Notice icon={Clock} title={`Trades on ${formatLongWeekday(market.tradeDate)}.`}>
+            The market is closed for today. Place it before that day’s {market.cutoffTime} cutoff to
+            get its closing price.
         </Notice>
     );
 }

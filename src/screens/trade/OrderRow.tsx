@@ -1,10 +1,26 @@
 import type { ReactElement } from "react";
 import type { Order } from "../../../contract/orders";
 import type { Day } from "../../../rules/days";
+import { formatDay, formatShortDay } from "../../../rules/format";
+import { isOpenOrder } from "../../../rules/orders/status";
 import StatusPill from "../../components/feedback/StatusPill";
 import CardRow from "../../components/rows/CardRow";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
-import { fundWords, orderTitle, STATUS_LOOKS, timingWords } from "./orderWords";
+import { fundWords, ORDER_TYPE_ICONS, orderTitle, STATUS_LOOKS } from "./orderWords";
+
+function awaitedWords({ status, tradeDate }: Order, today: Day | undefined): string {
+    if (status === "held") return "under review";
+    if (status === "priced") return "settling";
+    if (today !== undefined && tradeDate < today) return "awaiting its price";
+    return `prices ${tradeDate === today ? "today" : formatShortDay(tradeDate)}`;
+}
+
+function secondLine(order: Order, today: Day | undefined): string {
+    const funds = fundWords(order.fundName, order.toFundName);
+    if (!isOpenOrder(order)) return `${formatDay(order.tradeDate)} · ${funds}`;
+    // It wraps before the date, never inside it.
+    return `${funds} · ${awaitedWords(order, today).replaceAll(" ", "\u00a0")}`;
+}
 
 interface OrderRowProps {
     order: Order;
@@ -17,10 +33,11 @@ export default function OrderRow({ order, today }: OrderRowProps): ReactElement 
 
     return (
         <CardRow
-            icon={icon}
-            tone={tone}
+            {...(order.status === "settled"
+                ? { icon: ORDER_TYPE_ICONS[order.type] }
+                : { icon, tone })}
             title={orderTitle(order)}
-            subtitle={`${fundWords(order.fundName, order.toFundName)} · ${timingWords(order, today)}`}
+            subtitle={secondLine(order, today)}
             trailing={<StatusPill label={label} tone={tone} />}
             onPress={() => navigation.navigate("Order", { orderId: order.id })}
         />

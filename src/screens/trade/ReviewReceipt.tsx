@@ -2,8 +2,9 @@ import Clock from "lucide-react-native/icons/clock";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import type { ReactElement } from "react";
 import type { OrderDraft, OrderReview } from "../../../contract/orders";
-import { laterOf } from "../../../rules/days";
+import { laterOf, yearOf } from "../../../rules/days";
 import { formatLongWeekday } from "../../../rules/format";
+import type { Registration } from "../../../rules/terms";
 import { useMarket } from "../../api/queries";
 import ReceiptHeader from "../../components/cards/ReceiptHeader";
 import ReceiptPanel from "../../components/cards/ReceiptPanel";
@@ -12,10 +13,11 @@ import EarlyWithdrawalNotice from "../../components/ira/EarlyWithdrawalNotice";
 import Stack from "../../components/layout/Stack";
 import HoldNotice from "./HoldNotice";
 import { ORDER_TYPE_NAMES, sizeWords } from "./orderWords";
-import { type Lines, reviewLines } from "./receiptLines";
+import { contributionLine, type Lines, reviewLines } from "./receiptLines";
 
 interface ReviewReceiptProps {
-    draft: Pick<OrderDraft, "type" | "amount" | "shares">;
+    draft: Pick<OrderDraft, "type" | "amount" | "shares" | "contribution">;
+    registration: Registration | undefined;
     review: OrderReview;
     caption: string;
     /** The accounts and the bank that the order is between. */
@@ -25,6 +27,7 @@ interface ReviewReceiptProps {
 /** What the server says an order would do, with its warnings. */
 export default function ReviewReceipt({
     draft,
+    registration,
     review,
     caption,
     partyLines,
@@ -33,6 +36,9 @@ export default function ReviewReceipt({
     const tradeDate = laterOf(review.tradeDate, market?.tradeDate ?? "");
     const missedCutoff = tradeDate !== review.tradeDate;
     const current = missedCutoff ? { ...review, tradeDate, paymentDate: null } : review;
+    const isContribution = draft.type === "buy" && registration === "ira";
+    const countsAs =
+        isContribution && contributionLine(draft.contribution ?? (market && yearOf(market.today)));
 
     return (
         <Stack gap="l">
@@ -56,7 +62,7 @@ export default function ReviewReceipt({
                     It waits for a recent purchase to clear your bank.
                 </Notice>
             )}
-            <ReceiptPanel lines={[...reviewLines(draft, current), ...partyLines]} />
+            <ReceiptPanel lines={[...reviewLines(draft, current), countsAs, ...partyLines]} />
         </Stack>
     );
 }

@@ -10,8 +10,9 @@ import Confirmation from "./Confirmation";
 import ConfirmationButtons from "./ConfirmationButtons";
 import { fundWords } from "./orderWords";
 import PlaceButton from "./PlaceButton";
-import { bankLine, contributionLine, type Lines } from "./receiptLines";
+import { bankLine, type Lines } from "./receiptLines";
 import ReviewReceipt from "./ReviewReceipt";
+import TapShield from "./TapShield";
 import type { Ticket } from "./ticket";
 import type { Placement } from "./usePlacement";
 
@@ -22,8 +23,7 @@ export interface ReviewedOrder {
     review: OrderReview;
 }
 
-function partyLinesOf({ ticket, draft }: ReviewedOrder): Lines {
-    const { type, account, toAccount, bank } = ticket;
+function partyLinesOf({ type, account, toAccount, bank }: Ticket): Lines {
     return [
         account && { label: "Account", value: accountName(account) },
         type === "exchange" &&
@@ -31,7 +31,7 @@ function partyLinesOf({ ticket, draft }: ReviewedOrder): Lines {
                 label: "To account",
                 value: toAccount ? accountName(toAccount) : "A new account",
             },
-        contributionLine(draft.contribution),
+
         bank && bankLine(type, bank.last4),
     ];
 }
@@ -76,19 +76,22 @@ export default function ReviewSheet({
             title="Review order"
             onClose={handleClose}
             footer={
-                <PlaceButton
-                    label="Place order"
-                    placement={placement}
-                    draft={draft}
-                    opensAccount={opensAccount}
-                />
+                <TapShield>
+                    <PlaceButton
+                        label="Place order"
+                        placement={placement}
+                        draft={draft}
+                        opensAccount={opensAccount}
+                    />
+                </TapShield>
             }
         >
             <ReviewReceipt
                 draft={draft}
                 review={review}
                 caption={fundWords(ticket.fund?.name ?? "", ticket.toFund?.name)}
-                partyLines={partyLinesOf(reviewed)}
+                registration={ticket.account?.registration}
+                partyLines={partyLinesOf(ticket)}
             />
             {opensAccount && (
                 <TermsCard terms={CONSENTS.account_opening}>

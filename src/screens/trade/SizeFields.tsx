@@ -4,6 +4,7 @@ import { checkDollars, checkShares } from "../../../rules/typedAmounts";
 import Chips from "../../components/choices/Chips";
 import type { Option } from "../../components/choices/option";
 import AmountField from "../../components/fields/AmountField";
+import { enterSubmits } from "../../components/fields/enterKey";
 import Field from "../../components/fields/Field";
 import { useField } from "../../components/fields/useField";
 import Stack from "../../components/layout/Stack";
@@ -48,7 +49,7 @@ export default function SizeFields({ control, ticket, onSubmit }: SizeFieldsProp
                 <AmountField
                     label="Amount"
                     autoFocus={type === "buy"}
-                    onSubmitEditing={onSubmit}
+                    {...enterSubmits(onSubmit)}
                     {...notes}
                     {...amount}
                 />
@@ -57,7 +58,7 @@ export default function SizeFields({ control, ticket, onSubmit }: SizeFieldsProp
                 <AmountField
                     label="Number of shares"
                     unit="shares"
-                    onSubmitEditing={onSubmit}
+                    {...enterSubmits(onSubmit)}
                     {...notes}
                     {...shares}
                 />

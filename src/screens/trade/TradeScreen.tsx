@@ -10,6 +10,7 @@ import InnerPage from "../../components/layout/InnerPage";
 import OfflineNotice from "../../components/status/OfflineNotice";
 import QueryState from "../../components/status/QueryState";
 import type { ScreenParams, ScreenProps } from "../../navigation/routes";
+import { inUsualOrder } from "../accounts/accountLook";
 import type { TradeValues } from "./ticket";
 import TradeForm from "./TradeForm";
 
@@ -55,7 +56,7 @@ export default function TradeScreen({ route }: ScreenProps<"Trade">): ReactEleme
     const { portfolio, funds, banks } = loaded.data;
     return (
         <TradeForm
-            choices={{ accounts: portfolio.items, funds, banks }}
+            choices={{ accounts: inUsualOrder(portfolio.items), funds, banks }}
             startingValues={startingValuesFor(route.params, pastOrders.data?.items ?? [])}
         />
     );

@@ -13,15 +13,7 @@ import Tag from "lucide-react-native/icons/tag";
 import type { Contribution } from "../../../contract/ira";
 import type { Order } from "../../../contract/orders";
 import { formatCutoff } from "../../../rules/calendar";
-import type { Day } from "../../../rules/days";
-import {
-    formatDay,
-    formatDollars,
-    formatLongWeekday,
-    formatShares,
-    formatShortDay,
-    formatWeekday,
-} from "../../../rules/format";
+import { formatDollars, formatLongWeekday, formatShares } from "../../../rules/format";
 import type { Dollars, Shares } from "../../../rules/money";
 import type { OrderStatus, OrderType } from "../../../rules/terms";
 import type { Tone } from "../../theme/theme";
@@ -75,14 +67,6 @@ export function fundWords(fundName: string, toFundName?: string | null): string 
 
 export function contributionWords(contribution: Contribution): string {
     return contribution === "rollover" ? "Rollover" : `${contribution} contribution`;
-}
-
-/** Where an order stands in time, in the few words that fit a row. */
-export function timingWords({ status, tradeDate }: Order, today: Day | undefined): string {
-    if (status === "held") return "under review";
-    if (status !== "submitted" || today === undefined) return formatDay(tradeDate);
-    if (tradeDate < today) return `awaits the ${formatShortDay(tradeDate)} price`;
-    return `prices ${tradeDate === today ? "today" : formatWeekday(tradeDate)}`;
 }
 
 export function cancelDeadlineWords({ tradeDate }: Order): string {

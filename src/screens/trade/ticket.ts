@@ -118,6 +118,6 @@ export function readTicket(values: TradeValues, choices: TradeChoices): Ticket {
 }
 
 /** The least that an account may put into a fund now. */
-export function minimumWords(fund: Fund, account: Account | undefined): string {
+export function minimumWords(fund: Fund, account?: Account): string {
     return `${formatRoundDollars(positionIn(account, fund) ? fund.minSubsequent : fund.minInitial)} minimum`;
 }

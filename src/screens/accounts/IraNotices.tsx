@@ -2,16 +2,15 @@ import HeartHandshake from "lucide-react-native/icons/heart-handshake";
 import type { ReactElement } from "react";
 import { useBeneficiaries, useIraStanding } from "../../api/queries";
 import Notice from "../../components/feedback/Notice";
-import ContributionMeter from "../../components/ira/ContributionMeter";
 import RequiredDistributionNotice from "../../components/ira/RequiredDistributionNotice";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 
-interface IraStatusProps {
+interface IraNoticesProps {
     accountId: string;
 }
 
-/** What an IRA asks of its owner: an heir, the required distribution, the room left to contribute. */
-export default function IraStatus({ accountId }: IraStatusProps): ReactElement {
+/** What an IRA asks of its owner: to name an heir, and to take the required distribution. */
+export default function IraNotices({ accountId }: IraNoticesProps): ReactElement {
     const navigation = useAppNavigation();
     const standing = useIraStanding().data;
     const beneficiaries = useBeneficiaries(accountId).data;
@@ -32,12 +31,6 @@ export default function IraStatus({ accountId }: IraStatusProps): ReactElement {
                 </Notice>
             )}
             <RequiredDistributionNotice standing={standing} />
-            {standing?.contributionYears.map((contributionYear) => (
-                <ContributionMeter
-                    key={contributionYear.year}
-                    contributionYear={contributionYear}
-                />
-            ))}
         </>
     );
 }
