@@ -11,7 +11,7 @@ const password = z
     .min(1, "Enter your password.")
     .max(1024, "This is too long.");
 const secret = z.string().max(200);
-const deviceLabel = typedLine(80, "Name this device.").optional();
+const deviceLabel = z.string().optional().describe("Read from the User-Agent unless given");
 const taxIdLast4 = typed(checkTaxIdLast4);
 const code = typed(checkCode);
 

@@ -33,7 +33,7 @@ export function withoutSeparators(text: string): string {
 }
 
 function checkLine(text: string, longest: number, whenMissing: string): Checked<string> {
-    if (/\p{Cc}/u.test(text.trim())) return invalid("Use one line of plain text.");
+    if (/[\p{Cc}\p{Cs}]/u.test(text.trim())) return invalid("Use one line of plain text.");
     const line = text.normalize("NFC").trim().replace(/\s+/g, " ");
     if (!/[\p{L}\d]/u.test(line)) return invalid(whenMissing);
     return line.length <= longest ? valid(line) : invalid(`Use ${longest} characters or fewer.`);

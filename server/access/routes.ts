@@ -12,7 +12,7 @@ import {
     verifyCodeRequest,
 } from "../../contract/access";
 import { done } from "../../contract/common";
-import { labelFromUserAgent } from "../devices/labels";
+import { labelDevice } from "../devices/labels";
 import { type Api } from "../http/api";
 import { type Services } from "../services";
 import { disableUnlock, enableUnlock, signInByUnlock } from "./biometrics";
@@ -34,7 +34,7 @@ function signInRoutes(api: Api, services: Services): void {
             },
         },
         ({ body, headers }) => {
-            const deviceLabel = body.deviceLabel ?? labelFromUserAgent(headers["user-agent"]);
+            const deviceLabel = labelDevice(body.deviceLabel, headers["user-agent"]);
             return signIn(services, { ...body, deviceLabel });
         },
     );
@@ -91,7 +91,7 @@ function credentialRoutes(api: Api, services: Services): void {
             },
         },
         ({ body, headers }) => {
-            const deviceLabel = body.deviceLabel ?? labelFromUserAgent(headers["user-agent"]);
+            const deviceLabel = labelDevice(body.deviceLabel, headers["user-agent"]);
             return beginEnrollment(services, { ...body, deviceLabel });
         },
     );

@@ -36,10 +36,10 @@ function signInEvent(userId: string, deviceLabel: string, isNewDevice: boolean):
     return isNewDevice
         ? {
               ...event,
-              detail: `Signed in on a new device: ${deviceLabel}.`,
+              detail: `Signed in from a new device: ${deviceLabel}.`,
               mailSubject: "A new device signed in",
           }
-        : { ...event, detail: `Signed in on ${deviceLabel}.` };
+        : { ...event, detail: `Signed in from ${deviceLabel}.` };
 }
 
 export async function admitDevice(

@@ -20,10 +20,18 @@ const SYSTEMS: Names = [
     [/Linux/, "Linux"],
 ];
 
-/** “Safari for iPhone”, when the app did not name the device. */
-export function labelFromUserAgent(userAgent: string = ""): string {
+const LONGEST_LABEL = 80;
+
+/** “Safari on iPhone” */
+function labelFromUserAgent(userAgent: string): string {
     const parts = [BROWSERS, SYSTEMS].flatMap(
         (names) => names.find(([sign]) => sign.test(userAgent))?.[1] ?? [],
     );
-    return parts.join(" for ") || "Unnamed device";
+    return parts.join(" on ") || "Unnamed device";
+}
+
+/** The app's name for the device is tidied and never refused, so that no name blocks a sign-in. */
+export function labelDevice(givenName: string = "", userAgent: string = ""): string {
+    const line = givenName.replace(/[\s\p{Cc}\p{Cs}]+/gu, " ").trim();
+    return [...line].slice(0, LONGEST_LABEL).join("") || labelFromUserAgent(userAgent);
 }

@@ -20,7 +20,6 @@ const OPEN_ROUTES = [
     "POST /auth/forgot",
     "POST /auth/reset",
 ];
-const PARTS = ["params", "querystring", "body"];
 const PLAN = { kind: "aip", amount: "100", frequency: "monthly", startDate: "2027-03-01" };
 
 const routes = [];
@@ -123,17 +122,24 @@ beforeAll(async () => {
     return () => world.stop();
 });
 
+function idNames(schema = z.object({})) {
+    const described = z.toJSONSchema(schema, { io: "input" });
+    return (described.anyOf ?? [described])
+        .flatMap(({ properties = {} }) => Object.entries(properties))
+        .filter(([, shape]) => JSON.stringify(shape).includes('"uuid"'))
+        .map(([name]) => name);
+}
+
 /** Where a route takes an id. Funds belong to no one. */
 function idFields({ routePath, schema }) {
-    if (routePath.startsWith("/funds/")) return [];
-    return PARTS.filter((part) => schema[part]).flatMap((part) => {
-        const described = z.toJSONSchema(schema[part], { io: "input" });
-        return (described.anyOf ?? [described])
-            .flatMap(({ properties = {} }) => Object.entries(properties))
-            .filter(([, shape]) => part === "params" || JSON.stringify(shape).includes('"uuid"'))
-            .filter(([field]) => !/fundId$/i.test(field))
-            .map(([field]) => ({ part, field }));
-    });
+    const names = {
+        params: routePath.replace("/funds/:id", "").match(/(?<=:)\w+/g) ?? [],
+        querystring: idNames(schema.querystring),
+        body: idNames(schema.body),
+    };
+    return Object.entries(names)
+        .flatMap(([part, fields]) => fields.map((field) => ({ part, field })))
+        .filter(({ field }) => !/fundId$/i.test(field));
 }
 
 function send({ method, routePath }, { params, querystring, body }) {

@@ -1,6 +1,6 @@
 import { beforeAll, expect, test } from "vitest";
 import { DAY_MS } from "../../../rules/days";
-import { labelFromUserAgent } from "../../../server/devices/labels";
+import { labelDevice } from "../../../server/devices/labels";
 import { isSignedIn, logIn, repeat, resetPasswordTo, signInWithCode } from "../../support/codes";
 import { givenShareholder } from "../../support/fixtures";
 import { openWorld } from "../../support/world";
@@ -83,12 +83,19 @@ test("removing a device ends its sign-ins at once, and its trust", async () => {
 
 test.each([
     [
-        "Edge for Windows",
+        "Edge on Windows",
         "Mozilla/5.0 (Windows NT 10.0; Win64; x64) Chrome/140.0 Safari/537.36 Edg/140.0",
     ],
-    ["Safari for iPhone", "Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X) Safari/604.1"],
-    ["Chrome for Android", "Mozilla/5.0 (Linux; Android 10; K) Chrome/140.0 Mobile Safari/537.36"],
+    ["Safari on iPhone", "Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X) Safari/604.1"],
+    ["Chrome on Android", "Mozilla/5.0 (Linux; Android 10; K) Chrome/140.0 Mobile Safari/537.36"],
     ["Unnamed device", undefined],
 ])("a browser is labelled %s", (label, userAgent) => {
-    expect(labelFromUserAgent(userAgent)).toBe(label);
+    expect(labelDevice(undefined, userAgent)).toBe(label);
+});
+
+test("no name for a device blocks a sign-in", async () => {
+    const deviceLabel = `Dana’s\0\n\ud83d phone ${"🔔".repeat(100)}`;
+    const { token } = await signInWithCode(world, await givenShareholder(world), { deviceLabel });
+    const [device] = (await world.call("GET", "/devices", { token })).body.items;
+    expect(device.label).toBe(`Dana’s phone ${"🔔".repeat(67)}`);
 });
