@@ -16,6 +16,7 @@ export const transaction = z.object({
     withheld: dollars,
     orderId: id.nullable(),
     orderNo: z.string().nullable(),
+    isPlanRun: z.boolean(),
     correction: z.enum(["reversed", "reversal", "rebooked"]).nullable(),
     note: z.string().nullable().describe("The reason for a correction or a fee"),
 });

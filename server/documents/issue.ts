@@ -10,8 +10,9 @@ import { inTransaction } from "../db/transaction";
 import { type Services } from "../services";
 import { titleOf } from "./forms";
 import { sendNotices } from "./notices";
-import { lockDocuments, publish } from "./publish";
+import { runDrafts } from "./runDrafts";
 import { type Run, finalAfter, runsDue } from "./schedule";
+import { lockDocuments, storeNew } from "./store";
 
 export interface IssueResult {
     issued: number;
@@ -49,7 +50,8 @@ async function issueChunk(
         .values({ ...run, ...nextPlace })
         .onConflict((conflict) => conflict.columns(["form", "date"]).doUpdateSet(nextPlace))
         .execute();
-    return { issued: await publish(tx, run, ids), accountCount: ids.length };
+    const { required } = await runDrafts(tx, run, ids);
+    return { issued: await storeNew(tx, required), accountCount: ids.length };
 }
 
 async function issueRun(services: Services, run: Run, onProgress?: Progress): Promise<number> {

@@ -9,7 +9,7 @@ import { mailBody } from "../messages/wording";
 import { type Services } from "../services";
 import { type CompanySettings } from "../settings";
 import { type Edition, kindOf, titleOf } from "./forms";
-import { lockDocuments } from "./publish";
+import { lockDocuments } from "./store";
 
 /** The IRS prescribes these words. */
 const TAX_FORM_SUBJECT = "IMPORTANT TAX RETURN DOCUMENT AVAILABLE";

@@ -12,7 +12,7 @@ import { inTransaction } from "../db/transaction";
 import { type StaffAction, recordStaffAction } from "../messages/staffActions";
 import { type Services } from "../services";
 import { drawDocuments } from "./pdf/drawDocuments";
-import { lockDocuments } from "./publish";
+import { lockDocuments } from "./store";
 
 export interface PrintBatch {
     documentCount: number;

@@ -6,16 +6,16 @@ import { type Day } from "../../rules/days";
 import { chunksOf } from "../db/batches";
 import { type Services } from "../services";
 import { confirmationDrafts } from "./confirmations";
-import { lockDocuments, publish } from "./publish";
+import { runDrafts } from "./runDrafts";
 import { type Run, finalAfter } from "./schedule";
-import { storeChanged } from "./store";
+import { lockDocuments, storeChanged, storeNew } from "./store";
 
-export interface Restatement {
+export interface RestatedAccount {
     accountId: string;
     from: Day;
 }
 
-function reissueConfirmations(tx: Services, restated: readonly Restatement[]): Promise<number> {
+function reissueConfirmations(tx: Services, restated: readonly RestatedAccount[]): Promise<number> {
     // By owner, since an exchange's confirmation is filed under the account that it left.
     const orderIds = sql<string[]>`array(
         select subject_id
@@ -27,10 +27,25 @@ function reissueConfirmations(tx: Services, restated: readonly Restatement[]): P
     return storeChanged(tx, confirmationDrafts(orderIds));
 }
 
+async function reissueRun(
+    tx: Services,
+    run: Run,
+    restated: readonly RestatedAccount[],
+): Promise<number> {
+    const lastDay = finalAfter(run);
+    const touched = restated
+        .filter(({ from }) => from <= lastDay)
+        .map(({ accountId }) => accountId);
+    if (touched.length === 0) return 0;
+    const { all, required } = await runDrafts(tx, run, touched);
+    // A restatement can also call for a form that was not needed before.
+    return (await storeChanged(tx, all)) + (await storeNew(tx, required));
+}
+
 /** Call it last in the restating commit. Returns how many documents it issued. */
 export async function reissueDocuments(
     tx: Services,
-    restated: readonly Restatement[],
+    restated: readonly RestatedAccount[],
 ): Promise<number> {
     if (restated.length === 0) return 0;
     await lockDocuments(tx);
@@ -38,12 +53,7 @@ export async function reissueDocuments(
     let issued = 0;
     for (const chunk of chunksOf(restated)) {
         issued += await reissueConfirmations(tx, chunk);
-        for (const run of begun.rows) {
-            const lastDay = finalAfter(run);
-            const touched = chunk.filter(({ from }) => from <= lastDay);
-            const accountIds = touched.map(({ accountId }) => accountId);
-            if (accountIds.length > 0) issued += await publish(tx, run, accountIds);
-        }
+        for (const run of begun.rows) issued += await reissueRun(tx, run, chunk);
     }
     return issued;
 }
@@ -54,7 +64,7 @@ export async function reissueForPrices(
     prices: readonly { fundId: string; day: Day }[],
 ): Promise<number> {
     await lockDocuments(tx);
-    const { rows } = await sql<Restatement>`
+    const { rows } = await sql<RestatedAccount>`
         with closing as materialized (
             select "fundId" as fund_id, min(run.date) as quarter_end
             from json_to_recordset(${JSON.stringify(prices)}) as ("fundId" uuid, day date)

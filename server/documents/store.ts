@@ -1,10 +1,19 @@
 // Writing documents. Both ways take drafts as a query, so that any number go in one statement.
 
 import { type RawBuilder, sql } from "kysely";
+import { takeTurn } from "../db/locks";
 import { type Services } from "../services";
 
 /** A query for the columns user_id, account_id, subject_id, form, date and figures. */
 export type Drafts = RawBuilder<unknown>;
+
+/**
+ * Issuing and correcting take turns. Otherwise a document could be drafted from the books as they
+ * stood before a correction, and stored just too late for that correction to find it.
+ */
+export async function lockDocuments(tx: Services): Promise<void> {
+    await takeTurn(tx, "documents");
+}
 
 function insertDocuments(tx: Services, drafts: Drafts, corrected: boolean): RawBuilder<unknown> {
     return sql`
@@ -30,16 +39,22 @@ export async function storeNew(tx: Services, drafts: Drafts): Promise<number> {
 
 /** Issues as corrected the drafts whose figures differ from those issued, and counts them. */
 export async function storeChanged(tx: Services, drafts: Drafts): Promise<number> {
+    const changed = sql`
+        select * from compared where outdated_id = any(array(select id from outdated))`;
+    // Each draft looks up its own document. A join is planned badly while the table is growing.
     const { numAffectedRows } = await sql`
-        with changed as (
-            update documents issued set replaced = true
-            from (${drafts}) draft
-            where (issued.subject_id, issued.form, issued.date)
-                    = (draft.subject_id, draft.form, draft.date)
-                and not issued.replaced and issued.figures <> draft.figures
-            returning draft.*
+        with drafted as materialized (${drafts}), compared as materialized (
+            select draft.*, (
+                select id from documents
+                where (subject_id, form, date) = (draft.subject_id, draft.form, draft.date)
+                    and not replaced and figures <> draft.figures
+            ) as outdated_id
+            from drafted draft
+        ), outdated as (
+            update documents set replaced = true
+            where id = any(array(select outdated_id from compared)) returning id
         )
-        ${insertDocuments(tx, sql`select * from changed`, true)}
+        ${insertDocuments(tx, changed, true)}
     `.execute(tx.db);
     return Number(numAffectedRows);
 }

@@ -26,6 +26,7 @@ function escaped(text: string): string {
         .normalize("NFKD")
         .replace(/\p{Mark}/gu, "")
         .replace(/[‘’]/g, "'")
+        .replace(/\s/g, " ")
         .replace(/[^ -~]/gu, "?")
         .replaceAll("&", "&amp;")
         .replaceAll("<", "&lt;")

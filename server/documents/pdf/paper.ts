@@ -46,6 +46,11 @@ export const TEXT = {
 
 const LINE_GAP = 2;
 
+// Figures need none of Inter's contextual shaping, which is most of the cost of setting them.
+// PDFKit hands this map to fontkit, though its types allow only a list of features to turn on.
+const FIGURE_FEATURES: unknown = { tnum: true, calt: false, ccmp: false, kern: false, mark: false };
+const FIGURE_OPTIONS = { features: FIGURE_FEATURES, lineBreak: false } as PDFKit.Mixins.TextOptions;
+
 // Parsing a typeface takes longer than drawing a statement, so it is done once. PDFKit takes a
 // parsed font, which its published types do not say.
 let parsedFonts: [string, PDFKit.Mixins.PDFFontSource][] | undefined;
@@ -86,12 +91,11 @@ export function write(pdf: Pdf, text: string, style: TextStyle, box: TextBox): v
 
 /** A figure must never break across lines, so one too wide for its box is set smaller. */
 export function writeFigure(pdf: Pdf, text: string, style: TextStyle, box: TextBox): void {
-    const options: PDFKit.Mixins.TextOptions = { features: ["tnum"], lineBreak: false };
-    const fullWidth = pdf.font(style.font, style.size).widthOfString(text, options);
+    const fullWidth = pdf.font(style.font, style.size).widthOfString(text, FIGURE_OPTIONS);
     const scale = Math.min(1, box.width / fullWidth);
     const indent = box.align === "right" ? box.width - fullWidth * scale : 0;
     pdf.fontSize(style.size * scale).fillColor(style.color);
-    pdf.text(text, box.x + indent, box.y + style.size * (1 - scale), options);
+    pdf.text(text, box.x + indent, box.y + style.size * (1 - scale), FIGURE_OPTIONS);
 }
 
 export function heightOf(pdf: Pdf, text: string, style: TextStyle, width: number): number {

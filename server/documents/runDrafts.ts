@@ -1,10 +1,8 @@
-// Bringing one run's documents into line with the ledger for some accounts. A first issue and a
-// correction are the same work: draft, then store what is new or has changed.
+// Drafting one run's documents from the ledger, alike for a first issue and for a correction.
 
 import { sql } from "kysely";
 import { type Day } from "../../rules/days";
 import { REGISTRATIONS, type Registration } from "../../rules/terms";
-import { takeTurn } from "../db/locks";
 import { type Services } from "../services";
 import { type Draft, type ReportedAccount } from "./figures/draft";
 import { draftContributionForms, draftWithdrawalForms } from "./figures/iraForms";
@@ -12,7 +10,7 @@ import { draftStatements } from "./figures/statement";
 import { draftDividendForms, draftSaleForms } from "./figures/taxableForms";
 import { type PeriodicForm } from "./forms";
 import { type Run, finalAfter } from "./schedule";
-import { storeChanged, storeNew } from "./store";
+import { type Drafts } from "./store";
 
 interface Drafter {
     registrations: readonly Registration[];
@@ -26,14 +24,6 @@ const DRAFTERS: Record<PeriodicForm, Drafter> = {
     "1099-R": { registrations: ["ira"], draft: draftWithdrawalForms },
     "5498": { registrations: ["ira"], draft: draftContributionForms },
 };
-
-/**
- * Issuing and correcting take turns. Otherwise a document could be drafted from the books as they
- * stood before a correction, and stored just too late for that correction to find it.
- */
-export async function lockDocuments(tx: Services): Promise<void> {
-    await takeTurn(tx, "documents");
-}
 
 // Imported lots keep their old dates, but the periods before an import were the old system's.
 async function accountsOnOurBooks(
@@ -50,17 +40,19 @@ async function accountsOnOurBooks(
     return rows;
 }
 
-/** Returns how many documents it issued. The caller holds `lockDocuments`. */
-export async function publish(tx: Services, run: Run, accountIds: string[]): Promise<number> {
+/** `required` leaves out the accounts with too little to report. */
+export async function runDrafts(
+    tx: Services,
+    run: Run,
+    accountIds: string[],
+): Promise<{ all: Drafts; required: Drafts }> {
     const accounts = await accountsOnOurBooks(tx, run, accountIds);
-    if (accounts.length === 0) return 0;
     const drafted = await DRAFTERS[run.form].draft(tx, accounts, run.date);
-    const drafts = sql`
+    const all = sql`
         select (select user_id from accounts where id = "accountId"), "accountId" as account_id,
             "accountId" as subject_id, ${run.form}::document_form as form,
             ${run.date}::date as date, figures
         from json_to_recordset(${JSON.stringify(drafted)})
             as ("accountId" uuid, figures jsonb, "isRequired" boolean)`;
-    const corrected = await storeChanged(tx, drafts);
-    return corrected + (await storeNew(tx, sql`${drafts} where "isRequired"`));
+    return { all, required: sql`${all} where "isRequired"` };
 }
