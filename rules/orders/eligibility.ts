@@ -17,6 +17,10 @@ export function accountRefusal({ holding, target }: OrderFacts): Refusal | undef
     return undefined;
 }
 
+export function bankRemovedMessage(last4: string): string {
+    return `Bank account ${masked(last4)} was removed. Choose another.`;
+}
+
 /** Only an account's opening purchase may name a bank that is still being verified. */
 export function bankRefusal(
     { type }: OrderTerms,
@@ -25,8 +29,7 @@ export function bankRefusal(
     if (type === "exchange") return undefined;
     if (!bank) return fieldRefusal("invalid_input", "bankLinkId", "Choose a bank.");
     if (bank.isRemoved) {
-        const message = `Bank account ${masked(bank.last4)} was removed. Choose another.`;
-        return fieldRefusal("bank_removed", "bankLinkId", message);
+        return fieldRefusal("bank_removed", "bankLinkId", bankRemovedMessage(bank.last4));
     }
     const opensAccount = holding.account.accountNo === null;
     if (bank.isVerified || opensAccount) return undefined;

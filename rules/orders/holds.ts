@@ -9,8 +9,8 @@ import { type OrderFacts } from "./facts";
 
 export const LARGEST_UNHELD_AMOUNT = "50000.00";
 export const DISPUTE_REASON = "you reported activity that wasn’t yours";
+export const DAYS_HELD_AFTER_CHANGE = 10;
 
-const DAYS_HELD_AFTER_CHANGE = 10;
 const DAYS_TO_PAY = 7;
 const OVER_THE_LIMIT = `over ${formatRoundDollars(LARGEST_UNHELD_AMOUNT)}`;
 

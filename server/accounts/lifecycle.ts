@@ -8,9 +8,9 @@ import { LIMITS } from "../../rules/limits";
 import { type Registration, REGISTRATION_NAMES } from "../../rules/terms";
 import { recordEvents } from "../messages/events";
 import { fundsOnOrder } from "../orders/openOrders";
+import { recordConsent } from "../profile/consents";
 import { refuse } from "../refusals";
 import { type Services } from "../services";
-import { recordConsent } from "../profile/consents";
 
 export interface NewAccount {
     id: string;
@@ -21,8 +21,8 @@ export interface NewAccount {
     coOwnerTaxIdSealed?: string | null;
 }
 
-async function requireRoom(tx: Services, userId: string): Promise<void> {
-    const accounts = await tx.db
+export async function requireRoomForAccount(services: Services, userId: string): Promise<void> {
+    const accounts = await services.db
         .selectFrom("accounts")
         .select("id")
         .where("userId", "=", userId)
@@ -37,7 +37,7 @@ async function requireRoom(tx: Services, userId: string): Promise<void> {
 /** The caller holds the owner's lock, and has their consent. */
 export async function openPendingAccount(tx: Services, account: NewAccount): Promise<void> {
     const { id, userId, registration } = account;
-    await requireRoom(tx, userId);
+    await requireRoomForAccount(tx, userId);
     const { accountNo } = await tx.db
         .insertInto("accounts")
         .values({ ...account, openedAt: tx.clock.now() })

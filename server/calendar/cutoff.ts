@@ -1,6 +1,12 @@
 // An order gets the first price that is not yet fixed when it arrives: the next cutoff's.
 
-import { type Closures, cutoffHour, isBusinessDay, nextBusinessDay } from "../../rules/calendar";
+import {
+    type Closures,
+    cutoffHour,
+    isBusinessDay,
+    nextBusinessDay,
+    previousBusinessDay,
+} from "../../rules/calendar";
 import { type Day } from "../../rules/days";
 import { easternDay, easternInstant } from "../clock";
 
@@ -18,4 +24,9 @@ export function tradeDateAt(now: Date, closures: Closures): Day {
     const day = easternDay(now);
     const isInTime = isBusinessDay(day, closures) && now < cutoffOn(day);
     return isInTime ? day : nextBusinessDay(day, closures);
+}
+
+/** The newest business day whose cutoff has passed. */
+export function lastCutoffDay(now: Date, closures: Closures): Day {
+    return previousBusinessDay(tradeDateAt(now, closures), closures);
 }

@@ -7,7 +7,7 @@ import { type Dollars } from "../../rules/money";
 import { describeOrder } from "../../rules/orders/describe";
 import { LARGEST_UNHELD_AMOUNT, paymentDeadline } from "../../rules/orders/holds";
 import { easternDay } from "../clock";
-import { ORDER_VALUE } from "../orders/openOrders";
+import { IS_ENDED, ORDER_VALUE } from "../orders/openOrders";
 import { ORDER_COLUMNS, type OrderRow } from "../orders/orderView";
 import { notFound, refuse } from "../refusals";
 import { type Services } from "../services";
@@ -33,7 +33,7 @@ export interface Hold extends HoldRow {
 const AMOUNT_AT_STAKE = sql`greatest(orders.estimated_amount, ${ORDER_VALUE}, (
     select sum(${ORDER_VALUE}) from orders
     where user_id = held.user_id and trade_date = held.trade_date
-        and 'buy' not in (type, held.type) and status not in ('cancelled', 'rejected')
+        and 'buy' not in (type, held.type) and not ${IS_ENDED}
 ))`;
 
 async function selectHolds(services: Services, which: RawBuilder<unknown>): Promise<Hold[]> {

@@ -2,12 +2,12 @@
 // and a released order keeps its own trade date's price.
 
 import { sql } from "kysely";
+import { type Order } from "../../contract/orders";
 import { formatShortDay } from "../../rules/format";
 import { describeOrder } from "../../rules/orders/describe";
 import { DISPUTE_REASON } from "../../rules/orders/holds";
 import { closeUnfundedAccounts } from "../accounts/lifecycle";
 import { priceReleasedOrder } from "../close/priceReleased";
-import { type Order } from "../../contract/orders";
 import { type CorrectionSummary } from "../corrections/summary";
 import { inTransaction } from "../db/transaction";
 import { lockOwners } from "../ledger/locks";

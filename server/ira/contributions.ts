@@ -1,5 +1,6 @@
 import { type RawBuilder, sql } from "kysely";
 import { type ContributionFacts } from "../../rules/orders/facts";
+import { IS_ENDED } from "../orders/openOrders";
 
 /** The limits, and what a row of `users` has put toward `thisYear` and the year before. */
 export function contributionFacts(thisYear: RawBuilder<unknown>): RawBuilder<ContributionFacts> {
@@ -14,7 +15,7 @@ export function contributionFacts(thisYear: RawBuilder<unknown>): RawBuilder<Con
                 select contribution_year, sum(coalesce(priced_amount, estimated_amount)) as used
                 from orders
                 where user_id = users.id and contribution_year >= ${thisYear} - 1
-                    and status not in ('cancelled', 'rejected')
+                    and not ${IS_ENDED}
                 group by contribution_year
             ) years
         )

@@ -1,16 +1,15 @@
-import { sql } from "kysely";
+import { type RawBuilder, sql } from "kysely";
 import { type z } from "zod";
 import { type List } from "../../contract/common";
 import { type Order, type orderQuery } from "../../contract/orders";
+import { ownAccount } from "../accounts/ownAccount";
 import { pageOf, sequenceCursor } from "../db/paging";
 import { notFound } from "../refusals";
 import { type Services } from "../services";
-import { IS_OPEN } from "./openOrders";
+import { IS_ENDED, IS_OPEN } from "./openOrders";
 import { ORDER_COLUMNS, type OrderRow, viewOrder } from "./orderView";
 
 type OrderFilter = z.output<typeof orderQuery>;
-
-const STATES = { open: IS_OPEN, ended: sql`status in ('cancelled', 'rejected')` };
 
 export async function findOrder(
     services: Services,
@@ -23,19 +22,23 @@ export async function findOrder(
     return viewOrder(rows[0] ?? notFound("order"), services.clock.now());
 }
 
-async function requireOwn(
-    services: Services,
-    userId: string,
-    what: "account" | "plan",
-    id: string,
-): Promise<void> {
-    const own = await services.db
-        .selectFrom(`${what}s`)
+async function requireOwnPlan(services: Services, userId: string, planId: string): Promise<void> {
+    const plan = await services.db
+        .selectFrom("plans")
         .select("id")
-        .where("id", "=", id)
+        .where("id", "=", planId)
         .where("userId", "=", userId)
         .executeTakeFirst();
-    if (!own) notFound(what);
+    if (!plan) notFound("plan");
+}
+
+/** The app polls for open orders, so those are found by their own index and not among all the rest. */
+function ordersOf(userId: string, state: OrderFilter["state"]): RawBuilder<boolean> {
+    if (state === "open") {
+        return sql`account_id = any(array(select id from accounts where user_id = ${userId})) and ${IS_OPEN}`;
+    }
+    const theirs = sql<boolean>`user_id = ${userId}`;
+    return state === "ended" ? sql`${theirs} and ${IS_ENDED}` : theirs;
 }
 
 export async function listOrders(
@@ -44,15 +47,15 @@ export async function listOrders(
     filter: OrderFilter,
 ): Promise<List<Order>> {
     const { clientId, accountId, planId, state, cursor, limit } = filter;
-    if (accountId) await requireOwn(services, userId, "account", accountId);
-    if (planId) await requireOwn(services, userId, "plan", planId);
+    if (accountId) await ownAccount(services, userId, accountId);
+    if (planId) await requireOwnPlan(services, userId, planId);
 
     const conditions = [
-        sql`user_id = ${userId} and order_no < ${sequenceCursor(cursor)}`,
+        ordersOf(userId, state),
+        sql`order_no < ${sequenceCursor(cursor)}`,
         clientId && sql`client_id = ${clientId}`,
         accountId && sql`${accountId} in (account_id, to_account_id)`,
         planId && sql`plan_id = ${planId}`,
-        state && STATES[state],
     ].filter(Boolean);
     const { rows } = await sql<OrderRow>`
         select ${ORDER_COLUMNS} from orders where ${sql.join(conditions, sql` and `)}

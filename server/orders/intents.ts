@@ -93,6 +93,7 @@ function targetOf(
     const account = intent.toNewAccount
         ? unopenedAccount(from.account.registration, from.account.coOwnerKey)
         : existingAccount(services, stored.toAccount);
+    // Naming no fund is like naming the same one, and is refused in the same words.
     const fund = intent.toFundId ? (stored.toFund ?? notFound("fund")) : from.fund;
     return { account, fund, shares: stored.toShares ?? NO_SHARES };
 }

@@ -8,6 +8,8 @@ export const IS_OPEN = sql<boolean>`orders.status in ('submitted', 'held', 'pric
 
 export const IS_UNPRICED = sql<boolean>`orders.status in ('submitted', 'held')`;
 
+export const IS_ENDED = sql<boolean>`orders.status in ('cancelled', 'rejected')`;
+
 /** An order's worth at its own price if it has one, or else at the latest NAV. */
 export const ORDER_VALUE = sql<Dollars>`coalesce(
     orders.priced_amount,

@@ -4,6 +4,7 @@ import { type OrderReview } from "../../contract/orders";
 import { nextBankDay } from "../../rules/calendar";
 import { isEarlyWithdrawal, withholdingOn } from "../../rules/ira";
 import { type Acceptance } from "../../rules/orders/judge";
+import { requireRoomForAccount } from "../accounts/lifecycle";
 import { cutoffOn } from "../calendar/cutoff";
 import { estimateGain } from "../ledger/estimateGain";
 import { type ProceedsDate, proceedsDate } from "../payments/clearing";
@@ -44,6 +45,8 @@ function withholdingOf({ estimate, ira }: Acceptance): OrderReview["withholding"
 
 export async function reviewOrder(services: Services, intent: OrderIntent): Promise<OrderReview> {
     const order = acceptOrRefuse(await gatherCase(services, intent));
+    if (intent.opens || intent.toNewAccount) await requireRoomForAccount(services, intent.userId);
+
     const { tradeDate, holding, owner } = order.facts;
     const { estimate, holdReason } = order.verdict;
     const withholding = withholdingOf(order.verdict);

@@ -11,8 +11,9 @@ import { type Plans } from "../db/tables";
 import { inTransaction } from "../db/transaction";
 import { accepted } from "../refusals";
 import { type Services } from "../services";
-import { approvePlan, authorizeDebits, recordPlanAction } from "./approvePlan";
+import { approvePlan } from "./approvePlan";
 import { asOfToday, findPlan } from "./findPlans";
+import { authorizeDebits, recordPlanAction } from "./planRecords";
 import { FUND_NAME, type PlanRow, wouldChange } from "./planRows";
 import { makeMissedRuns } from "./runPlans";
 

@@ -7,8 +7,9 @@ import { lockUser } from "../db/locks";
 import { inTransaction } from "../db/transaction";
 import { accepted, refuse } from "../refusals";
 import { type Services } from "../services";
-import { approvePlan, authorizeDebits, recordPlanAction } from "./approvePlan";
+import { approvePlan } from "./approvePlan";
 import { listPlans } from "./findPlans";
+import { authorizeDebits, recordPlanAction } from "./planRecords";
 import { FUND_NAME, type PlanRow, wouldChange } from "./planRows";
 
 type Request = z.output<typeof newPlan>;

@@ -1,7 +1,8 @@
 import { masked } from "../../rules/format";
-import { recordConsent } from "../profile/consents";
+import { bankRemovedMessage } from "../../rules/orders/eligibility";
 import { recordEvents } from "../messages/events";
 import { type Services } from "../services";
+import { authorizeDebits } from "./planRecords";
 import { pausePlans } from "./pausePlans";
 import { describePlan, FUND_NAME } from "./planRows";
 import { makeMissedRuns } from "./runPlans";
@@ -27,7 +28,7 @@ async function pausePlansOf(tx: Services, bank: Bank): Promise<void> {
         .where("userId", "=", bank.userId)
         .where("bankLinkId", "=", bank.id)
         .execute();
-    const reason = `Bank account ${masked(bank.last4)} was removed. Choose another.`;
+    const reason = bankRemovedMessage(bank.last4);
     await pausePlans(
         tx,
         plans.map(({ id }) => ({ planId: id, reason })),
@@ -45,9 +46,7 @@ async function movePlans(tx: Services, from: Bank, to: Bank): Promise<void> {
         .returningAll()
         .returning(FUND_NAME)
         .execute();
-    for (const plan of moved.filter(({ kind }) => kind === "aip")) {
-        await recordConsent(tx, { userId, kind: "plan_debits", subjectId: plan.id });
-    }
+    for (const plan of moved) await authorizeDebits(tx, plan);
     await recordEvents(
         tx,
         moved.map((plan) => ({

@@ -4,7 +4,6 @@ import { dayOf } from "../../../rules/days";
 import { closeThrough } from "../../../server/close/closeDays";
 import { loadNavs } from "../../../server/funds/navs";
 import { proveBooks } from "../../../server/ledger/proof";
-import { runTodaysPlans } from "../../../server/plans/runPlans";
 import { STAFF } from "../../support/world";
 import { givenInvestor } from "../orders/investor";
 
@@ -47,9 +46,8 @@ test("five years of closes make exactly one order for each due date", async () =
     const happenings = {
         "2028-02": () => setQuarterly("paused"),
         "2028-11": () => setQuarterly("active"),
-        "2029-07": () => runTodaysPlans(world.services),
     };
-    const downtime = "2029-06";
+    const downtime = "2029-04";
 
     let closed = "2027-01-04";
     for (let month = 1; month <= MONTHS; month++) {
@@ -79,7 +77,7 @@ test("five years of closes make exactly one order for each due date", async () =
         "2027-06-01",
     ]);
     expect(runsOf(monthEnd, "price")).toEqual(runsOf(monthEnd, "tradeDate").map(navOn));
-    expect(runsOf(monthEnd, "tradeDate")).toContain("2029-07-02");
+    expect(runsOf(monthEnd, "tradeDate")).toContain(`${downtime}-30`);
     expect(runsOf(leapDay, "tradeDate")).toEqual([
         "2028-02-29",
         "2029-02-28",

@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
 import { runDuePlans, runTodaysPlans } from "../../../server/plans/runPlans";
-import { givenShareholder } from "../../support/fixtures";
+import { givenNavs, givenShareholder } from "../../support/fixtures";
 import { closeDay, openAccountFor } from "../../support/trading";
-import { givenInvestor } from "../orders/investor";
+import { givenInvestor, givenNewInvestor } from "../orders/investor";
 
 test("a run is made in the morning, and cancelling it skips that date only", async () => {
     const { world, owner, plan, list } = await givenInvestor();
@@ -53,6 +53,33 @@ test("run after a crash, twice and at once, each plan makes one order and one de
         .where("amount", "=", "100")
         .execute();
     expect([debits.length, new Set(debits.map(({ userId }) => userId)).size]).toEqual([6, 6]);
+});
+
+test("after downtime, missed withdrawals are judged at their own days' values", async () => {
+    const { world, plan, list } = await givenInvestor({ amount: "1000" });
+    const { body: made } = await plan({ kind: "swp", amount: "490" });
+
+    world.at("2027-02-17");
+    expect(await runTodaysPlans(world.services)).toBe(0);
+    await givenNavs(world, "2027-01-15", { GROW: "24.00" });
+    await closeDay(world, "2027-02-17", { GROW: "24.00" });
+
+    expect(await list(`/orders?planId=${made.id}`)).toMatchObject([
+        { tradeDate: "2027-01-15", price: "24.0000" },
+    ]);
+    expect((await list("/plans"))[0].pauseReason).toContain("only $470.00");
+});
+
+test("a withdrawal is not paused because yesterday's first purchase is unpriced", async () => {
+    const { world, plan, list } = await givenNewInvestor();
+    await plan({ kind: "swp", startDate: "2027-01-05" });
+
+    world.at("2027-01-05");
+    await runTodaysPlans(world.services);
+    await givenNavs(world, "2027-01-04", { GROW: "25.00" });
+    await closeDay(world, "2027-01-05", { GROW: "25.00" });
+
+    expect(await list("/accounts")).toMatchObject([{ value: "9900.00" }]);
 });
 
 test("a plan set up after the cutoff cannot get the price already fixed", async () => {
