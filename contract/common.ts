@@ -43,7 +43,7 @@ export function typedLine(longest: number, whenMissing: string): z.ZodString {
         .trim()
         .min(1, whenMissing)
         .max(longest, `Use ${longest} characters or fewer.`)
-        .regex(/^\P{Cc}*$/u, "Use one line of plain text.");
+        .regex(/^[^\p{Cc}\p{Cs}]*$/u, "Use one line of plain text.");
 }
 
 export const year = z.coerce.number<number>("Enter a year.").int().min(1900).max(2200);
