@@ -1,0 +1,36 @@
+// Every screen test runs twice: as the iOS app, and as the Android app.
+
+const SCRIPTS = "\\.[jt]sx?$";
+const SHIPPED_UNCOMPILED =
+    "@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|victory";
+
+function project(platform) {
+    const { watchPlugins: _notPerProject, ...preset } = require(
+        `jest-expo/${platform}/jest-preset`,
+    );
+    const [transformer, babelOptions] = preset.transform[SCRIPTS];
+    return {
+        ...preset,
+        roots: ["<rootDir>/test/app"],
+        testMatch: ["**/*.test.ts?(x)"],
+        setupFilesAfterEnv: ["<rootDir>/test/app/support/setup.ts"],
+        moduleNameMapper: {
+            ...preset.moduleNameMapper,
+            "^lucide-react-native/icons/(.*)$":
+                "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+        },
+        transform: {
+            ...preset.transform,
+            [SCRIPTS]: [
+                transformer,
+                {
+                    ...babelOptions,
+                    plugins: ["./test/app/support/importAsRequire.cjs", "react-native-paper/babel"],
+                },
+            ],
+        },
+        transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_UNCOMPILED})`],
+    };
+}
+
+module.exports = { projects: ["ios", "android"].map(project), testTimeout: 60_000 };

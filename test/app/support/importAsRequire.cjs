@@ -1,0 +1,11 @@
+/** A Babel plugin: Jest runs CommonJS, where `import()` has to become a deferred `require`. */
+module.exports = ({ template }) => ({
+    visitor: {
+        Import({ parentPath: call }) {
+            const [source] = call.node.arguments;
+            call.replaceWith(
+                template.expression.ast`Promise.resolve().then(() => require(${source}))`,
+            );
+        },
+    },
+});
