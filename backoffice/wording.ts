@@ -2,6 +2,7 @@
 
 import Big from "big.js";
 import { formatCount, formatDay } from "../rules/format";
+import { DISPUTE_REASON } from "../rules/orders/holds";
 import { type CalendarChange } from "../server/calendar/closures";
 import { type MissingNav } from "../server/close/closeStatus";
 import { type Proof } from "../server/ledger/proof";
@@ -55,13 +56,8 @@ export function describeProgress(step: string, done: number, total?: number): st
 
 /** A hold's reason is worded for its owner: "your address changed on Jan 4". */
 export function describeHoldReason(reason: string | null): string {
-    return capitalised(
-        (reason ?? "")
-            .replace(/\byour\b/g, "their")
-            .replace(/\byours\b/g, "theirs")
-            .replace(/\byou\b/g, "they")
-            .replace(/^(it is|their) /, ""),
-    );
+    const forStaff = (reason ?? "").replace(DISPUTE_REASON, "“This wasn’t me”");
+    return capitalised(forStaff.replace(/\b(your|it is) /g, ""));
 }
 
 export function capitalised(text: string): string {

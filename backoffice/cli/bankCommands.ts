@@ -1,9 +1,8 @@
-import { statSync } from "node:fs";
+import { existsSync, statSync } from "node:fs";
 import { access, constants, rename, writeFile } from "node:fs/promises";
 import { dirname } from "node:path";
 import { type Command, InvalidArgumentError } from "commander";
 import { formatDollars } from "../../rules/format";
-import { inTransaction } from "../../server/db/transaction";
 import { type SourceFile } from "../../server/files/sourceFile";
 import {
     type BankFile,
@@ -15,6 +14,7 @@ import {
 import { readReturns } from "../../server/payments/returns";
 import { writeBankFile } from "../../server/payments/writeBankFile";
 import { refuse } from "../../server/refusals";
+import { countPaymentsToSend } from "../../server/staff/paymentQueue";
 import { NOTICE_OUTCOMES } from "../wording";
 import { type Ops } from "./ops";
 import { asFile, by, type Reasoned, reasonOption } from "./options";
@@ -66,11 +66,13 @@ async function saveBankFile(ops: Ops, file: BankFile, options: SaveOptions): Pro
 }
 
 async function writeDuePayments(ops: Ops, options: SaveOptions): Promise<void> {
-    const file = await inTransaction(await ops.open(), async (tx) => {
-        const written = await writeBankFile(tx, by(options), ops.progress);
-        if (written) await requireFreePath(options.out);
-        return written;
-    });
+    const services = await ops.open();
+    // Running the same command again is harmless, as long as nothing new has fallen due.
+    const isRepeat = existsSync(options.out) && (await countPaymentsToSend(services)) === 0;
+    if (isRepeat) return ops.say(`No payments are due, so ${options.out} was left as it is.`);
+
+    await requireFreePath(options.out);
+    const file = await writeBankFile(services, by(options), ops.progress);
     if (file) await saveBankFile(ops, file, options);
     else ops.say("No payments are due, so no file was written.");
 }

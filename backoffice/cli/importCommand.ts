@@ -1,10 +1,12 @@
 import { type Command } from "commander";
-import { formatDollars, formatShares } from "../../rules/format";
+import { formatCount, formatDollars, formatShares } from "../../rules/format";
 import {
     type ImportRequest,
     importShareholders,
     type ImportSummary,
 } from "../../server/imports/importShareholders";
+import { refuse, Refused } from "../../server/refusals";
+import { type Services } from "../../server/services";
 import { doOrPreview } from "./doOrPreview";
 import { type Ops } from "./ops";
 import { asFile, by, type Reasoned, reasonOption } from "./options";
@@ -29,6 +31,34 @@ function printImport(ops: Ops, { funds, ...tallies }: ImportSummary): void {
     );
 }
 
+/** A dry run shows every bad line as it is found. The refusal would repeat the first few. */
+async function runImport(ops: Ops, services: Services, options: ImportOptions): Promise<void> {
+    let firstFault: string | undefined;
+    let faultCount = 0;
+    function showFault(fault: string): void {
+        firstFault ??= fault;
+        faultCount += 1;
+        ops.warn(fault);
+    }
+
+    const request = {
+        files: options,
+        onProgress: ops.progress,
+        onFault: options.dryRun ? showFault : undefined,
+    };
+    try {
+        printImport(ops, await importShareholders(services, request, by(options)));
+    } catch (error) {
+        const isRepeat =
+            firstFault && error instanceof Refused && error.message.startsWith(firstFault);
+        if (!isRepeat) throw error;
+        refuse({
+            code: "bad_file",
+            message: `${formatCount(faultCount, "bad line")}. Nothing was loaded.`,
+        });
+    }
+}
+
 export function addImportCommand(program: Command, ops: Ops): void {
     program
         .command("import")
@@ -38,14 +68,7 @@ export function addImportCommand(program: Command, ops: Ops): void {
         .requiredOption("--lots <file>", "one row an open lot", asFile)
         .option("--dry-run", "list every bad line and change nothing")
         .addOption(reasonOption("Conversion from a previous system"))
-        .action(({ dryRun, reason, ...files }: ImportOptions) =>
-            doOrPreview(ops, dryRun, async (services) => {
-                const request = {
-                    files,
-                    onProgress: ops.progress,
-                    onFault: dryRun ? ops.say : undefined,
-                };
-                printImport(ops, await importShareholders(services, request, by({ reason })));
-            }),
+        .action((options: ImportOptions) =>
+            doOrPreview(ops, options.dryRun, (services) => runImport(ops, services, options)),
         );
 }

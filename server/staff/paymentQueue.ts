@@ -4,6 +4,7 @@ import { sql } from "kysely";
 import { nextBankDay } from "../../rules/calendar";
 import { type Dollars } from "../../rules/money";
 import { today } from "../clock";
+import { listBankFiles } from "../payments/bankFiles";
 import { clearingDays } from "../payments/clearing";
 import { type Services } from "../services";
 
@@ -42,4 +43,12 @@ export async function paymentQueue(services: Services): Promise<QueuedPayments[]
         where status = 'due' group by 1 order by 1
     `.execute(services.db);
     return rows;
+}
+
+/** A file that nobody has downloaded has not been sent either. */
+export async function countPaymentsToSend(services: Services): Promise<number> {
+    const [queue, files] = await Promise.all([paymentQueue(services), listBankFiles(services)]);
+    const ready = queue.find(({ state }) => state === "ready");
+    const uncollected = files.find(({ collectedAt }) => !collectedAt);
+    return (ready?.count ?? 0) + (uncollected?.entryCount ?? 0);
 }

@@ -48,7 +48,7 @@ export function enterNavs(
         for (const [ticker, ownEntries] of groupBy(entries, (entry) => entry.ticker)) {
             const moves = movesOf.get(ticker) ?? [];
             const request = { kind: "navs", ticker, entries: ownEntries, moves } as const;
-            const summary = `Load ${formatCount(ownEntries.length, "NAV")} of ${ticker} with ${formatCount(moves.length, "move")} over 5%`;
+            const summary = `Accept ${formatCount(moves.length, "move")} over 5% in the NAV of ${ticker}`;
             if (moves.length > 0) await askApproval(tx, { request, summary }, by);
             else await withdrawApproval(tx, subjectOf(request), by);
         }

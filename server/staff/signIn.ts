@@ -47,13 +47,27 @@ async function admit(tx: Services, attempt: StaffSignIn): Promise<string | undef
     return startStaffSession(tx, member.id);
 }
 
+/** What was typed is kept only if it is a real login, since it may be a password in the wrong box. */
+async function recordLockout(tx: Services, { loginId, address }: StaffSignIn): Promise<void> {
+    const actor = normalLoginId(loginId);
+    const member = await tx.db
+        .selectFrom("staff")
+        .select("id")
+        .where("loginId", "=", actor)
+        .executeTakeFirst();
+    const detail = `Was locked out of the console after wrong tries from ${address}.`;
+    if (member) await recordStaffAction(tx, { actor, reason: "Sign-in" }, { detail });
+}
+
 /** Gives the token of the new sign-in. */
 export async function signInStaff(services: Services, attempt: StaffSignIn): Promise<string> {
     let token: string | undefined;
-    const result = await tryUnderLockout(services, staffLockoutKey(attempt.loginId), async (tx) => {
-        token = await admit(tx, attempt);
-        return token !== undefined;
-    });
+    const result = await tryUnderLockout(
+        services,
+        staffLockoutKey(attempt.loginId),
+        async (tx) => (token = await admit(tx, attempt)) !== undefined,
+        (tx) => recordLockout(tx, attempt),
+    );
     if (result.outcome === "locked") {
         const message = `Too many tries. This login is locked until ${formatEastern(result.until, "h:mm aaa 'ET'")}.`;
         refuse({ code: "locked", message }, 423);

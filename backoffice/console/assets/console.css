@@ -256,7 +256,10 @@ code {
     }
 }
 .page {
-    padding: 26px max(36px, (100% - 1640px) / 2) 48px;
+    padding: 26px max(36px, (100% - 1280px) / 2) 48px;
+    &:has(> .banner) {
+        --wash-height: 230px;
+    }
 }
 .doorway {
     --wash-height: 300px;
@@ -353,10 +356,6 @@ a.card {
     }
     &[open] .row-end {
         rotate: 180deg;
-    }
-    .card & {
-        border: 1px solid var(--rule);
-        box-shadow: none;
     }
 }
 .row {
@@ -472,7 +471,9 @@ a.card {
     flex-wrap: wrap;
     gap: 12px;
     div {
+        display: grid;
         flex: 1 0 7.5rem;
+        align-content: space-between;
         padding: 14px 16px;
         border-radius: 16px;
         background: var(--tint);
@@ -556,6 +557,10 @@ progress {
 
 .table {
     container-type: inline-size;
+    position: relative;
+    margin: -4px;
+    padding: 4px;
+    overflow-x: auto;
 }
 table {
     width: 100%;
@@ -614,7 +619,7 @@ a.lines {
     }
 }
 td .field {
-    width: 6.5rem;
+    width: 7rem;
     margin-left: auto;
     white-space: normal;
     input {
@@ -640,6 +645,10 @@ td .field {
         padding: 0;
         text-align: left;
         white-space: normal;
+    }
+    .table:first-child tbody tr:first-child {
+        padding-top: 0;
+        border: 0;
     }
     tbody th {
         font-weight: 600;
@@ -736,6 +745,12 @@ textarea {
         font-weight: 400;
     }
 }
+select {
+    padding-right: 38px;
+    background: var(--card) url("/assets/chevron.svg") right 12px center / 20px no-repeat;
+    text-overflow: ellipsis;
+    appearance: none;
+}
 textarea {
     resize: vertical;
 }
@@ -825,7 +840,7 @@ input[type="file"] {
     justify-content: end;
     gap: 12px;
     .solid {
-        min-width: min(100%, 13rem);
+        min-width: min(45%, 13rem);
     }
 }
 .round {
@@ -931,6 +946,19 @@ input[type="file"] {
     .page {
         gap: 16px;
         padding: 20px 20px 40px;
+    }
+}
+@media (width >= 600px) {
+    .stack:not(.side) .facts {
+        display: grid;
+        grid-template-columns: repeat(auto-fit, minmax(11rem, 1fr));
+        column-gap: 16px;
+        div {
+            display: block;
+        }
+        dd {
+            text-align: left;
+        }
     }
 }
 @media (width < 600px) {

@@ -43,10 +43,15 @@ export default function CalendarPage({ year, closures }: CalendarPageProps): Rea
                 action="declare"
                 icon={CalendarX}
                 title="Declare a closure"
-                note="Its open orders move to the next business day, and their owners are told"
+                note="Moves that day’s orders"
                 startsOpen
             >
-                <Field name="date" label="Day" type="date" />
+                <Field
+                    name="date"
+                    label="Day"
+                    type="date"
+                    hint="Its open orders take the next business day, and their owners are told."
+                />
                 <ReasonField hint="Such as a storm or a day of mourning." />
                 <Button look="caution">Close that day</Button>
             </Task>

@@ -1,9 +1,9 @@
 import Big from "big.js";
 import { type ReactElement } from "react";
 import { type Day } from "../../../rules/days";
-import { formatShortDay, formatSignedDollars } from "../../../rules/format";
-import { toNav } from "../../../rules/money";
+import { formatCount, formatShortDay, formatSignedDollars } from "../../../rules/format";
 import Field from "../components/Field";
+import Lines from "../components/Lines";
 import Move from "../components/Move";
 import Pill from "../components/Pill";
 import Table from "../components/Table";
@@ -20,8 +20,14 @@ interface NavTableProps {
     isEditable?: boolean;
 }
 
-function netFlowOf({ moneyIn, moneyOut }: PricedFund): string {
-    return formatSignedDollars(new Big(moneyIn).minus(moneyOut).round()).replace(/\.00$/, "");
+function describeTrading({ ticker, orders, moneyIn, moneyOut }: PricedFund): string {
+    const netFlow = new Big(moneyIn).minus(moneyOut);
+    const parts = [
+        ticker,
+        orders > 0 && formatCount(orders, "order"),
+        !netFlow.eq(0) && `${formatSignedDollars(netFlow.round()).replace(".00", "")} net`,
+    ];
+    return parts.filter(Boolean).join(" · ");
 }
 
 export default function NavTable({
@@ -31,7 +37,7 @@ export default function NavTable({
     isEditable,
 }: NavTableProps): ReactElement {
     function navOf({ ticker, name, nav, askedNav }: PricedFund): ReactElement {
-        const shown = nav ?? (askedNav && toNav(askedNav));
+        const shown = nav ?? askedNav;
         if (nav || !isEditable) return <strong>{shown ?? "–"}</strong>;
         return (
             <Field
@@ -54,7 +60,11 @@ export default function NavTable({
         <Table
             items={funds}
             columns={[
-                { title: "Fund", kind: "prose", cell: (fund) => fund.name },
+                {
+                    title: "Fund",
+                    kind: "prose",
+                    cell: (fund) => <Lines first={fund.name} second={describeTrading(fund)} />,
+                },
                 { title: "Last NAV", kind: "figure", cell: (fund) => fund.previousNav },
                 { title: formatShortDay(day), kind: "figure", cell: navOf },
                 {
@@ -64,12 +74,6 @@ export default function NavTable({
                         <Move before={fund.previousNav} after={fund.nav ?? fund.askedNav} />
                     ),
                 },
-                {
-                    title: "Orders",
-                    kind: "figure",
-                    cell: (fund) => fund.orders.toLocaleString("en-US"),
-                },
-                { title: "Net flow", kind: "figure", cell: netFlowOf },
                 { title: "Status", kind: "control", cell: standingOf },
             ]}
         />

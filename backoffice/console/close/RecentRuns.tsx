@@ -19,7 +19,7 @@ export default function RecentRuns({ runs }: RecentRunsProps): ReactElement {
     const mayAct = useMayAct();
     return (
         <>
-            {runs.length > 0 && <h2>Recent runs</h2>}
+            {(mayAct || runs.length > 0) && <h2>Runs</h2>}
             {runs.map((run) => {
                 const { label, tone } = runStanding(run);
                 return (

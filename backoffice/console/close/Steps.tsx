@@ -55,14 +55,17 @@ function proofStep({ closeDay: { status, isClosed }, proofFaults }: StepsProps):
 
 export default function Steps(props: StepsProps): ReactElement {
     const steps = [...bookingSteps(props.closeDay), bankStep(props), proofStep(props)];
-    const current = steps.find(({ isDone }) => !isDone);
+    const undone = steps.filter(({ isDone }) => !isDone);
+    const [current] = undone;
+    // Once the day is closed, no step waits for another.
+    const pressing = props.closeDay.isClosed ? undone : [current];
 
     return (
         <Card>
             <ol className="steps" aria-label="The day’s steps">
                 {steps.map((step, place) => (
                     <li key={step.title} aria-current={step === current ? "step" : undefined}>
-                        <span className={`tile ${step === current ? "amber" : "plain"}`}>
+                        <span className={`tile ${pressing.includes(step) ? "amber" : "plain"}`}>
                             {step.isDone ? <Check role="img" aria-label="Done" /> : place + 1}
                         </span>
                         <span>

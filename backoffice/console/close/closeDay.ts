@@ -2,7 +2,7 @@
 
 import { type Closures, nextBusinessDay, previousBusinessDay } from "../../../rules/calendar";
 import { addDays, type Day } from "../../../rules/days";
-import { type Nav } from "../../../rules/money";
+import { type Nav, toNav } from "../../../rules/money";
 import { loadClosures } from "../../../server/calendar/calendar";
 import { today } from "../../../server/clock";
 import { type CloseStatus, closeStatus } from "../../../server/close/closeStatus";
@@ -46,7 +46,7 @@ async function withAskedNavs(
     );
     return funds.map((fund) => {
         const entry = asked.find((each) => each.day === day && each.ticker === fund.ticker);
-        return fund.nav ? fund : { ...fund, askedNav: entry?.nav };
+        return fund.nav ? fund : { ...fund, askedNav: entry && toNav(entry.nav) };
     });
 }
 

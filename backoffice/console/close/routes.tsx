@@ -6,10 +6,8 @@ import { listFunds } from "../../../server/funds/funds";
 import { readNavFile } from "../../../server/funds/navFile";
 import { type NavEntry } from "../../../server/funds/navs";
 import { listHolds } from "../../../server/holds/findHolds";
-import { listBankFiles } from "../../../server/payments/bankFiles";
 import { notFound } from "../../../server/refusals";
-import { type Services } from "../../../server/services";
-import { paymentQueue } from "../../../server/staff/paymentQueue";
+import { countPaymentsToSend } from "../../../server/staff/paymentQueue";
 import { listRuns, type Run, type RunRequest, startRun } from "../../../server/staff/runs";
 import { type EnteredNavs, enterNavs } from "../../../server/staff/secondPerson";
 import { describeLoad } from "../../wording";
@@ -30,14 +28,6 @@ async function launch({ services, by }: Call, request: RunRequest): Promise<Done
     const { id, finished } = await startRun(services, request, by("Daily close"));
     await Promise.race([finished, setTimeout(BRIEF_RUN_MS, null, { ref: false })]);
     return { goTo: `/close/runs/${id}` };
-}
-
-/** A file that nobody has downloaded has not been sent either. */
-async function countPaymentsToSend(services: Services): Promise<number> {
-    const [queue, files] = await Promise.all([paymentQueue(services), listBankFiles(services)]);
-    const ready = queue.find(({ state }) => state === "ready");
-    const uncollected = files.find(({ collectedAt }) => !collectedAt);
-    return (ready?.count ?? 0) + (uncollected?.entryCount ?? 0);
 }
 
 /** Leaves out a NAV that is only shown again because it waits for approval. */

@@ -10,6 +10,7 @@ import Page from "./Page";
 const TITLES: Record<number, string> = {
     403: "Not allowed",
     404: "Not found",
+    409: "Already dealt with",
     410: "This link no longer works",
     413: "Too large",
     429: "Too many requests",

@@ -3,7 +3,7 @@ import { type ReactElement } from "react";
 import { type List } from "../../../contract/common";
 import { formatDay } from "../../../rules/format";
 import { type Distribution } from "../../../server/funds/distributions";
-import { formatPerShare } from "../../wording";
+import { capitalised, formatPerShare } from "../../wording";
 import Button from "../components/Button";
 import Card from "../components/Card";
 import Empty from "../components/Empty";
@@ -11,18 +11,24 @@ import Field from "../components/Field";
 import Lines from "../components/Lines";
 import Page from "../components/Page";
 import Pager from "../components/Pager";
-import Pill from "../components/Pill";
 import ReasonField from "../components/ReasonField";
 import Table from "../components/Table";
 import Task from "../components/Task";
 import { useMayAct } from "../http/visit";
 
+export const SHOWINGS = ["declared", "paid"] as const;
+
 interface DistributionsPageProps {
+    show: (typeof SHOWINGS)[number];
     page: List<Distribution>;
     unpaid: Distribution[];
 }
 
-export default function DistributionsPage({ page, unpaid }: DistributionsPageProps): ReactElement {
+export default function DistributionsPage({
+    show,
+    page,
+    unpaid,
+}: DistributionsPageProps): ReactElement {
     const mayAct = useMayAct();
     return (
         <Page section="Dividends and capital gains" title="Distributions">
@@ -37,33 +43,23 @@ export default function DistributionsPage({ page, unpaid }: DistributionsPagePro
                     )
                 }
             >
-                {unpaid.length > 0 && (
-                    <Task
-                        action="withdraw"
-                        icon={Undo2}
-                        title="Withdraw a distribution"
-                        note="Until anyone has been paid it"
-                    >
-                        <Field
-                            name="id"
-                            label="Distribution"
-                            choices={unpaid.map(({ id, fundName, exDate }) => [
-                                id,
-                                `${fundName}, ${formatDay(exDate)}`,
-                            ])}
-                        />
-                        <ReasonField />
-                        <div className="buttons">
-                            <Button look="caution">Withdraw</Button>
-                        </div>
-                    </Task>
-                )}
+                <nav className="chips" aria-label="Which distributions">
+                    {SHOWINGS.map((each) => (
+                        <a
+                            key={each}
+                            href={`/distributions?show=${each}`}
+                            aria-current={each === show || undefined}
+                        >
+                            {capitalised(each)}
+                        </a>
+                    ))}
+                </nav>
                 <Table
                     items={page.items}
                     whenEmpty={
                         <Empty
                             icon={Sprout}
-                            title="No distributions yet"
+                            title={`No ${show} distributions`}
                             note="Declare one by hand, or load them from a file."
                         />
                     }
@@ -92,19 +88,31 @@ export default function DistributionsPage({ page, unpaid }: DistributionsPagePro
                             kind: "figure",
                             cell: ({ longGain }) => formatPerShare(longGain),
                         },
-                        {
-                            title: "Status",
-                            kind: "control",
-                            cell: ({ paidAt }) => (
-                                <Pill tone={paidAt ? "gain" : "indigo"}>
-                                    {paidAt ? "Paid" : "Declared"}
-                                </Pill>
-                            ),
-                        },
                     ]}
                 />
-                <Pager next={page.next} />
+                <Pager next={page.next} keep={{ show }} />
             </Card>
+            {show === "declared" && unpaid.length > 0 && (
+                <Task
+                    action="withdraw"
+                    icon={Undo2}
+                    title="Withdraw a distribution"
+                    note="Until anyone has been paid it"
+                >
+                    <Field
+                        name="id"
+                        label="Distribution"
+                        choices={unpaid.map(({ id, fundName, exDate }) => [
+                            id,
+                            `${fundName}, ${formatDay(exDate)}`,
+                        ])}
+                    />
+                    <ReasonField />
+                    <div className="buttons">
+                        <Button look="caution">Withdraw</Button>
+                    </div>
+                </Task>
+            )}
         </Page>
     );
 }

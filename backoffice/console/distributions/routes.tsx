@@ -14,7 +14,7 @@ import { readFields } from "../http/forms";
 import { pageAfter } from "../http/pageAfter";
 import { type Call, type ConsoleRoute, type Done } from "../http/route";
 import DeclarePage from "./DeclarePage";
-import DistributionsPage from "./DistributionsPage";
+import DistributionsPage, { SHOWINGS } from "./DistributionsPage";
 
 const PAGE_SIZE = 20;
 
@@ -43,8 +43,18 @@ const listRoute: ConsoleRoute = {
     path: "/distributions",
     async draw({ services, input }) {
         const all = await listDistributions(services);
-        const page = pageAfter(all, input.cursor, PAGE_SIZE);
-        return <DistributionsPage page={page} unpaid={all.filter(({ paidAt }) => !paidAt)} />;
+        const unpaid = all.filter(({ paidAt }) => !paidAt).reverse();
+        const { show } = readFields(input, {
+            show: z.enum(SHOWINGS).catch(unpaid.length > 0 ? "declared" : "paid"),
+        });
+        const shown = show === "paid" ? all.filter(({ paidAt }) => paidAt) : unpaid;
+        return (
+            <DistributionsPage
+                show={show}
+                page={pageAfter(shown, input.cursor, PAGE_SIZE)}
+                unpaid={unpaid}
+            />
+        );
     },
     actions: {
         async withdraw({ services, input, by }) {

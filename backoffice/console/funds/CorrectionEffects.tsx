@@ -9,13 +9,17 @@ interface CorrectionEffectsProps {
     effects: CorrectionSummary;
 }
 
+function becoming(before: string, after: string): ReactElement {
+    return <Lines first={<strong>{after}</strong>} second={`from ${before}`} />;
+}
+
 export default function CorrectionEffects({ effects }: CorrectionEffectsProps): ReactElement {
     return (
         <>
             <Figures
                 figures={[
-                    { label: "Holdings restated", value: effects.positions },
-                    { label: "Documents reissued", value: effects.documents },
+                    { label: "Holdings", value: effects.positions },
+                    { label: "Documents", value: effects.documents },
                     {
                         label: "Cash to pay",
                         value: formatDollars(effects.cashOwed),
@@ -36,24 +40,22 @@ export default function CorrectionEffects({ effects }: CorrectionEffectsProps): 
                         cell: (change) => <Lines first={change.accountNo} second={change.ticker} />,
                     },
                     {
-                        title: "Shares now",
+                        title: "Shares",
                         kind: "figure",
-                        cell: (change) => formatShares(change.sharesBefore),
+                        cell: (change) =>
+                            becoming(
+                                formatShares(change.sharesBefore),
+                                formatShares(change.sharesAfter),
+                            ),
                     },
                     {
-                        title: "Shares after",
+                        title: "Cost basis",
                         kind: "figure",
-                        cell: (change) => <strong>{formatShares(change.sharesAfter)}</strong>,
-                    },
-                    {
-                        title: "Basis now",
-                        kind: "figure",
-                        cell: (change) => formatDollars(change.basisBefore),
-                    },
-                    {
-                        title: "Basis after",
-                        kind: "figure",
-                        cell: (change) => <strong>{formatDollars(change.basisAfter)}</strong>,
+                        cell: (change) =>
+                            becoming(
+                                formatDollars(change.basisBefore),
+                                formatDollars(change.basisAfter),
+                            ),
                     },
                 ]}
             />

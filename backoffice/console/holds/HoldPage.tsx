@@ -6,6 +6,7 @@ import { type Hold } from "../../../server/holds/findHolds";
 import { type Release } from "../../../server/holds/holds";
 import { type Approval } from "../../../server/staff/approvals";
 import { capitalised, describeHoldReason } from "../../wording";
+import Banner from "../components/Banner";
 import Card from "../components/Card";
 import Facts from "../components/Facts";
 import Page from "../components/Page";
@@ -34,13 +35,20 @@ export default function HoldPage({
     release,
 }: HoldPageProps): ReactElement {
     const mayAct = useMayAct();
+    const bank = owner.banks.find(({ id }) => id === hold.bankLinkId);
+    const side = (
+        <>
+            {mayAct && <DecisionCard hold={hold} asked={asked} />}
+            <ProfileCards owner={owner} isLinked />
+        </>
+    );
 
     return (
         <Page
             section="Held orders"
             backTo="/holds"
             title={capitalised(hold.description)}
-            side={<ProfileCards owner={owner} isLinked />}
+            side={side}
         >
             <Card
                 title={`Order ${hold.orderNo}`}
@@ -59,9 +67,16 @@ export default function HoldPage({
                             (release.order.price ??
                                 `Set by the ${formatShortDay(hold.tradeDate)} close`),
                         Account: hold.accountNo,
-                        Bank: hold.bankLast4 && masked(hold.bankLast4),
+                        Bank:
+                            hold.bankLast4 &&
+                            `${bank?.bankName ?? "Removed"} ${masked(hold.bankLast4)}`,
                     }}
                 />
+                {hold.bankLinkId && !bank && (
+                    <Banner tone="amber">
+                        The owner has removed this order’s bank since it was placed.
+                    </Banner>
+                )}
             </Card>
             {release && release.corrected.positions > 0 && (
                 <Card
@@ -71,7 +86,6 @@ export default function HoldPage({
                     <CorrectionEffects effects={release.corrected} />
                 </Card>
             )}
-            {mayAct && <DecisionCard hold={hold} asked={asked} />}
             <ActivityCard owner={owner} />
         </Page>
     );

@@ -40,11 +40,13 @@ export function requireStaff(server: FastifyInstance, services: Services): void 
     server.addHook("onRequest", async (request, reply) => {
         const { open, reloads, role } = request.routeOptions.config;
         if (open) return;
-        const staff = await findSignedInStaff(services, signInOf(request), { renew: !reloads });
+        const isAction = request.method === "POST";
+        const renew = isAction || !reloads;
+        const staff = await findSignedInStaff(services, signInOf(request), { renew });
         if (!staff) return reply.redirect(signInAddress(request), 303);
         request.staff = staff;
         request.workload = await countWorkload(services);
-        const needed = role ?? (request.method === "POST" ? "operator" : "viewer");
+        const needed = role ?? (isAction ? "operator" : "viewer");
         if (!hasRole(staff, needed)) {
             refuse(
                 {

@@ -22,6 +22,7 @@ export default function ActivityCard({ owner }: ActivityCardProps): ReactElement
     return (
         <Card
             title="Sign-ins and changes"
+            note="In the words that the shareholder sees."
             corner={
                 <Button look="link" href={`/audit?trail=shareholders&userId=${owner.id}`}>
                     See all

@@ -44,7 +44,7 @@ export default function ShareholderTasks({ owner, accounts }: ShareholderTasksPr
                         icon={LockOpen}
                         tone={owner.lockedUntil ? "amber" : "plain"}
                         title="Unlock sign-in"
-                        note="After too many passwords or codes"
+                        note="After too many tries"
                     >
                         <ReasonField hint={HOW_CHECKED} />
                         <Button>Unlock</Button>
@@ -77,7 +77,7 @@ export default function ShareholderTasks({ owner, accounts }: ShareholderTasksPr
                     action="postFee"
                     icon={Receipt}
                     title="Post a fee"
-                    note="Sells shares at the last closed NAV"
+                    note="At the last closed NAV"
                 >
                     <Field name="holding" label="Holding" choices={holdings} />
                     <Field name="amount" label="Amount ($)" inputMode="decimal" />
