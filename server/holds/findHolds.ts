@@ -17,6 +17,8 @@ interface HoldRow extends OrderRow {
     ownerName: string;
     accountNo: string;
     isDisputed: boolean;
+    /** A release would still use this bank, though its owner has since removed it. */
+    isBankRemoved: boolean;
     /** For a sale or exchange, all its owner's for the trade date; a purchase stands alone. */
     amountAtStake: Dollars;
 }
@@ -39,11 +41,12 @@ const AMOUNT_AT_STAKE = sql`greatest(orders.estimated_amount, ${ORDER_VALUE}, (
 async function selectHolds(services: Services, which: RawBuilder<unknown>): Promise<Hold[]> {
     const { rows } = await sql<HoldRow>`
         select held.*, users.name as owner_name, disputed_at is not null as is_disputed, account_no,
-            ${AMOUNT_AT_STAKE} as amount_at_stake
+            removed_at is not null as is_bank_removed, ${AMOUNT_AT_STAKE} as amount_at_stake
         from (select ${ORDER_COLUMNS}, user_id from orders where ${which}) held
         join orders on orders.id = held.id
         join users on users.id = held.user_id
         join accounts on accounts.id = held.account_id
+        left join bank_links on bank_links.id = held.bank_link_id
         order by held.type <> 'sell', held.created_at, held.order_no
     `.execute(services.db);
     return rows.map((row) => ({

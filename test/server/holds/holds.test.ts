@@ -65,6 +65,22 @@ test.each([
     expect(await statusOf(sell({ amount: "100" }))).toBe("submitted");
 });
 
+test("staff see that a held sale's bank has since been removed", async () => {
+    const { world, sell } = await givenInvestor();
+    await stamp(world, "bankChangedAt");
+    await sell({ amount: "100" });
+    expect(await listHolds(world.services)).toMatchObject([{ isBankRemoved: false }]);
+
+    await world.db
+        .updateTable("bankLinks")
+        .set({ removedAt: world.services.clock.now() })
+        .execute();
+
+    expect(await listHolds(world.services)).toMatchObject([
+        { bankLast4: "0042", isBankRemoved: true },
+    ]);
+});
+
 test("a released order is priced at once at its own day's NAV, and only once", async () => {
     const { world, owner, sell } = await givenInvestor({ amount: "100000" });
     const { body: held } = await sell({ shares: "3000" });
