@@ -44,11 +44,15 @@ export async function missingNavs(services: Services, through: Day): Promise<Mis
             select trade_date as day, unnest(array[fund_id, to_fund_id]) as fund_id, id as order_id
             from orders where status = 'submitted' and trade_date <= ${through}
             union all
-            select ex_date, fund_id, null from dividends_owed where ex_date <= ${through}
+            select ex_date, fund_id, null from distributions
+            where paid_at is null and ex_date <= ${through}
         ) need
         join funds on funds.id = fund_id
         where not exists (select from navs where fund_id = need.fund_id and date = day)
-        group by day, fund_id, ticker order by day, ticker
+        group by day, fund_id, ticker
+        having count(order_id) > 0
+            or exists (select from dividends_owed where fund_id = need.fund_id and ex_date = day)
+        order by day, ticker
     `.execute(services.db);
     return rows;
 }

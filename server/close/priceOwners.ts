@@ -1,7 +1,6 @@
 // Pays one day's distributions to some owners and prices their orders. A position whose books have
 // already passed that day is restated; any other is simply posted to.
 
-import { sql } from "kysely";
 import { unique } from "../../rules/collections";
 import { type Day } from "../../rules/days";
 import { priceActivity } from "../../rules/pricing/activity";
@@ -17,6 +16,7 @@ import {
     type FilledOrder,
     type LedgerOrder,
     lockOrders,
+    openOrdersOf,
     outcomesOf,
     rejectUnfilled,
 } from "../ledger/orders";
@@ -45,11 +45,7 @@ async function findReadyWork(
     userIds: readonly string[],
     day: Day,
 ): Promise<ReadyWork> {
-    const submitted = await lockOrders(
-        tx,
-        sql`account_id = any(array(select id from accounts where user_id = any(${userIds})))
-            and status = 'submitted'`,
-    );
+    const submitted = await lockOrders(tx, openOrdersOf(userIds, "submitted"));
     const owed = await dividendsOwed(tx, userIds, day);
     const orders = submitted.filter((order) => order.tradeDate === day);
     const earningKeys = owed.filter(({ exDate }) => exDate === day).map(positionKey);

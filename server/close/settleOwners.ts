@@ -8,7 +8,7 @@ import { type OrderType } from "../../rules/terms";
 import { issueConfirmations } from "../documents/confirmations";
 import { type FundNames, loadFundNames } from "../ledger/fundNames";
 import { squareCash } from "../ledger/cash";
-import { type FilledOrder, saveFills } from "../ledger/orders";
+import { type FilledOrder, openOrdersOf, saveFills } from "../ledger/orders";
 import { recordEvents } from "../messages/events";
 import { type Services } from "../services";
 
@@ -35,7 +35,7 @@ async function ordersPricedEarlier(
     const { rows } = await sql<FilledOrder>`
         select id, order_no, user_id, type, status, account_id, fund_id, to_account_id, to_fund_id,
             price, priced_amount, priced_shares, withheld
-        from orders where status = 'priced' and trade_date = ${day} and user_id = any(${userIds})
+        from orders where ${openOrdersOf(userIds, "priced")} and trade_date = ${day}
         order by order_no
     `.execute(tx.db);
     return rows;

@@ -20,8 +20,11 @@ export async function loadOpenLosses(
 ): Promise<StoredGain[]> {
     if (holdings.length === 0) return [];
     const { rows } = await sql<StoredGain>`
-        select gains.* from ${holdingTable(holdings)} join gains using (account_id, fund_id)
-        where date >= ${washWindowStart(day)} and washable_shares > 0
+        select loss.* from ${holdingTable(holdings)} cross join lateral (
+            select * from gains where account_id = holding.account_id and fund_id = holding.fund_id
+                and date >= ${washWindowStart(day)} and washable_shares > 0
+            order by date
+        ) loss
         order by date, id
     `.execute(services.db);
     return rows;

@@ -47,6 +47,15 @@ export interface FilledOrder extends Pick<
     withheld: Dollars;
 }
 
+/** Goes by account, whose index holds only open orders, so an owner's past ones cost nothing. */
+export function openOrdersOf(
+    userIds: readonly string[],
+    status: "submitted" | "priced",
+): RawBuilder<boolean> {
+    return sql`status = ${sql.lit(status)}
+        and account_id = any(array(select id from accounts where user_id = any(${userIds})))`;
+}
+
 /** Locks the rows, so an order is either cancelled before this or priced before a cancel sees it. */
 export async function lockOrders(tx: Services, where: RawBuilder<boolean>): Promise<LedgerOrder[]> {
     const { rows } = await sql<Omit<LedgerOrder, "positionKey" | "toPositionKey">>`

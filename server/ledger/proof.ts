@@ -1,10 +1,12 @@
 // The proof of the books. That nothing is negative needs no check here: the tables refuse it.
 
 import { sql } from "kysely";
+import pLimit from "p-limit";
 import { type Day } from "../../rules/days";
 import { type Progress, chunksOf } from "../db/batches";
 import { refuse } from "../refusals";
 import { type Services } from "../services";
+import { CHUNKS_IN_FLIGHT, inChunkTransaction } from "./ownerChunks";
 import {
     type Check,
     ordersMatchTheirLegs,
@@ -69,13 +71,17 @@ export async function proveBooks(services: Services, onProgress?: Progress): Pro
 
     const total = countPositions(owners);
     const proof: Proof = { positions: 0, faultCount: 0, faults: [] };
-    for (const chunk of chunksOf(owners)) {
+    async function proveChunk(chunk: typeof owners): Promise<void> {
         const userIds = chunk.map((owner) => owner.userId);
-        const faults = await findFaults(services, ALL_CHECKS, userIds, "-infinity");
+        const faults = await inChunkTransaction(services, (tx) =>
+            findFaults(tx, ALL_CHECKS, userIds, "-infinity"),
+        );
         proof.positions += countPositions(chunk);
         proof.faultCount += faults.length;
         proof.faults = proof.faults.concat(faults).slice(0, MOST_FAULTS_LISTED);
         onProgress?.("Proving positions", proof.positions, total);
     }
+    const inTurn = pLimit(services.db.isTransaction ? 1 : CHUNKS_IN_FLIGHT);
+    await Promise.all(chunksOf(owners).map((chunk) => inTurn(proveChunk, chunk)));
     return proof;
 }

@@ -44,6 +44,25 @@ describe("pricing and settling", () => {
         expect(await owner.gains()).toEqual([]);
     });
 
+    it("funds and activates a new account by an exchange", async () => {
+        const world = await startBooks();
+        const owner = await world.investor("GROW", "2000.00");
+        await world.close("2027-01-04");
+        await owner.exchange("GROW", "BOND", {
+            allShares: true,
+            toNewAccount: true,
+            consent: true,
+        });
+        await world.close("2027-01-05", { GROW: "25.11", BOND: "10.03" });
+
+        expect((await owner.history()).slice(1)).toEqual([
+            ["2027-01-05", "BOND", "exchange_in", "200.2792", "2008.80", "10.0300"],
+            ["2027-01-05", "GROW", "exchange_out", "-80.0000", "-2008.80", "25.1100"],
+        ]);
+        const accounts = await world.db.selectFrom("accounts").select("status").execute();
+        expect(accounts).toEqual([{ status: "active" }, { status: "active" }]);
+    });
+
     it("rejects a sale that a fall in price has left nothing for", async () => {
         const world = await startBooks();
         const owner = await world.investor("GROW", "1000.00");
@@ -136,6 +155,17 @@ describe("a missing NAV", () => {
         await owner.sell("BOND", { allShares: true });
         return { world, owner, bystander, summary: await world.close("2027-01-06") };
     }
+
+    it("holds up a distribution only if someone has earned it", async () => {
+        const world = await startBooks();
+        await world.investor("GROW", "1000.00");
+        await world.close("2027-01-04");
+        for (const ticker of ["GROW", "INTL"]) await world.declare(ticker, "2027-01-05", "0.10");
+        expect(await world.close("2027-01-05", { BOND: "10.00" })).toMatchObject({
+            lastClosed: "2027-01-04",
+            waiting: [{ ticker: "GROW", orders: 0, hasDistribution: true }],
+        });
+    });
 
     it("holds up its exchange and what follows, nothing else, until it arrives", async () => {
         const { world, owner, bystander, summary } = await exchangeThenSell({});
