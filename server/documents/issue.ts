@@ -2,7 +2,7 @@
 // may be killed and resumed, or shared between workers.
 
 import { nextBusinessDay } from "../../rules/calendar";
-import { type Day } from "../../rules/days";
+import { type Day, addMonths } from "../../rules/days";
 import { formatDay } from "../../rules/format";
 import { loadClosures } from "../calendar/calendar";
 import { CHUNK_SIZE, type Progress } from "../db/batches";
@@ -85,7 +85,9 @@ async function unfinishedRuns(
         .select(["form", "date"])
         .where("finished", "=", true)
         .execute();
-    const runs = runsDue(firstClosed, throughDay).filter(
+    // Nothing a year past the books is worth naming, however far off a mistyped day is.
+    const horizon = addMonths(lastClosed, 12);
+    const runs = runsDue(firstClosed, throughDay < horizon ? throughDay : horizon).filter(
         (run) => !finished.some(({ form, date }) => form === run.form && date === run.date),
     );
     // A period that ends on a weekend is complete once its Friday is closed.

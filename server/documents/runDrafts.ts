@@ -32,10 +32,12 @@ async function accountsOnOurBooks(
     ids: string[],
 ): Promise<ReportedAccount[]> {
     const { rows } = await sql<ReportedAccount>`
-        select accounts.id, birth_date from accounts join users on users.id = user_id
-        where accounts.id = any(${ids}) and registration = any(${DRAFTERS[run.form].registrations})
-            and (select min(opened_on) from positions where account_id = accounts.id)
-                > ${finalAfter(run)} is not true
+        select id, opened_on, (select birth_date from users where id = user_id)
+        from accounts, lateral (
+            select min(opened_on) as opened_on from positions where account_id = accounts.id
+        ) first_position
+        where id = any(${ids}) and registration = any(${DRAFTERS[run.form].registrations})
+            and opened_on <= ${finalAfter(run)}
     `.execute(tx.db);
     return rows;
 }

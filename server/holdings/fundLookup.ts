@@ -18,3 +18,11 @@ export async function loadFundLookup(services: Services): Promise<FundLookup> {
     const fundsById = keyBy(funds, (fund) => fund.id);
     return (fundId) => mustGet(fundsById, fundId);
 }
+
+export function byFundName<Row extends { fundId: string }>(
+    rows: readonly Row[],
+    fundOf: FundLookup,
+): Row[] {
+    const nameOf = (row: Row): string => fundOf(row.fundId).name;
+    return rows.toSorted((first, second) => nameOf(first).localeCompare(nameOf(second), "en"));
+}

@@ -8,6 +8,8 @@ export const REPORTING_FLOOR = 10;
 export interface ReportedAccount {
     id: string;
     birthDate: Day;
+    /** Its first trade date here, or the day of its import. */
+    openedOn: Day;
 }
 
 export interface Draft<Figures> {

@@ -94,7 +94,7 @@ export async function draftContributionForms(
     `.execute(tx.db);
     const deposits = byAccount(rows);
     const holdings = byAccount(await holdingsOn(tx, ids, yearEnd));
-    return accounts.map(({ id, birthDate }) => {
+    return accounts.map(({ id, birthDate, openedOn }) => {
         const yearEndValue = toDollars(sum(holdings(id).map(({ value }) => value)));
         const figures = {
             contributions: deposits(id).find((deposit) => !deposit.isRollover)?.total ?? "0.00",
@@ -102,7 +102,8 @@ export async function draftContributionForms(
             yearEndValue,
             requiredNextYear: requiredAfter(yearEnd, birthDate, yearEndValue),
         };
-        const isRequired = deposits(id).length > 0 || holdings(id).length > 0;
+        const wasHeldHere = openedOn <= yearEnd && holdings(id).length > 0;
+        const isRequired = wasHeldHere || deposits(id).length > 0;
         return { accountId: id, figures, isRequired };
     });
 }

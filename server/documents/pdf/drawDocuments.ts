@@ -19,7 +19,7 @@ const SUBTITLES: Record<Form, string> = {
     statement: "Your account this quarter",
     "1099-DIV": "Dividends and distributions",
     "1099-B": "Proceeds from broker transactions",
-    "1099-R": "Distributions from IRAs",
+    "1099-R": "Retirement account distributions",
     "5498": "IRA contribution information",
 };
 

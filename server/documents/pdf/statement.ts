@@ -6,6 +6,7 @@ import {
     formatShares,
     formatShortDay,
 } from "../../../rules/format";
+import { byFundName } from "../../holdings/fundLookup";
 import { requiredAfter } from "../figures/iraForms";
 import { type StatementFigures, previousQuarterEnd } from "../figures/statement";
 import { type Printable } from "../printable";
@@ -60,7 +61,7 @@ function drawIraYearEnd(pdf: Pdf, { date, birthDate, figures }: Statement): void
 function drawHoldings(pdf: Pdf, { date, figures, fundOf }: Statement): void {
     drawHeading(pdf, `Holdings on ${formatDay(date)}`);
     if (figures.holdings.length === 0) return drawNotes(pdf, ["The account held no shares."]);
-    drawTable(pdf, figures.holdings, [
+    drawTable(pdf, byFundName(figures.holdings, fundOf), [
         { heading: "Fund", cell: (row) => fundOf(row.fundId).name, total: "Total" },
         { heading: "Shares", width: 90, isFigure: true, cell: (row) => formatShares(row.shares) },
         { heading: "NAV", width: 66, isFigure: true, cell: (row) => formatNav(row.nav) },

@@ -2,7 +2,7 @@ import { allowedGain, totalGains } from "../../../rules/basis/gainTotals";
 import { type Day } from "../../../rules/days";
 import { formatDollars, formatShares } from "../../../rules/format";
 import { sum } from "../../../rules/money";
-import { type FundLookup } from "../../holdings/fundLookup";
+import { type FundLookup, byFundName } from "../../holdings/fundLookup";
 import { type Sale } from "../../holdings/gains";
 import { type Printable } from "../printable";
 import { drawHeading, drawNotes, drawTiles } from "./blocks";
@@ -23,7 +23,7 @@ export function drawDividendForm(pdf: Pdf, { figures, fundOf }: Printable<"1099-
         ["4", "Federal income tax withheld", formatDollars(0)],
     ]);
     drawHeading(pdf, "By fund");
-    drawTable(pdf, figures, [
+    drawTable(pdf, byFundName(figures, fundOf), [
         { heading: "Fund", cell: (row) => fundOf(row.fundId).name, total: "Total" },
         dollarColumn("Ordinary dividends (1a)", 120, figures, (row) => row.ordinary),
         dollarColumn("Capital gains (2a)", 100, figures, (row) => row.capitalGain),

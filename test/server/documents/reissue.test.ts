@@ -65,14 +65,17 @@ describe("a correction", () => {
         expect(await textOf(saver, "Q4 2027 statement")).toContain("Closing value $1,542.41");
     });
 
-    test("says on its confirmation that a purchase was reversed", async () => {
+    test("takes a reversed purchase off its confirmation and statement", async () => {
         const { world, saver, secondOrder, corrected } = await givenIssued();
-        await inTransaction(world.services, (tx) =>
-            reversePurchase(tx, secondOrder.id, "It was not paid."),
-        );
+        const reverse = ({ id }) =>
+            inTransaction(world.services, (tx) => reversePurchase(tx, id, "It was not paid."));
+        await reverse(secondOrder);
         expect(await corrected()).toEqual(["2027-Q4", "2027-12-30"]);
         expect(await textOf(saver, "Purchase confirmation")).toContain("This order was reversed");
         expect(await textOf(saver, "Q4 2027 statement")).toContain("Additions $1,000.00");
+
+        await reverse(saver.openingOrder);
+        expect(await textOf(saver, "Q4 2027 statement")).toContain("Closing value $0.00");
     });
 
     test("issues a tax form that was not needed before", async () => {

@@ -118,10 +118,13 @@ test("Form 5498 takes contributions until filing day, and gives the required dis
     await saver.buy("GROW", { amount: "1500", contribution: 2027 });
     await saver.buy("GROW", { amount: "700", contribution: 2028 });
     await saver.buy("GROW", { amount: "900", contribution: "rollover" });
+    const newcomer = await givenSaver(world, "1000", { registration: "ira" });
+    await newcomer.bringLots("BOND", [{ acquired: "2015-06-01", shares: "1.0000", basis: "9.00" }]);
     await world.close("2028-01-03");
     await closeAndIssue(world, "2028-04-17");
     expect(await taxFormsOf(saver)).toEqual([]);
     await closeAndIssue(world, "2028-04-18");
+    expect(await taxFormsOf(newcomer)).toEqual([]);
 
     const text = await textOf(saver, "2027 Form 5498");
     expect(text).toContain("1 IRA contributions $3,500.00 2 Rollover contributions $40,000.00");
