@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from "react";
+import { ScrollView, useWindowDimensions } from "react-native";
 import { useFunds, useMarket } from "../../api/queries";
-import ChipRow from "../../components/choices/ChipRow";
 import type { Option } from "../../components/choices/option";
 import PickerChip from "../../components/choices/PickerChip";
 import SearchField from "../../components/fields/SearchField";
 import Stack from "../../components/layout/Stack";
+import { themedStyles } from "../../styles/themedStyles";
 import DateRangeSheet from "./DateRangeSheet";
 import {
     type DayRange,
@@ -17,6 +18,7 @@ import {
 import type { HistoryFiltering } from "./useHistoryFilter";
 
 const LONGEST_SEARCH = 100;
+const ROOM_FOR_SEARCH_HINT = 360;
 
 // A menu reports only a change, so choosing other dates is an entry apart from the chosen ones.
 const CHOOSE_DATES = { value: "choose", label: "Choose dates…" } as const;
@@ -27,6 +29,8 @@ interface HistoryControlsProps {
 
 export default function HistoryControls({ filtering }: HistoryControlsProps): ReactElement {
     const { search, setSearch, choices, choose } = filtering;
+    const styles = useStyles();
+    const isNarrow = useWindowDimensions().width < ROOM_FOR_SEARCH_HINT;
     const today = useMarket().data?.today;
     const funds = useFunds().data ?? [];
     const [isChoosingDates, setIsChoosingDates] = useState(false);
@@ -46,12 +50,18 @@ export default function HistoryControls({ filtering }: HistoryControlsProps): Re
     return (
         <Stack gap="s">
             <SearchField
-                label="Search by fund, amount or order"
+                label={isNarrow ? "Search transactions" : "Search by fund, amount or order"}
                 maxLength={LONGEST_SEARCH}
                 value={search}
                 onChange={setSearch}
             />
-            <ChipRow>
+            <ScrollView
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                keyboardShouldPersistTaps="handled"
+                style={styles.edgeToEdge}
+                contentContainerStyle={styles.chips}
+            >
                 <PickerChip
                     label="Dates"
                     options={[...periods, CHOOSE_DATES]}
@@ -73,7 +83,7 @@ export default function HistoryControls({ filtering }: HistoryControlsProps): Re
                     value={choices.fundId}
                     onChange={(fundId) => choose({ fundId })}
                 />
-            </ChipRow>
+            </ScrollView>
             {isChoosingDates && (
                 <DateRangeSheet
                     range={choices}
@@ -84,3 +94,9 @@ export default function HistoryControls({ filtering }: HistoryControlsProps): Re
         </Stack>
     );
 }
+
+// The chips keep to one line, so that they stay on the header's wash.
+const useStyles = themedStyles(({ spacing }) => ({
+    edgeToEdge: { flexGrow: 0, marginHorizontal: -spacing.gutter },
+    chips: { gap: 6, paddingHorizontal: spacing.gutter },
+}));

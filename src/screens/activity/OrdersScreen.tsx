@@ -23,13 +23,13 @@ type Shown = NonNullable<OrderQuery["state"]> | "all";
 const SHOWN_OPTIONS: Option<Shown>[] = [
     { value: "all", label: "All" },
     { value: "open", label: "Open" },
-    { value: "ended", label: "Finished" },
+    { value: "ended", label: "Cancelled or rejected" },
 ];
 
 const EMPTY_TITLES: Record<Shown, string> = {
     all: "No orders yet",
     open: "No open orders",
-    ended: "No finished orders",
+    ended: "No cancelled or rejected orders",
 };
 
 /** Every order, with the cancelled and rejected ones that never became transactions. */

@@ -3,6 +3,7 @@
 import Big from "big.js";
 import type { LucideIcon } from "lucide-react-native";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import CalendarSync from "lucide-react-native/icons/calendar-sync";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import Receipt from "lucide-react-native/icons/receipt";
@@ -47,7 +48,13 @@ interface TransactionLook {
     amountColor: TextColor;
 }
 
-export function transactionLook({ kind, title, amount, correction }: Transaction): TransactionLook {
+export function transactionLook({
+    kind,
+    title,
+    amount,
+    correction,
+    isPlanRun,
+}: Transaction): TransactionLook {
     const words = {
         title: correction ? `${CORRECTIONS[correction].tag}: ${title.toLowerCase()}` : title,
         amount: formatSignedDollars(amount),
@@ -55,7 +62,7 @@ export function transactionLook({ kind, title, amount, correction }: Transaction
     if (correction === "reversed" || correction === "reversal") {
         return { ...words, icon: Undo2, tone: "muted", amountColor: "muted" };
     }
-    const icon = KIND_ICONS[kind];
+    const icon = isPlanRun ? CalendarSync : KIND_ICONS[kind];
     return ZERO.gt(amount)
         ? { ...words, icon, tone: "amber", amountColor: "ink" }
         : { ...words, icon, tone: "indigo", amountColor: "gain" };

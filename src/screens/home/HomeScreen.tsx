@@ -12,9 +12,16 @@ import DisputeNotice from "../settings/DisputeNotice";
 import UnansweredOrders from "../trade/UnansweredOrders";
 import Overview from "./Overview";
 
+const LONGEST_GREETED_NAME = 26;
+
 function greetingAt(now: Date): string {
     if (now.getHours() < 12) return "Good morning";
     return now.getHours() < 18 ? "Good afternoon" : "Good evening";
+}
+
+/** A very long name would push the balance off a phone's screen. */
+function nameToGreet(name: string): string {
+    return name.length > LONGEST_GREETED_NAME ? name.replace(/ .*/, "") : name;
 }
 
 export default function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
@@ -27,7 +34,7 @@ export default function HomeScreen({ navigation }: ScreenProps<"Home">): ReactEl
     return (
         <TabPage
             eyebrow={market && isConnected ? greetingAt(new Date(market.now)) : "Welcome"}
-            title={profile?.name ?? "Home"}
+            title={profile ? nameToGreet(profile.name) : "Home"}
             action={
                 <IconButton
                     raised
