@@ -4,8 +4,8 @@
 import { type Checked, invalid, valid } from "./refusal";
 
 export const SHORTEST_PASSWORD = 12;
-export const LONGEST_PASSWORD = 128;
-export const SHORTEST_LOGIN_ID = 3;
+const LONGEST_PASSWORD = 128;
+const SHORTEST_LOGIN_ID = 3;
 export const LONGEST_LOGIN_ID = 64;
 
 export interface PasswordRequirement {

@@ -6,7 +6,6 @@ import { LOCKOUT_MS, PASSWORD_TRIES, RISKY_FAILURES } from "../../rules/signIn";
 import { inTransaction } from "../db/transaction";
 import { refuse } from "../refusals";
 import { type Services } from "../services";
-import { HASHES_IN_FLIGHT } from "./passwords";
 
 export type Attempt =
     | { outcome: "right"; needsCode: boolean }
@@ -20,7 +19,8 @@ interface Lockout {
 }
 
 /** A try holds a database connection while it is hashed, so the rest wait without one. */
-const inTurn = pLimit(HASHES_IN_FLIGHT + 1);
+const TRIES_IN_FLIGHT = 4;
+const inTurn = pLimit(TRIES_IN_FLIGHT);
 
 /** Any more would be answered only after the app had given up. */
 const MOST_TRIES_WAITING = 500;

@@ -6,7 +6,7 @@ import pLimit from "p-limit";
 const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
 
 /** Leaves cores for other requests, and half of Node's four pool threads for file reads. */
-export const HASHES_IN_FLIGHT = availableParallelism() > 4 ? 2 : 1;
+const HASHES_IN_FLIGHT = availableParallelism() >= 4 ? 2 : 1;
 
 const inTurn = pLimit(HASHES_IN_FLIGHT);
 
