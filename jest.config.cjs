@@ -2,7 +2,7 @@
 
 const SCRIPTS = "\\.[jt]sx?$";
 const SHIPPED_UNCOMPILED =
-    "@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|victory";
+    "@?react-native|@?expo|@react-navigation|standard-navigation|victory-native/lib";
 
 function project(platform) {
     const { watchPlugins: _notPerProject, ...preset } = require(
@@ -16,6 +16,8 @@ function project(platform) {
         setupFilesAfterEnv: ["<rootDir>/test/app/support/setup.ts"],
         moduleNameMapper: {
             ...preset.moduleNameMapper,
+            // Their CommonJS builds, which need no compiling.
+            "^(victory[\\w-]*)/es$": "$1",
             "^lucide-react-native/icons/(.*)$":
                 "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
         },

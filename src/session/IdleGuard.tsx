@@ -3,7 +3,7 @@ import { AppState } from "react-native";
 import { formatCount } from "../../rules/format";
 import { IDLE_LIMIT_MS, IDLE_WARNING_MS } from "../../rules/signIn";
 import Button from "../components/buttons/Button";
-import Sheet from "../components/overlays/Sheet";
+import UrgentSheet from "../components/status/UrgentSheet";
 import AppText from "../components/text/AppText";
 import InputWatcher from "../device/InputWatcher";
 import { useSessionStore } from "./sessionContext";
@@ -51,8 +51,7 @@ export default function IdleGuard({ children }: IdleGuardProps): ReactElement {
         <InputWatcher onInput={handleInput}>
             {children}
             {isWarning && (
-                <Sheet
-                    visible
+                <UrgentSheet
                     title="Still there?"
                     onClose={stay}
                     footer={
@@ -70,7 +69,7 @@ export default function IdleGuard({ children }: IdleGuardProps): ReactElement {
                         To keep your accounts safe, we’ll sign you out in{" "}
                         {formatCount(secondsLeft, "second")}.
                     </AppText>
-                </Sheet>
+                </UrgentSheet>
             )}
         </InputWatcher>
     );

@@ -4,6 +4,7 @@ import type { SignedIn } from "../../contract/access";
 import { eraseDownloads } from "../device/files";
 import { hasScreenLock } from "../device/screenLock";
 import { readSecret, removeSecret, writeSecret } from "../device/secrets";
+import type { Ending } from "../types";
 import { forgetUnlock, unlockOwner } from "./biometricUnlock";
 import { inTurn } from "./inTurn";
 import { eraseOfflineCache } from "./offlineCache";
@@ -48,16 +49,17 @@ export function renewSignIn(signedIn: SignedIn): Promise<void> {
     return inTurn(() => writeSignIn(signedIn));
 }
 
-/** Forgets the token. Saved figures stay only where the device's own lock can guard them. */
-export function lockDevice(): Promise<void> {
+/**
+ * Forgets the token. Saved figures stay only when a sign-in merely lapsed and the device's own lock
+ * can guard them. Notes stay unless the user chose to leave.
+ */
+export function forgetSignIn(ending: Ending): Promise<void> {
+    const hasLapsed = ending === "idle" || ending === "reconnected";
     return inTurn(async () => {
         await removeSecret("signIn");
-        if (!(await hasScreenLock())) await eraseFigures();
+        if (!hasLapsed || !(await hasScreenLock())) await eraseFigures();
+        if (ending === "signedOut") await eraseUserNotes();
     });
-}
-
-export function wipeDevice(): Promise<unknown> {
-    return inTurn(() => Promise.all([removeSecret("signIn"), eraseFigures(), eraseUserNotes()]));
 }
 
 /** The user whose saved figures the device's own lock may open. */

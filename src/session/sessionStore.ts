@@ -8,14 +8,7 @@ import { passScreenLock } from "../device/screenLock";
 import type { Ending, Session } from "../types";
 import { ignoreFailure } from "../utils/ignoreFailure";
 import { createIdleClock, type IdleClock } from "./idleClock";
-import {
-    keepSignIn,
-    lockDevice,
-    offlineOwner,
-    renewSignIn,
-    savedSignIn,
-    wipeDevice,
-} from "./savedSession";
+import { forgetSignIn, keepSignIn, offlineOwner, renewSignIn, savedSignIn } from "./savedSession";
 
 export interface SessionStore {
     current: () => Session;
@@ -49,7 +42,7 @@ export function createSessionStore(api: Api): SessionStore {
         if (!saved) return change({ status: "signedOut" });
         idle.restart(saved.activeAt);
         if (idle.msLeft() > 0) return open(saved.userId, saved.token, saved.activeAt);
-        await lockDevice();
+        await forgetSignIn("idle");
         change({ status: "signedOut" });
     }
 
@@ -73,7 +66,7 @@ export function createSessionStore(api: Api): SessionStore {
         if (session.status !== "open") return;
         // Offline, the token is forgotten here and runs out on the server by itself.
         if (session.token && ending !== "revoked") api.logout().catch(ignoreFailure);
-        void (ending === "signedOut" || ending === "revoked" ? wipeDevice() : lockDevice());
+        void forgetSignIn(ending);
         change({ status: "signedOut", ending });
     }
 

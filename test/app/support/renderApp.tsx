@@ -34,6 +34,20 @@ export async function fill(label, text) {
     await act(async () => fireEvent.changeText(field, text));
 }
 
+export async function flip(label, isOn) {
+    const control = await screen.findByRole("switch", { name: label });
+    const isDisabled = control.props.disabled || control.props.enabled === false;
+    if (!isDisabled) await act(async () => fireEvent(control, "valueChange", isOn));
+}
+
+export async function wait(ms) {
+    await act(() => jest.advanceTimersByTimeAsync(ms));
+}
+
+export async function expectText(text) {
+    expect(await screen.findAllByText(text)).not.toHaveLength(0);
+}
+
 export async function expectToast(message) {
     if (Platform.OS === "android") await waitFor(() => expect(phone.toasts).toContain(message));
     else expect(await screen.findByText(message)).toBeOnTheScreen();

@@ -1,10 +1,10 @@
 // Puts a stand-in phone in the place of every native module, and resets it for each test.
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { notifyManager, onlineManager } from "@tanstack/react-query";
-import { act, configure } from "@testing-library/react-native";
+import { onlineManager } from "@tanstack/react-query";
+import { configure } from "@testing-library/react-native";
 import { AppState } from "react-native";
-import { wipeDevice } from "../../../src/session/savedSession";
+import { forgetSignIn } from "../../../src/session/savedSession";
 import { phone, resetPhone } from "./phone";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -42,11 +42,12 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 
-configure({ asyncUtilTimeout: 5_000 });
-notifyManager.setNotifyFunction((notify) => act(notify));
+configure({ asyncUtilTimeout: 2_000 });
 
 beforeEach(async () => {
-    await wipeDevice();
+    // Time passes only while a test waits, so a slow machine changes no result.
+    jest.useFakeTimers({ now: new Date("2027-01-07T14:12:00") });
+    await forgetSignIn("signedOut");
     await AsyncStorage.clear();
     resetPhone();
     onlineManager.setOnline(true);

@@ -66,6 +66,7 @@ export function transaction(details) {
         withheld: "0.00",
         orderId: null,
         orderNo: null,
+        isPlanRun: false,
         correction: null,
         note: null,
         ...details,
