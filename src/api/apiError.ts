@@ -17,7 +17,6 @@ export class ApiError extends Error {
     readonly status?: number;
     readonly code?: string;
     readonly fields: Record<string, string>;
-    readonly lockedUntil?: string;
 
     constructor(kind: FailureKind, status?: number, body: Partial<ApiErrorBody> = {}) {
         super(body.message ?? USUAL_MESSAGES[kind]);
@@ -25,7 +24,6 @@ export class ApiError extends Error {
         this.status = status;
         this.code = body.code;
         this.fields = body.fields ?? {};
-        this.lockedUntil = body.locked_until;
     }
 }
 

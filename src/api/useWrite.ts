@@ -2,7 +2,7 @@
 // queued, a second tap is ignored, and the server's messages go beside the fields they are about.
 
 import { QueryClientContext } from "@tanstack/react-query";
-import { useContext, useRef, useState } from "react";
+import { useContext, useEffect, useRef, useState } from "react";
 import type { FieldValues, Path, UseFormReturn } from "react-hook-form";
 import type { Api } from "./api";
 import { useApi } from "./apiContext";
@@ -11,7 +11,7 @@ import { isOnline, useIsOnline } from "./connection";
 import { failureMessage } from "./failureMessage";
 
 export interface FormOptions<Values extends FieldValues> {
-    form?: Pick<UseFormReturn<Values>, "getValues" | "setError">;
+    form?: Pick<UseFormReturn<Values>, "getValues" | "setError" | "subscribe">;
     /** The form's name for a field, where the server's differs. */
     fieldFor?: (serverPath: string) => string;
 }
@@ -43,6 +43,10 @@ interface Attempt<Input> {
     message?: string;
 }
 
+function unlessFailed<Input>(attempt: Attempt<Input> | undefined): Attempt<Input> | undefined {
+    return attempt?.error ? undefined : attempt;
+}
+
 /** Gives what is left to say when the fields have said all they can. */
 function showBesideFields<Values extends FieldValues>(
     error: unknown,
@@ -70,6 +74,17 @@ export function useWrite<Input = void, Result = unknown, Values extends FieldVal
     const isConnected = useIsOnline();
     const isSending = useRef(false);
     const [attempt, setAttempt] = useState<Attempt<Input>>();
+    const subscribeToForm = formOptions.form?.subscribe;
+
+    // Once the form is edited, trying again would send what it no longer says.
+    useEffect(
+        () =>
+            subscribeToForm?.({
+                formState: { values: true },
+                callback: ({ type }) => type === "change" && setAttempt(unlessFailed),
+            }),
+        [subscribeToForm],
+    );
 
     async function run(input: Input): Promise<void> {
         if (isSending.current) return;
@@ -85,6 +100,8 @@ export function useWrite<Input = void, Result = unknown, Values extends FieldVal
             setAttempt(undefined);
         } catch (error) {
             setAttempt({ input, error, message: showBesideFields(error, formOptions) });
+            // It may have gone through, or been refused because the screen is out of date.
+            if (refreshes && isOnline()) void queryClient?.invalidateQueries();
         } finally {
             isSending.current = false;
         }
@@ -96,7 +113,7 @@ export function useWrite<Input = void, Result = unknown, Values extends FieldVal
     return {
         run: (input) => void run(input),
         retry: () => attempt && void run(attempt.input),
-        reset: () => setAttempt((current) => (current?.error ? undefined : current)),
+        reset: () => setAttempt(unlessFailed),
         isBusy,
         input: isBusy ? attempt.input : undefined,
         error,

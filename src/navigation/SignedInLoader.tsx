@@ -19,7 +19,7 @@ export default function SignedInLoader(): ReactElement {
     if (hasFailed) {
         return (
             <FailedPage
-                message="Fourbell didn’t finish loading. Check your connection."
+                message="Fourbell didn’t finish loading. Check your connection, or reload the page."
                 onRetry={() => setHasFailed(false)}
             />
         );

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType, ReactElement } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { ROUTES, SCREEN_NAMES, type ScreenParams, type Tab } from "./routes";
-import ScreenInsets from "./ScreenInsets";
+import ScreenFrame from "./ScreenFrame";
 import { SCREENS } from "./screens";
 
 const Stack = createNativeStackNavigator<ScreenParams>();
@@ -23,7 +23,7 @@ export default function TabStack({ tab }: TabStackProps): ReactElement {
             <Stack.Navigator
                 screenOptions={{ headerShown: false }}
                 screenLayout={({ route, children }) => (
-                    <ScreenInsets screen={route.name}>{children}</ScreenInsets>
+                    <ScreenFrame screen={route.name}>{children}</ScreenFrame>
                 )}
             >
                 {[tab, ...INNER_SCREENS].map((name) => (

@@ -44,14 +44,14 @@ export default function SwitchRow({
                 <RowHead {...head} />
             </Pressable>
             <Switch
-                aria-label={head.title}
+                accessibilityLabel={head.title}
                 theme={paperTheme(theme)}
                 thumbColor={white}
                 {...trackColors}
                 value={value}
                 disabled={disabled}
                 onValueChange={onChange}
-                style={Platform.OS === "web" && styles.browserSwitch}
+                style={Platform.OS === "web" && [styles.browserSwitch, disabled && styles.dimmed]}
             />
         </Card>
     );
@@ -61,4 +61,5 @@ const useStyles = themedStyles((theme) => ({
     card: { flexDirection: "row", alignItems: "center", paddingVertical: theme.spacing.m },
     label: { flex: 1 },
     browserSwitch: { height: 26 },
+    dimmed: { opacity: 0.35 },
 }));

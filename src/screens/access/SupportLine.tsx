@@ -32,5 +32,5 @@ export default function SupportLine({ question }: SupportLineProps): ReactElemen
 }
 
 const useStyles = themedStyles(({ spacing }) => ({
-    question: { marginTop: spacing.m, marginBottom: -spacing.s },
+    question: { marginTop: spacing.m },
 }));

@@ -30,7 +30,7 @@ const ALERTS = [
         preference: "smsProfile",
         icon: UserPen,
         title: "Profile changes",
-        subtitle: "Contact details, banks and password",
+        subtitle: "Contact, banks and password",
     },
 ] as const;
 
@@ -43,7 +43,7 @@ export default function AlertsScreen(): ReactElement {
             <QueryState query={query}>
                 {({ profile, preferences }) => (
                     <>
-                        <Section quiet title="Texts go to">
+                        <Section quiet title="Your phone">
                             <MobileNumber profile={profile} />
                         </Section>
                         <Section quiet title="Text me about">

@@ -6,7 +6,7 @@ import IconTile from "../../components/rows/IconTile";
 import AppText from "../../components/text/AppText";
 import { themedStyles } from "../../styles/themedStyles";
 import { formatTime } from "../../utils/instants";
-import { EVENT_LOOKS } from "./eventLook";
+import { EVENT_LOOKS, eventWords } from "./eventLook";
 
 interface EventRowProps {
     event: AuditEvent;
@@ -21,7 +21,7 @@ export default function EventRow({ event, onPress }: EventRowProps): ReactElemen
         <Tappable onPress={onPress} style={styles.row}>
             <IconTile icon={icon} tone={tone} />
             <View style={styles.words}>
-                <AppText>{event.detail}</AppText>
+                <AppText>{eventWords(event)}</AppText>
                 <AppText variant="caption" color="muted">
                     {formatTime(event.createdAt)} · {name}
                     {event.smsSent && " · Texted"}

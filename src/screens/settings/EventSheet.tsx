@@ -10,7 +10,7 @@ import WriteError from "../../components/status/WriteError";
 import AppText from "../../components/text/AppText";
 import { dropRevokedUnlock } from "../../session/savedSession";
 import { formatTime, localDay } from "../../utils/instants";
-import { EVENT_LOOKS } from "./eventLook";
+import { EVENT_LOOKS, eventWords } from "./eventLook";
 
 interface EventSheetProps {
     event: AuditEvent;
@@ -38,7 +38,7 @@ export default function EventSheet({ event, onClose }: EventSheetProps): ReactEl
 
     return (
         <Sheet visible title={EVENT_LOOKS[event.category].name} footer={footer} onClose={onClose}>
-            <AppText variant="item">{event.detail}</AppText>
+            <AppText variant="item">{eventWords(event)}</AppText>
             <ReceiptPanel
                 lines={[
                     {

@@ -23,7 +23,7 @@ import BiometricSwitch from "./BiometricSwitch";
 import DisputeNotice from "./DisputeNotice";
 import SupportSection from "./SupportSection";
 
-const TIMEOUT = `After ${IDLE_LIMIT_MS / MINUTE_MS} minutes without activity, or ${SESSION_LIFE_MS / HOUR_MS} hours in all`;
+const TIMEOUT = `After ${IDLE_LIMIT_MS / MINUTE_MS} idle minutes, or ${SESSION_LIFE_MS / HOUR_MS} hours in all`;
 
 export default function SettingsScreen({
     navigation: { navigate },

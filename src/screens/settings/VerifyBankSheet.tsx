@@ -4,7 +4,6 @@ import { useForm } from "react-hook-form";
 import type { BankLink, BankVerification } from "../../../contract/banks";
 import { type Checked, invalid } from "../../../rules/refusal";
 import { checkDollars } from "../../../rules/typedAmounts";
-import { useRefreshAll } from "../../api/useRefreshAll";
 import { useWrite } from "../../api/useWrite";
 import Button from "../../components/buttons/Button";
 import { enterMovesTo, enterSubmits } from "../../components/fields/enterKey";
@@ -43,7 +42,6 @@ export default function VerifyBankSheet({
     onClose,
 }: VerifyBankSheetProps): ReactElement {
     const toast = useToast();
-    const refresh = useRefreshAll();
     const form = useForm({ defaultValues: { first: "", second: "" } });
     const first = useField(form.control, "first", checkDeposit);
     const second = useField(form.control, "second", checkDeposit);
@@ -59,12 +57,6 @@ export default function VerifyBankSheet({
     );
     const submit = form.handleSubmit(verify.run);
 
-    function close(): void {
-        // A refusal used up a try, and may have been the last.
-        if (verify.error) void refresh();
-        onClose();
-    }
-
     const footer = (
         <>
             <WriteError write={verify} />
@@ -73,7 +65,7 @@ export default function VerifyBankSheet({
     );
 
     return (
-        <Sheet visible={visible} title="Verify your bank" footer={footer} onClose={close}>
+        <Sheet visible={visible} title="Verify your bank" footer={footer} onClose={onClose}>
             <AppText color="muted">
                 Find our two small deposits in your {bank.bankName} account, and enter them in
                 either order.
