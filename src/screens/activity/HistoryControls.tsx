@@ -6,6 +6,7 @@ import PickerChip from "../../components/choices/PickerChip";
 import SearchField from "../../components/fields/SearchField";
 import Stack from "../../components/layout/Stack";
 import { themedStyles } from "../../styles/themedStyles";
+import { localDay } from "../../utils/instants";
 import DateRangeSheet from "./DateRangeSheet";
 import {
     type DayRange,
@@ -38,8 +39,8 @@ export default function HistoryControls({ filtering }: HistoryControlsProps): Re
     if (choices.period === "custom") periods.push({ value: "custom", label: rangeWords(choices) });
 
     function choosePeriod(period: Period | "choose"): void {
-        if (period === "choose" || today === undefined) setIsChoosingDates(true);
-        else choose({ period, ...daysOfPeriod(period, today) });
+        if (period === "choose") setIsChoosingDates(true);
+        else choose({ period, ...daysOfPeriod(period, today ?? localDay(Date.now())) });
     }
 
     function chooseDates(range: DayRange): void {

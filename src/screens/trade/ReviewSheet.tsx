@@ -54,7 +54,10 @@ export default function ReviewSheet({
     const opensAccount = Boolean(draft.toNewAccount);
 
     function handleClose(): void {
-        if (!isBusy) onEdit();
+        if (isBusy) return;
+        // An order that may have been placed cannot be edited. Home goes on looking for it.
+        if (doubt === "unknown") navigation.popToTop();
+        else onEdit();
     }
 
     if (order) {

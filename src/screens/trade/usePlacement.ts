@@ -57,7 +57,12 @@ export function usePlacement<Draft>(
     }
 
     const placing = useWrite(attempt, { onSuccess: setOrder });
-    const lookingUp = useWrite(settleDoubt, { onSuccess: setOrder });
+    const lookingUp = useWrite(settleDoubt, {
+        onSuccess: (found) => {
+            placing.reset();
+            setOrder(found);
+        },
+    });
     const isBusy = placing.isBusy || lookingUp.isBusy;
 
     const lookUpIfInDoubt = useEffectEvent(() => {
