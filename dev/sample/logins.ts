@@ -42,14 +42,20 @@ export const RETIREE = shareholder(
     "1952-08-03",
     "a retiree with a withdrawal plan and a required distribution",
 );
-const NEWCOMER = shareholder(
+export const NEWCOMER = shareholder(
     3,
     "tokafor",
     "Tess Okafor",
     "1996-11-27",
     "a new user with a bank and no accounts",
 );
-const SPARE = shareholder(4, "spare", "Sam Pare", "1975-02-08", "a spare login to lock or reset");
+export const SPARE = shareholder(
+    4,
+    "spare",
+    "Sam Pare",
+    "1975-02-08",
+    "a spare login to lock or reset",
+);
 
 export const SAMPLE_SHAREHOLDERS = [INVESTOR, RETIREE, NEWCOMER, SPARE];
 
