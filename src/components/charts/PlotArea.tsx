@@ -1,5 +1,6 @@
 import { type ComponentType, type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
+import { ignoreFailure } from "../../utils/ignoreFailure";
 import type { Drawing } from "./drawing";
 import type { PlotProps } from "./Plot";
 import { loadPlots } from "./plots";
@@ -14,10 +15,12 @@ export default function PlotArea({ drawing, height }: PlotAreaProps): ReactEleme
     const [width, setWidth] = useState(0);
     const [library, setLibrary] = useState<{ default: ComponentType<PlotProps> } | null>(null);
 
+    const hasRoom = width > 0;
+
     useEffect(() => {
         // If it cannot be fetched, the figures around the chart still stand.
-        loadPlots().then(setLibrary, () => setLibrary(null));
-    }, []);
+        if (hasRoom) loadPlots().then(setLibrary, ignoreFailure);
+    }, [hasRoom]);
 
     return (
         <View
@@ -25,7 +28,7 @@ export default function PlotArea({ drawing, height }: PlotAreaProps): ReactEleme
             style={{ height, overflow: "hidden", pointerEvents: "none" }}
             onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         >
-            {library && width > 0 && (
+            {library && hasRoom && (
                 <library.default drawing={drawing} width={width} height={height} />
             )}
         </View>

@@ -46,7 +46,7 @@ export default function PickerMenu<Value extends string>({
     const picker = (
         <Picker<string>
             {...aria}
-            aria-label={label}
+            accessibilityLabel={label}
             prompt={label}
             selectedValue={chosen === undefined ? "" : value}
             onValueChange={handlePick}

@@ -10,7 +10,7 @@ export default function Spinner({ label = "Loading" }: SpinnerProps): ReactEleme
     const { colors, spacing } = useTheme();
     return (
         <ActivityIndicator
-            aria-label={label}
+            accessibilityLabel={label}
             size="large"
             color={colors.indigo}
             style={{ padding: spacing.xxl }}

@@ -44,6 +44,7 @@ export default function SwitchRow({
                 <RowHead {...head} />
             </Pressable>
             <Switch
+                accessible
                 accessibilityLabel={head.title}
                 theme={paperTheme(theme)}
                 thumbColor={white}

@@ -9,6 +9,7 @@ import { useMarket } from "../../api/queries";
 import Button from "../../components/buttons/Button";
 import Segments from "../../components/choices/Segments";
 import DateField from "../../components/fields/DateField";
+import { enterSubmits } from "../../components/fields/enterKey";
 import PercentField from "../../components/fields/PercentField";
 import PickerField from "../../components/fields/PickerField";
 import TextField from "../../components/fields/TextField";
@@ -71,7 +72,6 @@ export default function BeneficiarySheet({
                 autoCapitalize="words"
                 autoComplete="off"
                 autoCorrect={false}
-                onSubmitEditing={() => submit()}
                 {...fullName}
             />
             <PickerField
@@ -80,7 +80,7 @@ export default function BeneficiarySheet({
                 {...relationship}
             />
             <DateField label="Date of birth" max={today} {...birthDate} />
-            <PercentField label="Percent" onSubmitEditing={() => submit()} {...percent} />
+            <PercentField label="Percent" {...enterSubmits(submit)} {...percent} />
             <PercentTotal type={type.value} total={percentTotal(others, type.value) + share} />
         </FormSheet>
     );

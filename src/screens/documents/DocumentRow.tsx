@@ -48,7 +48,7 @@ export default function DocumentRow({ document, account }: DocumentRowProps): Re
                 onPress={opening.run}
                 trailing={
                     opening.isBusy ? (
-                        <ActivityIndicator aria-label="Opening" color={colors.indigo} />
+                        <ActivityIndicator accessibilityLabel="Opening" color={colors.indigo} />
                     ) : (
                         <ChevronRight size={20} color={colors.muted} />
                     )

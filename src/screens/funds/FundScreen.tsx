@@ -8,18 +8,28 @@ import Columns from "../../components/layout/Columns";
 import InnerPage from "../../components/layout/InnerPage";
 import QueryState from "../../components/status/QueryState";
 import StaleBanner from "../../components/status/StaleBanner";
-import type { ScreenProps } from "../../navigation/routes";
+import { ROUTES, type ScreenProps } from "../../navigation/routes";
 import FundFacts from "./FundFacts";
+import InvestButtons from "./InvestButtons";
 import NavCard from "./NavCard";
 import NavHistoryCard from "./NavHistoryCard";
 
-export default function FundScreen({ route }: ScreenProps<"Fund">): ReactElement {
+export default function FundScreen({ route, navigation }: ScreenProps<"Fund">): ReactElement {
     const refreshAll = useRefreshAll();
     const funds = useFunds();
     const fund = funds.data?.find(({ id }) => id === route.params.fundId);
+    // From a half-made order or plan, the way on is Back.
+    const isOverTask = navigation.getState().routes.some(({ name }) => ROUTES[name].isFullScreen);
+    const canInvest = fund?.status === "open" && !isOverTask;
 
     return (
-        <InnerPage wide title={fund?.name ?? "Fund"} subtitle={fund?.ticker} onRefresh={refreshAll}>
+        <InnerPage
+            wide
+            title={fund?.name ?? "Fund"}
+            subtitle={fund?.ticker}
+            onRefresh={refreshAll}
+            actionBar={canInvest && <InvestButtons fundId={fund.id} />}
+        >
             <StaleBanner query={funds} />
             {fund?.status === "closed" && (
                 <Notice tone="amber" title="Closed to purchases.">

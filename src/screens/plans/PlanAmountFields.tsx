@@ -4,6 +4,7 @@ import { formatDollars, formatRoundDollars } from "../../../rules/format";
 import { checkPlanAmount } from "../../../rules/plans";
 import { valid } from "../../../rules/refusal";
 import AmountField from "../../components/fields/AmountField";
+import { enterSubmits } from "../../components/fields/enterKey";
 import { useField } from "../../components/fields/useField";
 import { checkWithholding } from "../../components/ira/iraChoices";
 import WithholdingField from "../../components/ira/WithholdingField";
@@ -20,12 +21,14 @@ interface PlanAmountFieldsProps {
     control: Control<PlanDraft>;
     choices: PlanChoices;
     target: PlanTarget;
+    onSubmit: () => void;
 }
 
 export default function PlanAmountFields({
     control,
     choices,
     target,
+    onSubmit,
 }: PlanAmountFieldsProps): ReactElement {
     const amount = useField(control, "amount", checkPlanAmount);
     const withholding = useField(control, "withholdingPercent", (text, draft) =>
@@ -41,9 +44,14 @@ export default function PlanAmountFields({
                 hint={`At least ${formatRoundDollars(smallestAmount(target, choices))} each time`}
                 aside={position && `${formatDollars(position.value)} held`}
                 {...amount}
+                {...enterSubmits(onSubmit)}
             />
             {withholdsTax(target, choices) && (
-                <WithholdingField gross={gross.ok ? gross.value : undefined} {...withholding} />
+                <WithholdingField
+                    gross={gross.ok ? gross.value : undefined}
+                    {...withholding}
+                    {...enterSubmits(onSubmit)}
+                />
             )}
         </>
     );

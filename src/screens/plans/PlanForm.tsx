@@ -84,7 +84,12 @@ export default function PlanForm({ title, plan, wanted, choices }: PlanFormProps
         >
             {!save.message && <OfflineNotice />}
             <PlanTargetFields control={control} choices={choices} plan={plan} />
-            <PlanAmountFields control={control} choices={choices} target={draft} />
+            <PlanAmountFields
+                control={control}
+                choices={choices}
+                target={draft}
+                onSubmit={submit}
+            />
             <PlanScheduleFields control={control} today={choices.today} isNew={!plan} />
             <PlanBankField control={control} banks={choices.banks} kind={draft.kind} />
             {account?.registration === "ira" && (

@@ -132,11 +132,11 @@ export function draftOf(plan: Plan, { banks, today }: PlanChoices): PlanDraft {
 }
 
 export function newPlanFrom(draft: PlanDraft, choices: PlanChoices): NewPlan {
-    const percent = checkWithholding(draft.withholdingPercent);
-    return {
-        ...draft,
-        withholdingPercent: withholdsTax(draft, choices) && percent.ok ? percent.value : undefined,
-    };
+    const { withholdingPercent, ...terms } = draft;
+    const percent = checkWithholding(withholdingPercent);
+    return withholdsTax(draft, choices) && percent.ok
+        ? { ...terms, withholdingPercent: percent.value }
+        : terms;
 }
 
 /** An untouched date is not sent, so a plan for the 31st that is edited in February keeps its day. */
