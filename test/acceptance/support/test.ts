@@ -1,11 +1,13 @@
 // Playwright's `test`, with a server and a copy of the sample data for each test.
 
 import { test as base, expect } from "@playwright/test";
+import { execFile } from "node:child_process";
+import { promisify } from "node:util";
 import { databaseName } from "../../../dev/databases";
 import { newDatabaseUrl } from "../../support/testDatabases";
 import { START, startServerHost } from "./serverHost";
 
-function serverAt({ port, consolePort }) {
+function serverAt({ port, consolePort }, databaseUrl) {
     const server = {
         url: `http://127.0.0.1:${port}`,
         consoleUrl: `http://127.0.0.1:${consolePort}`,
@@ -23,6 +25,11 @@ function serverAt({ port, consolePort }) {
             expect(reply.ok, text).toBe(true);
             return text.startsWith("{") ? JSON.parse(text) : text;
         },
+        /** Runs a staff command. */
+        ops: (...words) =>
+            promisify(execFile)(process.execPath, ["--import", "tsx", "dev/ops.ts", ...words], {
+                env: { ...process.env, NODE_OPTIONS: "", DATABASE_URL: databaseUrl },
+            }),
         /** Newest first. */
         messages: async (to) =>
             (await server.call("GET", `/dev/messages?to=${encodeURIComponent(to)}`)).items,
@@ -51,7 +58,10 @@ export const test = base.extend({
     server: async ({ serverHost }, provide) => {
         const { TEMPLATE_URL, WEB_ROOT } = process.env;
         const copy = { url: newDatabaseUrl(TEMPLATE_URL), template: databaseName(TEMPLATE_URL) };
-        const server = serverAt(await serverHost.ask("start", { ...copy, webRoot: WEB_ROOT }));
+        const server = serverAt(
+            await serverHost.ask("start", { ...copy, webRoot: WEB_ROOT }),
+            copy.url,
+        );
         await server.setClock(START);
         await provide(server);
         await serverHost.ask("stop");
