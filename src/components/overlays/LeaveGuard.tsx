@@ -1,5 +1,6 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
+import { askBeforeUnload } from "../../device/pageUnload";
 import ConfirmDialog from "./ConfirmDialog";
 
 interface LeaveGuardProps {
@@ -17,6 +18,8 @@ export default function LeaveGuard({ when, title }: LeaveGuardProps): ReactEleme
         if (action.type === "REPLACE") navigation.dispatch(action);
         else setHeldAction(action);
     });
+
+    useEffect(() => (when ? askBeforeUnload() : undefined), [when]);
 
     function leave(): void {
         setHeldAction(null);
