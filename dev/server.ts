@@ -63,13 +63,13 @@ export async function startDevServer({
     const state = await sampleDataState(services);
     if (state === "unfinished") await empty(services, url);
     if (state !== "in use" && wantsSample) await fill(services);
-    let worker = await startWorker(services, url);
+    let worker = startWorker(services, url);
 
     async function reset(): Promise<void> {
         await worker.stop();
         await empty(services, url);
         if (wantsSample) await fill(services);
-        worker = await startWorker(services, url);
+        worker = startWorker(services, url);
     }
 
     const api = buildApi(services, settings, (server) => {

@@ -15,7 +15,7 @@ await runUntilStopped(async () => {
     const api = buildApi(services, settings);
     serveWebApp(api, fileURLToPath(new URL("./web", import.meta.url)));
 
-    const worker = await startWorker(services, settings.DATABASE_URL);
+    const worker = startWorker(services, settings.DATABASE_URL);
     const servers = await listen(api, buildConsole(services, settings), settings);
     return {
         async stop(): Promise<void> {

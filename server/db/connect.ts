@@ -36,6 +36,12 @@ class PreparingClient extends pg.Client {
     }
 }
 
+/** A dropped connection fails its own query; unheard, its event would end the process. */
+export function outliveLostConnections(pool: pg.Pool, log: Logger): void {
+    pool.on("error", (error) => log.warn({ err: error }, "database connection lost"));
+    pool.on("connect", (client) => client.on("error", () => undefined));
+}
+
 export function connect(url: string, log: Logger): Database {
     const pool = new pg.Pool({
         connectionString: url,
@@ -46,9 +52,7 @@ export function connect(url: string, log: Logger): Database {
         // Compiling costs more than any of our queries takes.
         options: "-c timezone=UTC -c datestyle=ISO -c jit=off",
     });
-    // A dropped connection fails its own query; unheard, its event would end the process.
-    pool.on("error", (error) => log.warn({ err: error }, "database connection lost"));
-    pool.on("connect", (client) => client.on("error", () => undefined));
+    outliveLostConnections(pool, log);
 
     return new Kysely<DB>({
         dialect: new PostgresDialect({ pool }),

@@ -1,11 +1,18 @@
-import { Logger, parseCronItems, run, type Runner, type Task } from "graphile-worker";
+import { addAbortListener } from "node:events";
+import { setTimeout as sleep } from "node:timers/promises";
+import { Logger, parseCronItems, run, type RunnerOptions, type Task } from "graphile-worker";
+import pg from "pg";
 import { z } from "zod";
+import { outliveLostConnections } from "../db/connect";
+import { type Running } from "../lifecycle";
 import { deliverMessages } from "../messages/deliver";
 import { type Services } from "../services";
 import { CHORES } from "./chores";
 
 const JOBS_AT_ONCE = 6;
 const QUEUE_CONNECTIONS = 6;
+const BATCH_MS = 20;
+const RESTART_MS = 1_000;
 
 const deliverJob = z.object({ ids: z.array(z.string()) });
 
@@ -27,15 +34,15 @@ function oneAtATime(chore: () => Promise<unknown>): Task {
     };
 }
 
-/** Sends queued messages, and does every chore each minute. */
-export function startWorker(services: Services, databaseUrl: string): Promise<Runner> {
+function queueOptions(services: Services, pgPool: pg.Pool): RunnerOptions {
     const chores = Object.entries(CHORES);
-    return run({
-        connectionString: databaseUrl,
+    return {
+        pgPool,
         concurrency: JOBS_AT_ONCE,
-        maxPoolSize: QUEUE_CONNECTIONS,
         noHandleSignals: true,
         logger: queueLogger(services),
+        // Unbatched, an outcome that cannot be recorded is a rejection that ends the process.
+        preset: { worker: { completeJobBatchDelay: BATCH_MS, failJobBatchDelay: BATCH_MS } },
         taskList: {
             deliver: (payload) => deliverMessages(services, deliverJob.parse(payload).ids),
             ...Object.fromEntries(
@@ -45,5 +52,40 @@ export function startWorker(services: Services, databaseUrl: string): Promise<Ru
         parsedCronItems: parseCronItems(
             chores.map(([task]) => ({ task, match: "* * * * *", options: { jobKey: task } })),
         ),
-    });
+    };
+}
+
+/** Ends when told to stop, or by itself when the database fails it. */
+async function runQueue(options: RunnerOptions, stopping: AbortSignal): Promise<void> {
+    const runner = await run(options);
+    // Stopping is refused only when the queue is already ending.
+    addAbortListener(stopping, () => void runner.stop().catch(() => undefined));
+    await runner.promise;
+}
+
+async function keepQueueRunning(
+    services: Services,
+    pool: pg.Pool,
+    signal: AbortSignal,
+): Promise<void> {
+    while (!signal.aborted) {
+        await runQueue(queueOptions(services, pool), signal).catch((error: unknown) =>
+            services.log.error({ err: error }, "worker stopped"),
+        );
+        if (!signal.aborted) await sleep(RESTART_MS);
+    }
+}
+
+/** Sends queued messages, and does every chore each minute. Stopping lets jobs under way finish. */
+export function startWorker(services: Services, databaseUrl: string): Running {
+    const pool = new pg.Pool({ connectionString: databaseUrl, max: QUEUE_CONNECTIONS });
+    outliveLostConnections(pool, services.log);
+    const stopping = new AbortController();
+    const stopped = keepQueueRunning(services, pool, stopping.signal).then(() => pool.end());
+    return {
+        stop(): Promise<void> {
+            stopping.abort();
+            return stopped;
+        },
+    };
 }

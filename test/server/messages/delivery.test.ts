@@ -67,7 +67,7 @@ describe("the outbox", () => {
             );
 
         gateways.isDown = true;
-        const worker = await startWorker(
+        const worker = startWorker(
             { ...world.services, sms: kannelSender(gateways.settings) },
             world.settings.DATABASE_URL,
         );
