@@ -16,18 +16,21 @@ import { dollarColumn, drawTable } from "./table";
 
 type Statement = Printable<"statement">;
 
+const EXPLANATION =
+    "Additions are purchases and exchanges from your other accounts. Withdrawals are sales, " +
+    "distributions paid in cash and exchanges to your other accounts. The rest of the change in " +
+    "value is earnings.";
+
 function summaryNote({ distributions, fees, withheld }: StatementFigures): string {
     const details = [
         [distributions, "Distributions within earnings"],
         [fees, "Fees within earnings"],
         [withheld, "Federal tax withheld from withdrawals"],
     ] as const;
-    return [
-        "Earnings are the change in value that your own additions and withdrawals do not explain.",
-        ...details
-            .filter(([amount]) => Number(amount) !== 0)
-            .map(([amount, label]) => `${label}: ${formatDollars(amount)}.`),
-    ].join(" ");
+    const sentences = details
+        .filter(([amount]) => Number(amount) !== 0)
+        .map(([amount, label]) => `${label}: ${formatDollars(amount)}.`);
+    return [EXPLANATION, ...sentences].join(" ");
 }
 
 function drawSummary(pdf: Pdf, { date, figures }: Statement): void {
@@ -89,10 +92,4 @@ export function drawStatement(pdf: Pdf, statement: Statement): void {
     }
     drawHoldings(pdf, statement);
     drawActivity(pdf, statement);
-    drawNotes(pdf, [
-        "Additions are purchases and exchanges from your other accounts. Withdrawals are sales, " +
-            "distributions paid in cash and exchanges to your other accounts. Please check this " +
-            "statement, and tell us promptly if anything looks wrong. Fund shares are not bank " +
-            "deposits, are not insured, and may lose value.",
-    ]);
 }
