@@ -1,6 +1,7 @@
 import { existsSync, statSync } from "node:fs";
-import { access, constants, rename, writeFile } from "node:fs/promises";
+import { access, constants, readFile, rename, writeFile } from "node:fs/promises";
 import { dirname } from "node:path";
+import { text } from "node:stream/consumers";
 import { type Command, InvalidArgumentError } from "commander";
 import { formatDollars } from "../../rules/format";
 import { type SourceFile } from "../../server/files/sourceFile";
@@ -8,6 +9,7 @@ import {
     type BankFile,
     bankFileText,
     findBankFile,
+    findUncollectedFile,
     listBankFiles,
     markCollected,
 } from "../../server/payments/bankFiles";
@@ -26,8 +28,8 @@ interface SaveOptions extends Reasoned {
 
 const OWNER_ONLY = 0o600;
 
-function asFileNo(text: string): number {
-    if (/^\d{1,9}$/.test(text)) return Number(text);
+function asFileNo(typed: string): number {
+    if (/^\d{1,9}$/.test(typed)) return Number(typed);
     throw new InvalidArgumentError("Give a number that `bank-file list` shows.");
 }
 
@@ -56,17 +58,39 @@ async function requireFreePath(path: string): Promise<void> {
 
 /** The file gets its name only once it is whole, so half of one never reaches the bank. */
 async function saveBankFile(ops: Ops, file: BankFile, options: SaveOptions): Promise<void> {
-    const services = await ops.open();
+    const content = bankFileText(await ops.open(), file);
     const unfinished = `${options.out}.part`;
-    await writeFile(unfinished, bankFileText(services, file), { mode: OWNER_ONLY, flush: true });
+    await writeFile(unfinished, content, { mode: OWNER_ONLY, flush: true });
     await rename(unfinished, options.out);
-    await markCollected(services, file, by(options));
+    await noteSaved(ops, file, options);
+}
+
+async function noteSaved(ops: Ops, file: BankFile, options: SaveOptions): Promise<void> {
+    await markCollected(await ops.open(), file, by(options));
     ops.table([bankFileRow(file)]);
     ops.say(`Saved as ${options.out}.`);
 }
 
+/** The run that wrote this file was cut short, perhaps only after saving it. */
+async function finishEarlierRun(ops: Ops, file: BankFile, options: SaveOptions): Promise<void> {
+    const content = await text(bankFileText(await ops.open(), file));
+    if (existsSync(options.out) && (await readFile(options.out, "utf8")) === content) {
+        await noteSaved(ops, file, options);
+    } else {
+        await requireFreePath(options.out);
+        await saveBankFile(ops, file, options);
+    }
+    ops.say(
+        `File ${file.fileNo} was written earlier, so check that the bank has not had it. ` +
+            "Run this again for what has fallen due since.",
+    );
+}
+
 async function writeDuePayments(ops: Ops, options: SaveOptions): Promise<void> {
     const services = await ops.open();
+    const uncollected = await findUncollectedFile(services);
+    if (uncollected) return finishEarlierRun(ops, uncollected, options);
+
     // Running the same command again is harmless, as long as nothing new has fallen due.
     const isRepeat = existsSync(options.out) && (await countPaymentsToSend(services)) === 0;
     if (isRepeat) return ops.say(`No payments are due, so ${options.out} was left as it is.`);

@@ -29,6 +29,15 @@ export async function findBankFile(services: Services, fileNo: number): Promise<
     return file ?? notFound("bank file");
 }
 
+/** The file that was written but never reached staff. There is at most one. */
+export function findUncollectedFile(services: Services): Promise<BankFile | undefined> {
+    return services.db
+        .selectFrom("bankFiles")
+        .selectAll()
+        .where("collectedAt", "is", null)
+        .executeTakeFirst();
+}
+
 export async function appendRecords(
     tx: Services,
     file: BankFile,

@@ -12,7 +12,7 @@ import { inTransaction } from "../db/transaction";
 import { recordStaffAction, type StaffAction } from "../messages/staffActions";
 import { refuse } from "../refusals";
 import { type Services } from "../services";
-import { appendRecords, type BankFile } from "./bankFiles";
+import { appendRecords, type BankFile, findUncollectedFile } from "./bankFiles";
 import { type DuePayment, duePayments } from "./duePayments";
 import {
     batchRecords,
@@ -129,11 +129,7 @@ export function writeBankFile(
 ): Promise<BankFile | undefined> {
     return inTransaction(services, async (tx) => {
         await takeTurn(tx, "bank file");
-        const uncollected = await tx.db
-            .selectFrom("bankFiles")
-            .selectAll()
-            .where("collectedAt", "is", null)
-            .executeTakeFirst();
+        const uncollected = await findUncollectedFile(tx);
         if (uncollected) return uncollected;
 
         const file = await fileDuePayments(tx, onProgress);

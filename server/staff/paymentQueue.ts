@@ -4,7 +4,7 @@ import { sql } from "kysely";
 import { nextBankDay } from "../../rules/calendar";
 import { type Dollars } from "../../rules/money";
 import { today } from "../clock";
-import { listBankFiles } from "../payments/bankFiles";
+import { findUncollectedFile } from "../payments/bankFiles";
 import { clearingDays } from "../payments/clearing";
 import { type Services } from "../services";
 
@@ -47,8 +47,10 @@ export async function paymentQueue(services: Services): Promise<QueuedPayments[]
 
 /** A file that nobody has downloaded has not been sent either. */
 export async function countPaymentsToSend(services: Services): Promise<number> {
-    const [queue, files] = await Promise.all([paymentQueue(services), listBankFiles(services)]);
+    const [queue, uncollected] = await Promise.all([
+        paymentQueue(services),
+        findUncollectedFile(services),
+    ]);
     const ready = queue.find(({ state }) => state === "ready");
-    const uncollected = files.find(({ collectedAt }) => !collectedAt);
     return (ready?.count ?? 0) + (uncollected?.entryCount ?? 0);
 }
