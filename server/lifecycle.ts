@@ -9,6 +9,7 @@ export interface Running {
 }
 
 const GRACE_MS = 20_000;
+const IDLE_SWEEP_MS = 50;
 
 async function listenOn(
     server: FastifyInstance,
@@ -25,6 +26,13 @@ async function listenOn(
     });
 }
 
+/** `close` drops only the connections idle at that moment, and a proxy keeps the rest open. */
+async function drain(server: FastifyInstance): Promise<void> {
+    const sweep = setInterval(() => server.server.closeIdleConnections(), IDLE_SWEEP_MS);
+    await server.close();
+    clearInterval(sweep);
+}
+
 /** Stopping lets the requests under way finish. */
 export async function listen(
     api: FastifyInstance,
@@ -35,7 +43,7 @@ export async function listen(
     await listenOn(api, settings.HOST, settings.PORT, "PORT");
     return {
         async stop(): Promise<void> {
-            await Promise.all([api.close(), staffConsole.close()]);
+            await Promise.all([api, staffConsole].map(drain));
         },
     };
 }
