@@ -1,6 +1,5 @@
 // Opening an account by purchase: an order like any other, which brings its account with it.
 
-import { randomUUID } from "node:crypto";
 import { type z } from "zod";
 import {
     type accountDraft,
@@ -8,6 +7,7 @@ import {
     type OpenedAccount,
 } from "../../contract/accounts";
 import { type OrderReview } from "../../contract/orders";
+import { orderedId } from "../db/ids";
 import { type OrderIntent } from "../orders/intents";
 import { type Opening, placeOnce } from "../orders/placeOnce";
 import { reviewOrder } from "../orders/reviewOrder";
@@ -24,7 +24,7 @@ function openingPurchase(services: Services, userId: string, draft: Draft): Orde
         userId,
         placedAt: services.clock.now(),
         type: "buy",
-        accountId: randomUUID(),
+        accountId: orderedId(),
         opens: draft.registration,
         fundId: draft.fundId,
         amount: draft.amount,

@@ -6,7 +6,7 @@ import { type Day, addMonths } from "../../rules/days";
 import { formatDay } from "../../rules/format";
 import { loadClosures } from "../calendar/calendar";
 import { CHUNK_SIZE, type Progress } from "../db/batches";
-import { inTransaction } from "../db/transaction";
+import { inChunkTransaction } from "../db/transaction";
 import { type Services } from "../services";
 import { titleOf } from "./forms";
 import { sendNotices } from "./notices";
@@ -62,7 +62,7 @@ async function issueRun(services: Services, run: Run, onProgress?: Progress): Pr
     let issued = 0;
     let accountsDone = 0;
     for (;;) {
-        const chunk = await inTransaction(services, (tx) => issueChunk(tx, run));
+        const chunk = await inChunkTransaction(services, (tx) => issueChunk(tx, run));
         if (!chunk) return issued;
         issued += chunk.issued;
         accountsDone += chunk.accountCount;

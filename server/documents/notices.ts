@@ -3,7 +3,7 @@
 import { sql } from "kysely";
 import { groupBy } from "../../rules/collections";
 import { CHUNK_SIZE, type Progress } from "../db/batches";
-import { inTransaction } from "../db/transaction";
+import { inChunkTransaction } from "../db/transaction";
 import { type Message, sendMessages } from "../messages/outbox";
 import { mailBody } from "../messages/wording";
 import { type Services } from "../services";
@@ -70,7 +70,7 @@ async function sendChunk(tx: Services): Promise<number> {
 export async function sendNotices(services: Services, onProgress?: Progress): Promise<void> {
     let sent = 0;
     for (;;) {
-        const count = await inTransaction(services, sendChunk);
+        const count = await inChunkTransaction(services, sendChunk);
         if (count === 0) return;
         sent += count;
         onProgress?.("E-delivery notices", sent);

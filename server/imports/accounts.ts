@@ -1,12 +1,19 @@
-import { randomUUID } from "node:crypto";
 import { type Insertable } from "kysely";
 import { keyBy } from "../../rules/collections";
 import { easternInstant } from "../clock";
 import { anyOf, insertMany } from "../db/batches";
+import { orderedId } from "../db/ids";
 import { type Accounts } from "../db/tables";
 import { type SourceFile } from "../files/sourceFile";
+import { type AccountChoices } from "../ledger/elections";
 import { type Services } from "../services";
-import { ACCOUNT_COLUMNS, type AccountDetails, accountIn, checkReference } from "./formats";
+import {
+    ACCOUNT_COLUMNS,
+    type AccountDetails,
+    accountIn,
+    checkReference,
+    choicesIn,
+} from "./formats";
 import { type ImportRun, type Tally } from "./importRun";
 import { type ImportedPeople } from "./people";
 
@@ -19,6 +26,8 @@ export interface ImportedAccount {
 export interface ImportedAccounts extends Tally {
     /** By the previous system's number. Null where its own line, or its owner's, is bad. */
     byReference: Map<string, ImportedAccount | null>;
+    /** Of the new accounts that are not on the defaults. */
+    choices: AccountChoices[];
 }
 
 function accountRow(
@@ -47,7 +56,12 @@ export async function importAccounts(
     people: ImportedPeople,
 ): Promise<ImportedAccounts> {
     const { tx } = run;
-    const accounts: ImportedAccounts = { added: 0, alreadyImported: 0, byReference: new Map() };
+    const accounts: ImportedAccounts = {
+        added: 0,
+        alreadyImported: 0,
+        byReference: new Map(),
+        choices: [],
+    };
     const chunks = run.chunksOf(file, {
         columns: ACCOUNT_COLUMNS,
         read(row) {
@@ -58,11 +72,13 @@ export async function importAccounts(
             const owner = row.get("shareholderId", checkReference);
             if (!people.userIds.has(owner))
                 row.reject(`Shareholder ${owner} is not in the shareholders file.`);
+            const details = accountIn(row, run.today);
             return {
                 importRef,
                 userId: people.userIds.get(owner),
                 place: row.place,
-                details: accountIn(row, run.today),
+                details,
+                choices: choicesIn(row, details.registration),
             };
         },
     });
@@ -76,11 +92,12 @@ export async function importAccounts(
         const storedByRef = keyBy(stored, (account) => account.importRef);
 
         const rows: Insertable<Accounts>[] = [];
-        for (const { importRef, userId, place, details } of chunk) {
+        for (const { importRef, userId, place, details, choices } of chunk) {
             if (!userId) continue;
             const known = storedByRef.get(importRef);
-            const account = { id: known?.id ?? randomUUID(), userId, isNew: !known };
+            const account = { id: known?.id ?? orderedId(), userId, isNew: !known };
             accounts.byReference.set(importRef, account);
+            if (!known && choices) accounts.choices.push({ accountId: account.id, ...choices });
             if (!known) rows.push(accountRow(tx, account, importRef, details));
             else if (known.userId !== userId || known.registration !== details.registration) {
                 run.addFault(

@@ -2,9 +2,11 @@
 // earlier import brought is recognised by the previous system's ids, so a repeat adds nothing.
 
 import { formatCount } from "../../rules/format";
-import { inTransaction } from "../db/transaction";
+import { chunksOf } from "../db/batches";
+import { inChunkTransaction } from "../db/transaction";
 import { refuseFile } from "../files/faults";
 import { type SourceFile } from "../files/sourceFile";
+import { carryOverElections } from "../ledger/elections";
 import { lockAllBooks } from "../ledger/locks";
 import { recordStaffAction, type StaffAction } from "../messages/staffActions";
 import { type Services } from "../services";
@@ -33,13 +35,14 @@ export function importShareholders(
     { files, ...listeners }: ImportRequest,
     by: StaffAction,
 ): Promise<ImportSummary> {
-    return inTransaction(services, async (tx) => {
+    return inChunkTransaction(services, async (tx) => {
         await lockAllBooks(tx);
         const run = startImportRun(tx, listeners);
         const people = await importPeople(run, files.shareholders);
         const accounts = await importAccounts(run, files.accounts, people);
         const lots = await importLots(run, files.lots, accounts);
         if (run.faultCount > 0) refuseFile(run.firstFaults, { faultCount: run.faultCount });
+        for (const choices of chunksOf(accounts.choices)) await carryOverElections(tx, choices);
 
         const counts = [
             formatCount(people.added, "shareholder"),

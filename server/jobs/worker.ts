@@ -6,12 +6,14 @@ import { z } from "zod";
 import { outliveLostConnections } from "../db/connect";
 import { type Running } from "../lifecycle";
 import { deliverMessages } from "../messages/deliver";
+import { gatherMessages } from "../messages/outbox";
 import { type Services } from "../services";
 import { CHORES } from "./chores";
 
 const JOBS_AT_ONCE = 6;
 const QUEUE_CONNECTIONS = 6;
 const BATCH_MS = 20;
+const GATHER_MS = 200;
 const RESTART_MS = 1_000;
 
 const deliverJob = z.object({ ids: z.array(z.string()) });
@@ -76,12 +78,25 @@ async function keepQueueRunning(
     }
 }
 
+async function keepGathering(services: Services, signal: AbortSignal): Promise<void> {
+    while (!signal.aborted) {
+        await gatherMessages(services).catch((error: unknown) => {
+            services.log.warn({ err: error }, "messages not gathered");
+            return sleep(RESTART_MS);
+        });
+        await sleep(GATHER_MS);
+    }
+}
+
 /** Sends queued messages, and does every chore each minute. Stopping lets jobs under way finish. */
 export function startWorker(services: Services, databaseUrl: string): Running {
     const pool = new pg.Pool({ connectionString: databaseUrl, max: QUEUE_CONNECTIONS });
     outliveLostConnections(pool, services.log);
     const stopping = new AbortController();
-    const stopped = keepQueueRunning(services, pool, stopping.signal).then(() => pool.end());
+    const stopped = Promise.all([
+        keepQueueRunning(services, pool, stopping.signal),
+        keepGathering(services, stopping.signal),
+    ]).then(() => pool.end());
     return {
         stop(): Promise<void> {
             stopping.abort();

@@ -4,9 +4,10 @@ import { sql } from "kysely";
 import pLimit from "p-limit";
 import { type Day } from "../../rules/days";
 import { type Progress, chunksOf } from "../db/batches";
+import { inChunkTransaction } from "../db/transaction";
 import { refuse } from "../refusals";
 import { type Services } from "../services";
-import { CHUNKS_IN_FLIGHT, inChunkTransaction } from "./ownerChunks";
+import { CHUNKS_IN_FLIGHT } from "./ownerChunks";
 import {
     type Check,
     ordersMatchTheirLegs,

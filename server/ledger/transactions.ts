@@ -1,12 +1,12 @@
 // Entries as rows of the transactions table, which the database lets only grow.
 
-import { randomUUID } from "node:crypto";
 import Big from "big.js";
 import { type Insertable, sql } from "kysely";
 import { groupBy, keyBy, mustGet } from "../../rules/collections";
 import { toDollars, toShares } from "../../rules/money";
 import { type Entry } from "../../rules/pricing/entry";
 import { insertMany } from "../db/batches";
+import { orderedId } from "../db/ids";
 import { type DB } from "../db/tables";
 import { type Services } from "../services";
 import { type Holding, type Position, holdingTable, positionKey } from "./positions";
@@ -26,7 +26,7 @@ export interface StandingEntry extends BookedEntry {
 export type TransactionRow = Insertable<DB["transactions"]>;
 
 export function withId(entry: Entry): BookedEntry {
-    return { ...entry, id: randomUUID() };
+    return { ...entry, id: orderedId() };
 }
 
 export function reversalOf(entry: BookedEntry): BookedEntry {

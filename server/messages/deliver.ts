@@ -4,7 +4,7 @@
 import { type RawBuilder, type Selectable, sql } from "kysely";
 import { updateMany } from "../db/batches";
 import { type Outbox } from "../db/tables";
-import { inTransaction } from "../db/transaction";
+import { inChunkTransaction } from "../db/transaction";
 import { type Services } from "../services";
 import { MESSAGES_PER_JOB } from "./outbox";
 
@@ -58,7 +58,7 @@ async function recordOutcomes(tx: Services, outcomes: readonly Outcome[]): Promi
 }
 
 function deliverWhere(services: Services, selection: RawBuilder<unknown>): Promise<Outcome[]> {
-    return inTransaction(services, async (tx) => {
+    return inChunkTransaction(services, async (tx) => {
         const { rows } = await sql<Queued>`
             select * from outbox where ${selection} for update skip locked
         `.execute(tx.db);

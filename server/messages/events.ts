@@ -1,9 +1,9 @@
 // A shareholder's audit events, and the alerts that report them.
 
-import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
 import { type AuditCategory } from "../../rules/terms";
 import { bulkInsert } from "../db/batches";
+import { orderedId } from "../db/ids";
 import { type Services } from "../services";
 import { type CompanySettings } from "../settings";
 import { type Message, sendMessages } from "./outbox";
@@ -50,8 +50,8 @@ function alertsFor(
 /** Call it in the transaction of the change itself. Security events have no toggle and no text. */
 export async function recordEvents(tx: Services, entries: readonly AuditEntry[]): Promise<void> {
     if (entries.length === 0) return;
-    const createdAt = tx.clock.now();
-    const events = entries.map((entry) => ({ ...entry, id: randomUUID() }));
+    const createdAt = tx.clock.now().toISOString();
+    const events = entries.map((entry) => ({ ...entry, id: orderedId() }));
     const rows = events.map(({ id, userId, category, detail }) => ({
         id,
         userId,

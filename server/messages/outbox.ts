@@ -1,9 +1,10 @@
 // Messages are queued in the commit of the change they report, and sent later by the worker. So a
 // gateway that is down fails no order, and a crash loses no alert.
 
-import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
-import { bulkInsert, chunksOf } from "../db/batches";
+import { CHUNK_SIZE, chunksOf, insertMany } from "../db/batches";
+import { orderedId } from "../db/ids";
+import { inChunkTransaction } from "../db/transaction";
 import { type Services } from "../services";
 
 export interface Message {
@@ -22,28 +23,58 @@ export const MESSAGES_PER_JOB = 20;
 const CODE_PRIORITY = 0;
 const ALERT_PRIORITY = 10;
 
-export async function sendMessages(tx: Services, messages: readonly Message[]): Promise<void> {
-    if (messages.length === 0) return;
-    const createdAt = tx.clock.now();
-    const rows = messages.map((message) => ({
-        id: randomUUID(),
-        channel: message.channel,
-        recipient: message.to,
-        subject: message.subject ?? null,
-        bodySealed: tx.keys.seal(message.body),
-        auditEventId: message.auditEventId ?? null,
-        expiresAt: message.expiresAt ?? null,
-        createdAt,
-    }));
+async function addDeliveryJobs(
+    tx: Services,
+    rows: readonly { id: string; expiresAt?: Date | null }[],
+): Promise<void> {
     const jobs = chunksOf(rows, MESSAGES_PER_JOB).map((chunk) => ({
         identifier: "deliver",
         payload: { ids: chunk.map((row) => row.id) },
         priority: chunk.some((row) => row.expiresAt) ? CODE_PRIORITY : ALERT_PRIORITY,
     }));
     await sql`
-        with queued as (${bulkInsert("outbox", rows)})
         select from graphile_worker.add_jobs(array(
             select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(jobs)})
         ))
     `.execute(tx.db);
+}
+
+/**
+ * Commits that add a job take turns at the disk, because the queue notifies its workers. So alerts
+ * too few to fill a job wait for `gatherMessages`. A code does not wait.
+ */
+export async function sendMessages(tx: Services, messages: readonly Message[]): Promise<void> {
+    const createdAt = tx.clock.now().toISOString();
+    const hasJob = messages.length >= MESSAGES_PER_JOB || messages.some((each) => each.expiresAt);
+    const rows = messages.map((message) => ({
+        id: orderedId(),
+        channel: message.channel,
+        recipient: message.to,
+        subject: message.subject ?? null,
+        bodySealed: tx.keys.seal(message.body),
+        auditEventId: message.auditEventId ?? null,
+        expiresAt: message.expiresAt ?? null,
+        hasJob,
+        createdAt,
+    }));
+    await insertMany(tx.db, "outbox", rows);
+    if (hasJob) await addDeliveryJobs(tx, rows);
+}
+
+/** Puts the messages that have no job yet into jobs that they share. */
+export function gatherMessages(services: Services): Promise<void> {
+    return inChunkTransaction(services, async (tx) => {
+        const { rows } = await sql<{ id: string }>`
+            with gathered as (
+                update outbox set has_job = true
+                where id = any(array(
+                    select id from outbox where not has_job
+                    order by seq limit ${CHUNK_SIZE} for update skip locked
+                ))
+                returning id, seq
+            )
+            select id from gathered order by seq
+        `.execute(tx.db);
+        if (rows.length > 0) await addDeliveryJobs(tx, rows);
+    });
 }

@@ -1,8 +1,8 @@
-import { randomUUID } from "node:crypto";
 import { type z } from "zod";
 import { type Order, type orderDraft, type orderRequest } from "../../contract/orders";
 import { fieldRefusal } from "../../rules/refusal";
 import { openAccountLike } from "../accounts/lifecycle";
+import { orderedId } from "../db/ids";
 import { refuse } from "../refusals";
 import { type Services } from "../services";
 import { type OrderIntent } from "./intents";
@@ -22,7 +22,7 @@ function targetAccountId({
         const message = "Choose either an existing account or a new one.";
         refuse(fieldRefusal("invalid_input", "toAccountId", message), 400);
     }
-    return randomUUID();
+    return orderedId();
 }
 
 export function tradeIntent(services: Services, userId: string, draft: Draft): OrderIntent {

@@ -12,7 +12,9 @@ async function unfundedPurchases(services: Services): Promise<{ id: string; user
         select distinct orders.id, orders.user_id from payments
         join bank_links on bank_links.id = payments.bank_link_id
         join orders on orders.id = order_id
-        where payments.status = 'due' and direction = 'debit' and not verified and orders.created_at <= ${placedBy}
+        where payments.user_id = any(array(select user_id from bank_links where not verified))
+            and payments.status = 'due' and direction = 'debit' and not verified
+            and orders.created_at <= ${placedBy}
     `.execute(services.db);
     return rows;
 }

@@ -1,7 +1,7 @@
-import { randomUUID } from "node:crypto";
 import { type Insertable } from "kysely";
 import { type Day } from "../../rules/days";
 import { insertMany } from "../db/batches";
+import { orderedId } from "../db/ids";
 import { type Users } from "../db/tables";
 import { addressColumns, type NewAddress } from "../profile/profile";
 import { type Services } from "../services";
@@ -20,7 +20,7 @@ export type ShareholderRow = Insertable<Users> & { id: string };
 /** From details that have already been checked. The mobile number starts unverified. */
 export function shareholderRow(services: Services, details: ShareholderDetails): ShareholderRow {
     return {
-        id: randomUUID(),
+        id: orderedId(),
         name: details.name,
         birthDate: details.birthDate,
         taxIdSealed: services.keys.seal(details.taxId),

@@ -1,7 +1,13 @@
 -- Shareholders, how they sign in, and their banks. Columns ending in _sealed are encrypted.
 
+-- A version 7 UUID, for tables that long jobs go through. See server/db/ids.ts.
+create function ordered_id() returns uuid language sql as $$
+    select (lpad(to_hex((date_part('epoch', clock_timestamp()) * 1000)::bigint), 12, '0')
+        || '7' || substr(gen_random_uuid()::text, 16))::uuid
+$$;
+
 create table users (
-    id uuid primary key default gen_random_uuid(),
+    id uuid primary key default ordered_id(),
     -- Null until the shareholder sets up online access.
     login_id text unique check (login_id = lower(login_id)),
     password_hash text,
@@ -132,7 +138,7 @@ create index on sessions (device_id);
 create type bank_account_type as enum ('checking', 'savings');
 
 create table bank_links (
-    id uuid primary key default gen_random_uuid(),
+    id uuid primary key default ordered_id(),
     user_id uuid not null references users,
     bank_name text not null,
     routing_sealed text not null,
@@ -146,3 +152,4 @@ create table bank_links (
     removed_at timestamptz
 );
 create index on bank_links (user_id);
+create index unverified_banks on bank_links (user_id) where not verified;

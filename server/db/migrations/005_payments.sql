@@ -33,7 +33,7 @@ create sequence trace_numbers maxvalue 9999999 cycle;
 -- The bank file takes a due payment from due_on, once its bank is verified and any debit behind it
 -- has cleared.
 create table payments (
-    id uuid primary key default gen_random_uuid(),
+    id uuid primary key default ordered_id(),
     user_id uuid not null,
     bank_link_id uuid not null references bank_links,
     direction payment_direction not null,
