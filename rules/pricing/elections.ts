@@ -11,7 +11,7 @@ export interface Election extends Choices {
     effectiveOn: Day;
 }
 
-const DEFAULT_CHOICES: Choices = { basisMethod: "average", payout: "reinvest" };
+export const DEFAULT_CHOICES: Choices = { basisMethod: "average", payout: "reinvest" };
 
 /** `elections` are oldest first. */
 export function choicesOn(day: Day, elections: readonly Election[]): Choices {

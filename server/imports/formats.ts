@@ -14,8 +14,15 @@ import {
 import { type Day } from "../../rules/days";
 import { checkMobile } from "../../rules/mobile";
 import { type Dollars, type Shares } from "../../rules/money";
+import { type Choices, DEFAULT_CHOICES } from "../../rules/pricing/elections";
 import { type Checked, invalid, valid } from "../../rules/refusal";
-import { REGISTRATION_NAMES, REGISTRATIONS, type Registration } from "../../rules/terms";
+import {
+    BASIS_METHODS,
+    PAYOUTS,
+    REGISTRATION_NAMES,
+    REGISTRATIONS,
+    type Registration,
+} from "../../rules/terms";
 import { checkDollars, checkShares } from "../../rules/typedAmounts";
 import { type Column } from "../files/header";
 import { type Row } from "../files/table";
@@ -56,6 +63,12 @@ export const ACCOUNT_COLUMNS = {
     opened: {
         name: "opening date",
         headings: [/^(opened|dateopened|open(ing)?date)$/],
+        optional: true,
+    },
+    basisMethod: { name: "basis method", headings: [/^(cost)?basismethod$/], optional: true },
+    payout: {
+        name: "distributions choice",
+        headings: [/^(distributions|dividends)$/],
         optional: true,
     },
     coOwnerName: { name: "co-owner name", headings: [/^coowner(name)?$/], optional: true },
@@ -109,6 +122,14 @@ function checkRegistration(text: string): Checked<Registration> {
     return registration ? valid(registration) : invalid("Write individual, joint or IRA.");
 }
 
+/** Reads "Average cost" as average, and "Reinvested" as reinvest. */
+function oneOf<Word extends string>(words: readonly Word[]): (text: string) => Checked<Word> {
+    return (text) => {
+        const word = words.find((each) => text.toLowerCase().startsWith(each));
+        return word ? valid(word) : invalid(`Write ${words.join(" or ")}.`);
+    };
+}
+
 function pastDay<Key extends string>(row: Row<Key>, key: Key, today: Day): Day {
     const day = row.day(key);
     return row.get(key, () =>
@@ -152,6 +173,22 @@ export function accountIn(row: Row<keyof typeof ACCOUNT_COLUMNS>, today: Day): A
         taxId: row.get("coOwnerTaxId", checkTaxId),
     };
     return { registration, opened, coOwner };
+}
+
+/** Undefined for an account on the defaults. */
+export function choicesIn(
+    row: Row<keyof typeof ACCOUNT_COLUMNS>,
+    registration: Registration,
+): Choices | undefined {
+    const usual = DEFAULT_CHOICES;
+    const basisMethod = row.has("basisMethod")
+        ? row.get("basisMethod", oneOf(BASIS_METHODS))
+        : usual.basisMethod;
+    const payout = row.has("payout") ? row.get("payout", oneOf(PAYOUTS)) : usual.payout;
+    if (basisMethod === usual.basisMethod && payout === usual.payout) return undefined;
+    return registration === "ira"
+        ? row.reject("An IRA always reinvests, and has no basis method.")
+        : { basisMethod, payout };
 }
 
 export function lotIn(row: Row<keyof typeof LOT_COLUMNS>, today: Day): LotDetails {

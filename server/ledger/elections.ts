@@ -1,6 +1,7 @@
 // An election takes effect from the trade date that an order placed at the same moment would get,
 // so nobody can choose a method for a sale whose price is already known.
 
+import { sql } from "kysely";
 import { type Choices } from "../../rules/pricing/elections";
 import { type BasisMethod, type Payout } from "../../rules/terms";
 import { loadClosures } from "../calendar/calendar";
@@ -39,4 +40,28 @@ export function electBasisMethod(
 /** The caller holds the owner's lock. */
 export function electPayout(tx: Services, holding: Holding, payout: Payout): Promise<void> {
     return elect(tx, holding, { payout });
+}
+
+export interface AccountChoices extends Choices {
+    accountId: string;
+}
+
+/** Choices made in a previous system, which have held for all of an imported account's lots. */
+export async function carryOverElections(
+    tx: Services,
+    choices: readonly AccountChoices[],
+): Promise<void> {
+    await sql`
+        with chosen as (
+            update positions
+            set basis_method = "basisMethod", booked_method = "basisMethod", payout = choice.payout
+            from json_to_recordset(${JSON.stringify(choices)})
+                as choice ("accountId" uuid, "basisMethod" basis_method, payout payout)
+            where account_id = "accountId"
+            returning positions.*
+        )
+        insert into elections (position_id, effective_on, basis_method, payout)
+        select id, (select min(acquired) from lots where position_id = chosen.id), basis_method, payout
+        from chosen
+    `.execute(tx.db);
 }

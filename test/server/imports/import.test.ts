@@ -60,6 +60,25 @@ it("brings lots over with their dates and basis, and totals each fund", async ()
     expect((await proveBooks(world.services)).faults).toEqual([]);
 });
 
+it("keeps each lot's own cost, and cash dividends, for an account that had chosen them", async () => {
+    const { world, run, users } = await importing();
+    await run({
+        accounts:
+            "Account,Owner ID,Type,Basis method,Dividends\nA1,S1,individual,FIFO,Cash\nA2,S2,IRA,,",
+    });
+
+    const token = await signInAs(world, (await users())[0].id);
+    const [{ id, positions }] = (await world.call("GET", "/accounts", { token })).body.items;
+    const { body } = await world.call("GET", `/accounts/${id}/holdings/${positions[0].fundId}`, {
+        token,
+    });
+    expect(body).toMatchObject({
+        basisMethod: "fifo",
+        payout: "cash",
+        lots: [{ basis: "2000.00" }, { basis: "310.00" }],
+    });
+});
+
 it("adds nothing when repeated, and refuses a repeat that differs", async () => {
     const { run } = await importing();
     await run();
