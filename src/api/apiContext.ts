@@ -3,6 +3,9 @@ import type { Api } from "./api";
 
 export const ApiContext = createContext<Api | null>(null);
 
+/** A screen that is behind another stops reading, and refreshes when it is shown again. */
+export const IsShownContext = createContext(true);
+
 export function useApi(): Api {
     const api = useContext(ApiContext);
     if (!api) throw new Error("useApi needs an ApiContext above it");

@@ -12,16 +12,9 @@ function pathOf(...segments: string[]): string {
 
 /** With no address, a browser calls the server that the page came from. */
 export function createHttpApi(serverUrl: string = ""): Api {
-    const { connect, send } = createHttpClient(`${serverUrl.replace(/\/$/, "")}/api`);
-    const get = <Reply>(url: string, params?: object) =>
-        send<Reply>({ method: "get", url, params });
-    const post = <Reply>(url: string, data: object = {}) =>
-        send<Reply>({ method: "post", url, data });
-    const put = <Reply>(url: string, data: object) => send<Reply>({ method: "put", url, data });
-    const patch = <Reply>(url: string, data: object) => send<Reply>({ method: "patch", url, data });
-    const remove = (url: string) => send<void>({ method: "delete", url });
-    const download = (url: string, params?: object) =>
-        send<ArrayBuffer>({ method: "get", url, params, responseType: "arraybuffer" });
+    const { connect, get, post, put, patch, remove, download } = createHttpClient(
+        `${serverUrl.replace(/\/$/, "")}/api`,
+    );
 
     return {
         connect,

@@ -7,7 +7,12 @@ const TIMEOUT_MS = 15_000;
 
 interface HttpClient {
     connect: (startCall: () => Call) => void;
-    send: <Reply>(request: AxiosRequestConfig) => Promise<Reply>;
+    get: <Reply>(url: string, params?: object) => Promise<Reply>;
+    post: <Reply>(url: string, data?: object) => Promise<Reply>;
+    put: <Reply>(url: string, data: object) => Promise<Reply>;
+    patch: <Reply>(url: string, data: object) => Promise<Reply>;
+    remove: (url: string) => Promise<void>;
+    download: (url: string, params?: object) => Promise<ArrayBuffer>;
 }
 
 function refusalIn({
@@ -55,9 +60,15 @@ export function createHttpClient(baseURL: string): HttpClient {
     }
 
     return {
-        send,
         connect: (start) => {
             startCall = start;
         },
+        get: (url, params) => send({ method: "get", url, params }),
+        post: (url, data = {}) => send({ method: "post", url, data }),
+        put: (url, data) => send({ method: "put", url, data }),
+        patch: (url, data) => send({ method: "patch", url, data }),
+        remove: (url) => send({ method: "delete", url }),
+        download: (url, params) =>
+            send({ method: "get", url, params, responseType: "arraybuffer" }),
     };
 }

@@ -4,7 +4,10 @@ import {
     useInfiniteQuery,
     type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
+import { useContext } from "react";
 import type { List } from "../../contract/common";
+import type { Api } from "./api";
+import { IsShownContext, useApi } from "./apiContext";
 
 /** Its data looks like one page that holds every row loaded so far. */
 export type PagedQuery<Page> = UseInfiniteQueryResult<Page>;
@@ -15,12 +18,15 @@ function joinPages<Page extends List<unknown>>({ pages }: InfiniteData<Page>): P
 
 export function usePages<Page extends List<unknown>>(
     queryKey: QueryKey,
-    readPage: (cursor: string | undefined) => Promise<Page>,
+    readPage: (api: Api, cursor: string | undefined) => Promise<Page>,
     refreshEveryMs?: (rows: Page) => number | false,
 ): PagedQuery<Page> {
+    const api = useApi();
+    const subscribed = useContext(IsShownContext);
     return useInfiniteQuery({
         queryKey,
-        queryFn: ({ pageParam }) => readPage(pageParam ?? undefined),
+        subscribed,
+        queryFn: ({ pageParam }) => readPage(api, pageParam ?? undefined),
         initialPageParam: null as string | null,
         getNextPageParam: (page: Page) => page.next,
         select: joinPages<Page>,

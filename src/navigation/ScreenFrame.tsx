@@ -1,6 +1,7 @@
-import { useFocusEffect } from "@react-navigation/native";
+import { useFocusEffect, useIsFocused } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useMemo } from "react";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+import { IsShownContext } from "../api/apiContext";
 import { focusNewPage } from "../device/pageFocus";
 import { useIsWide } from "../styles/layout";
 import { ROUTES, type ScreenName } from "./routes";
@@ -10,7 +11,9 @@ interface ScreenFrameProps {
     children: ReactNode;
 }
 
+/** Tells each signed-in screen whether it is in front, and which edges it has to keep clear of. */
 export default function ScreenFrame({ screen, children }: ScreenFrameProps): ReactElement {
+    const isShown = useIsFocused();
     const insets = useSafeAreaInsets();
     // The tab bar already clears the phone's home bar, so a screen above it must not do so again.
     const reachesBottom = useIsWide() || ROUTES[screen].isFullScreen;
@@ -21,5 +24,9 @@ export default function ScreenFrame({ screen, children }: ScreenFrameProps): Rea
 
     useFocusEffect(focusNewPage);
 
-    return <SafeAreaInsetsContext value={remaining}>{children}</SafeAreaInsetsContext>;
+    return (
+        <SafeAreaInsetsContext value={remaining}>
+            <IsShownContext value={isShown}>{children}</IsShownContext>
+        </SafeAreaInsetsContext>
+    );
 }

@@ -1,9 +1,9 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { type ReactElement, useEffect, useState } from "react";
-import { createQueryClient, refreshStale, refreshWhenReopened } from "../api/queryClient";
+import { createQueryClient, refreshWhenReopened } from "../api/queryClient";
 import { loadPlots } from "../components/charts/plots";
-import { hideInAppSwitcher } from "../device/appSwitcher";
+import AppSwitcherShield from "../device/AppSwitcherShield";
 import IdleGuard from "../session/IdleGuard";
 import { openOfflineCache } from "../session/offlineCache";
 import ReadAhead from "../session/ReadAhead";
@@ -21,7 +21,6 @@ export default function SignedInApp(): ReactElement {
     const [queryClient] = useState(createQueryClient);
     const [offlineCache] = useState(() => openOfflineCache(userId));
 
-    useEffect(() => hideInAppSwitcher(), []);
     useEffect(() => refreshWhenReopened(), []);
     useEffect(() => void loadPlots().catch(ignoreFailure), []);
 
@@ -32,12 +31,12 @@ export default function SignedInApp(): ReactElement {
                     theme={navigationTheme(theme)}
                     linking={tabLinks}
                     documentTitle={documentTitle}
-                    onStateChange={() => refreshStale(queryClient)}
                 >
                     <TabNavigator />
                 </NavigationContainer>
             </IdleGuard>
             <ReadAhead />
+            <AppSwitcherShield />
         </PersistQueryClientProvider>
     );
 }

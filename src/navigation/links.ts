@@ -4,6 +4,8 @@ import {
     type DocumentTitleOptions,
     findFocusedRoute,
     getPathFromState,
+    getStateFromPath,
+    type InitialState,
     type LinkingOptions,
 } from "@react-navigation/native";
 import {
@@ -23,6 +25,15 @@ function pathsOf(names: ScreenName[]): Record<string, string> {
 
 const everyPath = { screens: pathsOf(SCREEN_NAMES) };
 
+function addressOf(state: InitialState): string {
+    const { name = "Home", params } = findFocusedRoute(state) ?? {};
+    const tab = TABS.find((each) => name === `${each}Tab`);
+    // A tab that has only ever shown its first screen has no state, and carries that screen's params.
+    const carried = params as { params?: object } | undefined;
+    const route = tab ? { name: tab, params: carried?.params } : { name, params };
+    return getPathFromState({ routes: [route] }, everyPath);
+}
+
 export const tabLinks: LinkingOptions<TabParams> = {
     prefixes,
     config: {
@@ -36,17 +47,10 @@ export const tabLinks: LinkingOptions<TabParams> = {
             ]),
         ),
     },
-    getPathFromState: (state) => {
-        const { name = "Home", params } = findFocusedRoute(state) ?? {};
-        // A tab that has only ever shown its first screen has no state of its own.
-        const route = name.endsWith("Tab")
-            ? {
-                  name: name.replace(/Tab$/, ""),
-                  params: (params as { params?: object } | undefined)?.params,
-              }
-            : { name, params };
-        return getPathFromState({ routes: [route] }, everyPath);
-    },
+    getPathFromState: addressOf,
+    // An address that is none of ours opens Home.
+    getStateFromPath: (path, config) =>
+        getStateFromPath(path, config) ?? getStateFromPath("/", config),
 };
 
 export const accessLinks: LinkingOptions<AccessParams> = {
@@ -55,7 +59,7 @@ export const accessLinks: LinkingOptions<AccessParams> = {
         initialRouteName: "SignIn",
         screens: {
             // Any other address shows Sign In and stays as it is, to open after signing in.
-            SignIn: { path: "sign-in", alias: ["*"] },
+            SignIn: { path: "sign-in", alias: ["", "*"] },
             ForgotPassword: "forgot-password",
             Enroll: "enroll",
         },

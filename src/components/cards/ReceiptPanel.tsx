@@ -50,5 +50,5 @@ const useStyles = themedStyles(({ colors, spacing, radii, shadows }) => ({
         boxShadow: shadows.card,
     },
     line: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.l },
-    value: { flexGrow: 1, textAlign: "right" },
+    value: { flexGrow: 1, maxWidth: "100%", textAlign: "right" },
 }));

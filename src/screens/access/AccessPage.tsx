@@ -1,3 +1,4 @@
+import { useFocusEffect } from "@react-navigation/native";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, useWindowDimensions, View } from "react-native";
@@ -7,7 +8,10 @@ import IconButton from "../../components/buttons/IconButton";
 import Scroller from "../../components/layout/Scroller";
 import Wash from "../../components/layout/Wash";
 import AppText from "../../components/text/AppText";
+import { focusNewPage } from "../../device/pageFocus";
 import { themedStyles } from "../../styles/themedStyles";
+
+const TALL_FROM = 740;
 
 interface AccessPageProps {
     title: string;
@@ -28,7 +32,9 @@ export default function AccessPage({
 }: AccessPageProps): ReactElement {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const isTall = useWindowDimensions().height - insets.top >= 740;
+    const isTall = useWindowDimensions().height - insets.top >= TALL_FROM;
+
+    useFocusEffect(focusNewPage);
 
     return (
         <KeyboardAvoidingView role="main" behavior="padding" style={styles.page}>

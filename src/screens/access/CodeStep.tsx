@@ -12,6 +12,7 @@ import { useField } from "../../components/fields/useField";
 import Stack from "../../components/layout/Stack";
 import WriteError from "../../components/status/WriteError";
 import AppText from "../../components/text/AppText";
+import { withUnbrokenMasks } from "../../utils/maskedText";
 import ResendCode from "./ResendCode";
 
 /** A code that has been sent, and what it is for. */
@@ -43,15 +44,16 @@ export default function CodeStep<Result>({
 
     // Makes room for the next try.
     useEffect(() => {
-        if (confirm.error instanceof ApiError && confirm.error.fields.code)
-            form.setValue("code", "");
+        if (!(confirm.error instanceof ApiError && confirm.error.fields.code)) return;
+        form.setValue("code", "");
+        form.setFocus("code");
     }, [confirm.error, form]);
 
     return (
         <>
             <AppText>
-                We sent a {CODE_DIGITS}-digit code{sentTo && ` to ${sentTo}`}. Never share it, even
-                with us.
+                We sent a {CODE_DIGITS}-digit code{sentTo && ` to ${withUnbrokenMasks(sentTo)}`}.
+                Never share it, even with us.
             </AppText>
             <CodeField label="Code" autoFocus {...code} {...enterSubmits(submit)} />
             {children}

@@ -18,7 +18,7 @@ interface BankCardProps {
 
 export default function BankCard({ bank, banks }: BankCardProps): ReactElement {
     const [sheet, setSheet] = useState<"verify" | "remove">();
-    const close = () => setSheet(undefined);
+    const close = (): void => setSheet(undefined);
     const canVerify = !bank.verified && bank.triesLeft > 0;
 
     return (

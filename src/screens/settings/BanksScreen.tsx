@@ -21,7 +21,7 @@ export default function BanksScreen(): ReactElement {
     return (
         <InnerPage
             title="Banks"
-            subtitle="Where your money comes from and goes"
+            subtitle="For purchases and payouts"
             onRefresh={refresh}
             footer={Boolean(query.data?.length) && <Button icon={Plus} {...add} />}
         >

@@ -18,7 +18,7 @@ interface ContactDetailsProps {
 
 export default function ContactDetails({ profile }: ContactDetailsProps): ReactElement {
     const [sheet, setSheet] = useState<"address" | "email">();
-    const close = () => setSheet(undefined);
+    const close = (): void => setSheet(undefined);
 
     return (
         <Section quiet title="Contact details">

@@ -24,7 +24,7 @@ export default function MobileSheet({ step, onStep }: MobileSheetProps): ReactEl
     const toast = useToast();
     const form = useForm({ defaultValues: BLANK });
     const mobile = useField(form.control, "mobile", checkMobile);
-    const close = () => onStep(undefined);
+    const close = (): void => onStep(undefined);
     const change = useSensitiveChange(
         (api, proof, typed: typeof BLANK) => api.changeProfile({ ...typed, ...proof }),
         {

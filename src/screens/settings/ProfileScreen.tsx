@@ -17,7 +17,7 @@ import ContactDetails from "./ContactDetails";
 export default function ProfileScreen({ navigation }: ScreenProps<"Profile">): ReactElement {
     const query = allOf({ profile: useProfile(), banks: useBankLinks() });
     const refresh = useRefreshAll();
-    const openBanks = () => navigation.navigate("Banks");
+    const openBanks = (): void => navigation.navigate("Banks");
 
     return (
         <InnerPage title="Profile" subtitle="Each change needs a code" onRefresh={refresh}>

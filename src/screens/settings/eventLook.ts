@@ -3,7 +3,6 @@ import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import Shield from "lucide-react-native/icons/shield";
 import UserPen from "lucide-react-native/icons/user-pen";
 import Wrench from "lucide-react-native/icons/wrench";
-import type { AuditEvent } from "../../../contract/alerts";
 import type { AuditCategory } from "../../../rules/terms";
 import type { Tone } from "../../theme/theme";
 
@@ -13,8 +12,3 @@ export const EVENT_LOOKS: Record<AuditCategory, { name: string; icon: LucideIcon
     profile: { name: "Profile change", icon: UserPen, tone: "amber" },
     security: { name: "Security", icon: Shield, tone: "amber" },
 };
-
-/** Keeps a masked number on one line. */
-export function eventWords({ detail }: AuditEvent): string {
-    return detail.replaceAll("• ", "•\u00A0");
-}

@@ -1,7 +1,7 @@
 // Getting in, staying in, and what the phone keeps in between.
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { Buffer } from "node:buffer";
 import { Platform } from "react-native";
 import { MINUTE_MS } from "../../../rules/days";
@@ -248,6 +248,11 @@ describe("what the phone keeps", () => {
     test("only signed-in screens are hidden in the app switcher", async () => {
         await renderApp();
         expect(phone.isHiddenInSwitcher).toBe(true);
+        await setAppState("inactive");
+        const covers = screen.queryAllByText("Fourbell");
+        expect(covers).toHaveLength(Platform.OS === "ios" ? 1 : 0);
+        await setAppState("active");
+        expect(screen.queryByText("Fourbell")).toBeNull();
 
         await signOut();
 
