@@ -16,6 +16,7 @@ const DIGIT_WIDTH = 8.5;
 const PUNCTUATION_WIDTH = 4;
 const LETTER_WIDTH = 7.2;
 const COLUMN_GAP = 12;
+const NARROWEST_TABLE = 400;
 // Words may wrap, so a long name asks for no more than this.
 const WIDEST_WORDS = 116;
 
@@ -59,6 +60,7 @@ function columnsThatFit<Item>(
     rows: readonly Item[],
     room: number,
 ): readonly FigureColumn<Item>[] | undefined {
+    if (room < NARROWEST_TABLE) return undefined;
     const needed = columns.reduce(
         (total, column) => total + widthOf(column, rows) + COLUMN_GAP,
         -COLUMN_GAP,

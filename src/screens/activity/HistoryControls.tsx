@@ -49,7 +49,7 @@ export default function HistoryControls({ filtering }: HistoryControlsProps): Re
     }
 
     return (
-        <Stack gap="s">
+        <Stack>
             <SearchField
                 label={isNarrow ? "Search transactions" : "Search by fund, amount or order"}
                 maxLength={LONGEST_SEARCH}

@@ -92,8 +92,10 @@ export default function Wizard({ funds, banks, startingValues }: WizardProps): R
                 <Sheet
                     visible
                     title="Account opened"
-                    onClose={navigation.goBack}
-                    footer={<ConfirmationButtons order={placement.order} />}
+                    onClose={navigation.popToTop}
+                    footer={
+                        <ConfirmationButtons order={placement.order} onDone={navigation.popToTop} />
+                    }
                 >
                     <Confirmation
                         order={placement.order}

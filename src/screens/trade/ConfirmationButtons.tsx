@@ -7,9 +7,13 @@ import TapShield from "./TapShield";
 
 interface ConfirmationButtonsProps {
     order: Order;
+    onDone: () => void;
 }
 
-export default function ConfirmationButtons({ order }: ConfirmationButtonsProps): ReactElement {
+export default function ConfirmationButtons({
+    order,
+    onDone,
+}: ConfirmationButtonsProps): ReactElement {
     const navigation = useAppNavigation();
 
     return (
@@ -20,7 +24,7 @@ export default function ConfirmationButtons({ order }: ConfirmationButtonsProps)
                     label="View order"
                     onPress={() => navigation.replace("Order", { orderId: order.id })}
                 />
-                <Button label="Done" onPress={navigation.goBack} />
+                <Button label="Done" onPress={onDone} />
             </EvenRow>
         </TapShield>
     );

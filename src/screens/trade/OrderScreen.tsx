@@ -11,6 +11,7 @@ import StaleBanner from "../../components/status/StaleBanner";
 import type { ScreenProps } from "../../navigation/routes";
 import { accountName } from "../../utils/accountNames";
 import CancelOrder from "./CancelOrder";
+import OrderLinks from "./OrderLinks";
 import OrderProgress from "./OrderProgress";
 import OrderReceipt from "./OrderReceipt";
 import type { Lines } from "./receiptLines";
@@ -47,6 +48,7 @@ export default function OrderScreen({ route }: ScreenProps<"Order">): ReactEleme
                             <>
                                 <OrderProgress order={order} />
                                 <CancelOrder order={order} />
+                                <OrderLinks order={order} />
                             </>
                         }
                     />

@@ -66,7 +66,7 @@ export default function ReviewSheet({
                 visible
                 title="Order placed"
                 onClose={navigation.goBack}
-                footer={<ConfirmationButtons order={order} />}
+                footer={<ConfirmationButtons order={order} onDone={navigation.goBack} />}
             >
                 <Confirmation order={order} wasInDoubt={doubt !== undefined} />
             </Sheet>

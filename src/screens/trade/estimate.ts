@@ -4,7 +4,7 @@ import { checkDollars, checkShares } from "../../../rules/typedAmounts";
 import type { Ticket, TradeUnit } from "./ticket";
 
 /** What an order comes to at the fund's last NAV. The real price is not known until the close. */
-export interface Estimate {
+interface Estimate {
     amount: Dollars;
     shares: Shares;
 }

@@ -6,7 +6,7 @@ import { formatNav, formatWeekday } from "../../../rules/format";
 import type { OrderType } from "../../../rules/terms";
 import { formatInstant } from "../../utils/instants";
 
-export interface OrderStep {
+interface OrderStep {
     title: string;
     detail: string;
     state: "done" | "next" | "later" | "stopped";
@@ -31,7 +31,11 @@ function pricingStep({ status, tradeDate, price }: Order): OrderStep {
 
 function settlingStep({ status, type }: Order): OrderStep {
     if (status === "settled")
-        return { title: "Complete", detail: "Your confirmation is in Documents.", state: "done" };
+        return {
+            title: "Complete",
+            detail: "It is in your balance and your history.",
+            state: "done",
+        };
     return {
         title: "Settlement",
         detail: SETTLING[type],

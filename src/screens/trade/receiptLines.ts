@@ -6,6 +6,7 @@ import type { Contribution } from "../../../contract/ira";
 import type { Order, OrderDraft, OrderReview } from "../../../contract/orders";
 import type { Term } from "../../../rules/basis/holdingPeriod";
 import {
+    formatDay,
     formatDollars,
     formatNav,
     formatShares,
@@ -117,7 +118,10 @@ function figureLines(order: Order): Lines {
 export function orderLines(order: Order): Lines {
     return [
         { label: "Order number", value: order.orderNo },
-        { label: "Trade date", value: formatWeekday(order.tradeDate) },
+        {
+            label: "Trade date",
+            value: isOpenOrder(order) ? formatWeekday(order.tradeDate) : formatDay(order.tradeDate),
+        },
         ...figureLines(order),
         contributionLine(order.isRollover ? "rollover" : order.contributionYear),
         order.bankLast4 !== null && bankLine(order.type, order.bankLast4),

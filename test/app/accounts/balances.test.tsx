@@ -5,7 +5,15 @@ import { transaction } from "../support/fakeApi/fixedData";
 import { placeOrder } from "../support/fakeApi/orderCalls";
 import { phone } from "../support/phone";
 import { choose, chooseDate } from "../support/pickers";
-import { expectText, fill, press, renderApp } from "../support/renderApp";
+import { expectText, fill, press, renderApp, wait } from "../support/renderApp";
+
+const PURCHASE = {
+    clientId: "elsewhere",
+    type: "buy",
+    accountId: "individual",
+    fundId: "bond",
+    amount: "500",
+};
 
 async function expectTexts(...texts) {
     for (const text of texts) await expectText(text);
@@ -30,16 +38,24 @@ describe("Home", () => {
             "65.8%",
         );
 
-        placeOrder(api.state, {
-            clientId: "elsewhere",
-            type: "buy",
-            accountId: "individual",
-            fundId: "bond",
-            amount: "500",
-        });
+        placeOrder(api.state, PURCHASE);
         await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 
         await expectTexts("Buy $500.00", "Core Bond · prices today", /4821 · 1 pending/);
+    });
+
+    test("it refreshes by itself while an order is open", async () => {
+        const api = createFakeApi();
+        const order = placeOrder(api.state, PURCHASE);
+        await renderApp({ api });
+        await expectTexts("$184,721.07", "Buy $500.00");
+
+        order.status = "settled";
+        api.state.accounts[0].positions[1].value = "16121.50";
+        await wait(20_000);
+
+        await expectTexts("$185,221.07");
+        expect(screen.queryByText("Buy $500.00")).toBeNull();
     });
 
     test("a timeout offers another try", async () => {
