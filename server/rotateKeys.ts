@@ -55,5 +55,9 @@ export async function rotateKeys(services: Services, onProgress?: Progress): Pro
             onProgress?.("Values resealed", count);
         } while (ids.length > 0);
     }
+    await services.db
+        .deleteFrom("keyVersions")
+        .where("version", "<", services.keys.version)
+        .execute();
     return count;
 }

@@ -41,7 +41,10 @@ function versionAndKey(entry: string): [number, Buffer] {
 }
 
 const serverSettings = z.object({
-    DATABASE_URL: text,
+    DATABASE_URL: text.regex(
+        /^postgres(ql)?:\/\//,
+        "must be like postgres://user:password@host:5432/fourbell",
+    ),
     ENCRYPTION_KEYS: encryptionKeys,
     HOST: text.default("127.0.0.1"),
     PORT: port.default(4000),

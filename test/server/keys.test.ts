@@ -1,6 +1,7 @@
 import { randomBytes } from "node:crypto";
 import { expect, it } from "vitest";
 import { createKeyring } from "../../server/keyring";
+import { requireKeys } from "../../server/requireKeys";
 import { rotateKeys } from "../../server/rotateKeys";
 import { givenShareholder } from "../support/fixtures";
 import { startWorld } from "../support/world";
@@ -32,4 +33,22 @@ it("needs only the new key after a rotation", async () => {
         .select(["taxIdSealed", "routingSealed", "accountSealed"])
         .executeTakeFirstOrThrow();
     expect(Object.values(stored).map(open)).toEqual(["123456789", "012345672", "000420042"]);
+});
+
+it("refuses to start with a different key, or without an old one until it is rotated out", async () => {
+    const world = await startWorld();
+    const withKeys = (...keys) => ({ ...world.services, keys: createKeyring(new Map(keys)) });
+    const [first, otherFirst, second, otherSecond] = [1, 1, 2, 2].map((version) => [
+        version,
+        randomBytes(32),
+    ]);
+
+    await requireKeys(withKeys(first));
+    await expect(requireKeys(withKeys(otherFirst))).rejects.toThrow("knows as version 1");
+    await expect(requireKeys(withKeys(otherSecond))).rejects.toThrow("knows as version 1");
+
+    await requireKeys(withKeys(first, second));
+    await expect(requireKeys(withKeys(first))).rejects.toThrow("knows as version 2");
+    await rotateKeys(withKeys(first, second));
+    await expect(requireKeys(withKeys(second))).resolves.toBeUndefined();
 });
