@@ -1,4 +1,5 @@
 import { type Command } from "commander";
+import { masked } from "../../rules/format";
 import { listHolds } from "../../server/holds/findHolds";
 import { rejectHold, releaseHold } from "../../server/holds/holds";
 import { describeHoldReason } from "../wording";
@@ -18,6 +19,9 @@ export function addHoldCommands(program: Command, ops: Ops): void {
                 Order: hold.orderNo,
                 Owner: hold.ownerName,
                 Request: hold.description,
+                Bank:
+                    hold.bankLast4 &&
+                    masked(hold.bankLast4) + (hold.isBankRemoved ? " (removed)" : ""),
                 "Trade date": hold.tradeDate,
                 "Pay by": hold.deadline,
                 Reason: describeHoldReason(hold.holdReason),

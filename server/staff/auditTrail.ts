@@ -40,10 +40,12 @@ const ENTRIES = {
         from audit_events`,
 };
 
+/** Folding the case of plain letters only is over twice as fast, and a search may read every entry. */
 function holdsWord(word: string): RawBuilder<unknown> {
     const pattern = `%${word.replace(/[\\%_]/g, "\\$&")}%`;
     return sql`(
-        concat_ws(' ', source, approver, detail, reason) ilike ${pattern}
+        lower(concat_ws(' ', source, approver, detail, reason) collate "C")
+            like lower(${pattern} collate "C")
         or user_id in (select id from users where name ilike ${pattern})
     )`;
 }

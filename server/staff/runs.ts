@@ -111,28 +111,31 @@ export async function startRun(
     return { id, finished };
 }
 
-/** Newest first. */
-export async function listRuns(
-    services: Services,
-    only: { id?: string; kind?: RunKind },
-    limit: number,
-): Promise<Run[]> {
-    const chosen = services.db
-        .selectFrom("runs")
-        .where((where) => where.and({ "runs.id": only.id, kind: only.kind }));
+async function endAbandonedRuns(services: Services): Promise<void> {
     await sql`
         update runs set outcome = ${JSON.stringify({ failure: CUT_SHORT })}
         where outcome is null and not exists (
             select from pg_locks where locktype = 'advisory' and pid = lease_id
                 and (classid::bigint << 32 | objid::bigint) = ${RUN_LOCK})
     `.execute(services.db);
-    return chosen
+}
+
+/** Newest first. */
+export async function listRuns(
+    services: Services,
+    only: { id?: string; kind?: RunKind },
+    limit: number,
+): Promise<Run[]> {
+    await endAbandonedRuns(services);
+    return services.db
+        .selectFrom("runs")
         .innerJoin("staff", "staff.id", "startedBy")
         .select(["runs.id", "kind", "through", "startedAt", "name as starterName"])
         .select([
             sql<Run["progress"]>`progress`.as("progress"),
             sql<Run["outcome"]>`outcome`.as("outcome"),
         ])
+        .where((where) => where.and({ "runs.id": only.id, kind: only.kind }))
         .orderBy("seq", "desc")
         .limit(limit)
         .execute();

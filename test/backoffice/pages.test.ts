@@ -246,3 +246,9 @@ it("searches the audit trail by words, names and days", async () => {
         await search({ trail: "shareholders", words: "whitfield sell", to: "2027-01-05" }),
     ).toContain(sale.orderNo);
 });
+
+it("keeps a browser's choice of theme", async () => {
+    const viewer = await (await startOffice()).signedIn("val", "viewer");
+    await viewer.post("/me", { action: "appearance", choice: "dark" });
+    expect((await viewer.get("/funds")).html).toContain('data-appearance="dark"');
+});

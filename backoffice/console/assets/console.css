@@ -93,6 +93,7 @@ h1 {
     font-size: 1.625rem;
     line-height: 1.25;
     overflow-wrap: anywhere;
+    text-wrap: balance;
 }
 h2 {
     font-size: 1.125rem;
@@ -360,11 +361,12 @@ a.card {
 }
 .row {
     display: flex;
+    flex-wrap: wrap;
     align-items: center;
-    gap: 12px;
+    gap: 4px 12px;
 }
 .row-text {
-    flex: 1;
+    flex: 1 1 5.5rem;
     min-width: 0;
     strong {
         font-size: 0.9375rem;
@@ -372,6 +374,7 @@ a.card {
 }
 .row-end {
     display: flex;
+    margin-left: auto;
     font-size: 1rem;
     font-weight: 700;
     font-variant-numeric: tabular-nums;
@@ -659,6 +662,9 @@ td .field {
     }
     tr:has(.total, .control:not(:empty)) th {
         grid-column-end: -2;
+    }
+    tbody tr:not(:has(> :nth-child(4))) {
+        grid-template-columns: 1fr 1fr;
     }
     td:empty {
         display: none;

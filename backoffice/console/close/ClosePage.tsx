@@ -47,11 +47,7 @@ export default function ClosePage({
             )}
             {holds.length === 0 && (
                 <Card>
-                    <Row
-                        icon={ShieldCheck}
-                        title="Nothing is held"
-                        note="Orders that need a look appear here."
-                    />
+                    <Row icon={ShieldCheck} title="Nothing is held" note="No order needs a look." />
                 </Card>
             )}
             <RecentRuns runs={runs} />

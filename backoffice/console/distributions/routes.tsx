@@ -43,7 +43,9 @@ const listRoute: ConsoleRoute = {
     path: "/distributions",
     async draw({ services, input }) {
         const all = await listDistributions(services);
-        const unpaid = all.filter(({ paidAt }) => !paidAt).reverse();
+        const unpaid = all
+            .filter(({ paidAt }) => !paidAt)
+            .sort((first, second) => first.exDate.localeCompare(second.exDate));
         const { show } = readFields(input, {
             show: z.enum(SHOWINGS).catch(unpaid.length > 0 ? "declared" : "paid"),
         });

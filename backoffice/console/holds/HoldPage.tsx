@@ -69,7 +69,7 @@ export default function HoldPage({
                         Account: hold.accountNo,
                         Bank:
                             hold.bankLast4 &&
-                            `${bank?.bankName ?? "Removed"} ${masked(hold.bankLast4)}`,
+                            `${bank?.bankName ?? "Removed"}\n${masked(hold.bankLast4)}`,
                     }}
                 />
                 {hold.bankLinkId && !bank && (

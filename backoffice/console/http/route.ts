@@ -9,6 +9,7 @@ import { type Services } from "../../../server/services";
 import { actionOf, type ConsoleAction } from "../../../server/staff/approvals";
 import { checkReason } from "../../../server/staff/reasons";
 import { type StaffMember, type StaffRole } from "../../../server/staff/roles";
+import { countWorkload } from "../../../server/staff/workload";
 import { leaveNotice } from "./cookies";
 import { inputOf, uploadOf } from "./forms";
 import { actOrShow, show } from "./show";
@@ -58,8 +59,12 @@ function callOf(services: Services, reply: FastifyReply): Call {
     };
 }
 
-function answer(reply: FastifyReply, outcome: Outcome): FastifyReply {
-    if (isValidElement(outcome)) return show(reply, outcome);
+async function answer({ services, reply }: Call, outcome: Outcome): Promise<FastifyReply> {
+    if (isValidElement(outcome)) {
+        // The action may have added to what waits.
+        reply.request.workload = await countWorkload(services);
+        return show(reply, outcome);
+    }
     if ("content" in outcome) {
         reply.header("content-disposition", `attachment; filename="${outcome.fileName}"`);
         return reply.type("application/octet-stream").send(outcome.content);
@@ -80,7 +85,7 @@ export function mountRoute(server: FastifyInstance, services: Services, route: C
         const act = actions.get(call.input.action ?? "") ?? notFound("action");
         return actOrShow(
             reply,
-            async () => answer(reply, await act(call)),
+            async () => answer(call, await act(call)),
             () => route.draw(call),
         );
     });
