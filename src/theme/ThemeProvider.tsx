@@ -2,14 +2,13 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from "react";
 import { useColorScheme } from "react-native";
+import { ignoreFailure } from "../utils/ignoreFailure";
 import { matchPlatformColors } from "./platformColors";
 import { darkTheme, lightTheme } from "./theme";
 import { type Appearance, AppearanceContext, ThemeContext } from "./themeContext";
 
-const APPEARANCE_KEY = "fourbell.appearance";
-
 // Where storage is refused, as in some private windows, the choice lasts for this visit.
-function carryOnUnsaved(): void {}
+const APPEARANCE_KEY = "fourbell.appearance";
 
 interface ThemeProviderProps {
     children: ReactNode;
@@ -24,7 +23,7 @@ export default function ThemeProvider({ children }: ThemeProviderProps): ReactEl
     useEffect(() => {
         AsyncStorage.getItem(APPEARANCE_KEY).then((saved) => {
             if (saved === "light" || saved === "dark") setAppearance(saved);
-        }, carryOnUnsaved);
+        }, ignoreFailure);
     }, []);
 
     useEffect(() => matchPlatformColors(appearance, theme), [appearance, theme]);
@@ -34,7 +33,7 @@ export default function ThemeProvider({ children }: ThemeProviderProps): ReactEl
             appearance,
             setAppearance: (chosen: Appearance) => {
                 setAppearance(chosen);
-                AsyncStorage.setItem(APPEARANCE_KEY, chosen).catch(carryOnUnsaved);
+                AsyncStorage.setItem(APPEARANCE_KEY, chosen).catch(ignoreFailure);
             },
         }),
         [appearance],

@@ -85,7 +85,7 @@ const useStyles = themedStyles(({ colors, spacing, radii }) => ({
         borderRadius: radii.card,
     },
     small: { minHeight: TARGET_SIZE, minWidth: TARGET_SIZE, borderRadius: radii.field },
-    inBar: { minHeight: 50, paddingHorizontal: spacing.xs, borderRadius: radii.field },
+    inBar: { flexGrow: 1, minHeight: 50, paddingHorizontal: spacing.xs, borderRadius: radii.field },
     primary: { backgroundColor: colors.indigoFill },
     amber: { backgroundColor: colors.amberFill },
     outline: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.outline },

@@ -15,7 +15,6 @@ const GROUP_WIDTH = 0.72;
 const SHORTEST_BAR = 10;
 
 export interface MonthlyFlow {
-    /** Follows an amount: "going in". */
     name: string;
     tone: Tone;
     /** One for each month. */
@@ -45,7 +44,8 @@ export default function MonthBars({ months, flows }: MonthBarsProps): ReactEleme
 
     function describeMonth(month: Day, index: number): string {
         const figures = flows.map(
-            ({ name, amounts }) => `${formatRoundDollars(amounts[index] ?? 0)} ${name}`,
+            ({ name, amounts }) =>
+                `${formatRoundDollars(amounts[index] ?? 0)} ${name.toLowerCase()}`,
         );
         return `${monthName(month)}: ${figures.join(", ")}.`;
     }

@@ -1,8 +1,9 @@
 import { type Day, daysBetween } from "../../../rules/days";
-import { type Drawing, roomySpan, type Span } from "./drawing";
+import { type Drawing, roomySpan, shareOf, type Span } from "./drawing";
 
 const LABEL_CHARACTER_WIDTH = 7;
 const LABEL_GAP = 10;
+const EDGE_SHARE = 0.05;
 
 export interface TimeLine {
     name: string;
@@ -31,6 +32,12 @@ function scaleMargin(span: Span): number {
     return Math.max(...lengths, 5) * LABEL_CHARACTER_WIDTH + LABEL_GAP;
 }
 
+/** A label there would be cut in half. */
+function isNearEdge(dollars: number, span: Span): boolean {
+    const share = shareOf(dollars, span);
+    return Math.min(share, 1 - share) < EDGE_SHARE;
+}
+
 export function timeDrawing(days: readonly Day[], lines: readonly TimeLine[]): Drawing {
     const offsets = days.map((day) => daysBetween(days[0] ?? day, day));
     const span = roomySpan(lines.flatMap(({ values }) => values.map(Number)));
@@ -42,6 +49,9 @@ export function timeDrawing(days: readonly Day[], lines: readonly TimeLine[]): D
             points: offsets.map((x, index) => ({ x, y: Number(values[index]) })),
         })),
         domain: { x: [0, offsets.at(-1) ?? 0], y: span },
-        scale: { margin: scaleMargin(span), label: (dollars) => scaleLabel(dollars, span) },
+        scale: {
+            margin: scaleMargin(span),
+            label: (dollars) => (isNearEdge(dollars, span) ? "" : scaleLabel(dollars, span)),
+        },
     };
 }

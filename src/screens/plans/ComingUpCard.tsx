@@ -1,15 +1,17 @@
-import type { ReactElement } from "react";
+import { Fragment, type ReactElement } from "react";
 import type { Plan } from "../../../contract/plans";
 import type { Day } from "../../../rules/days";
 import { formatSignedDollars } from "../../../rules/format";
 import Card from "../../components/cards/Card";
+import Divider from "../../components/layout/Divider";
+import Row from "../../components/layout/Row";
 import Section from "../../components/layout/Section";
-import Table, { type Column } from "../../components/layout/Table";
+import RowWords from "../../components/rows/RowWords";
 import AppText from "../../components/text/AppText";
-import { type UpcomingRun, upcomingRuns } from "./planOutlook";
+import { upcomingRuns } from "./planOutlook";
 import { MARKET_CLOSED, runDayWords } from "./planWords";
 
-const RUNS_SHOWN = 6;
+const RUNS_SHOWN = 5;
 
 interface ComingUpCardProps {
     plans: readonly Plan[];
@@ -18,26 +20,23 @@ interface ComingUpCardProps {
 
 export default function ComingUpCard({ plans, today }: ComingUpCardProps): ReactElement | null {
     const runs = upcomingRuns(plans, today).slice(0, RUNS_SHOWN);
-    const columns: Column<UpcomingRun>[] = [
-        { title: "Date", cell: ({ date }) => runDayWords(date, today) },
-        { title: "Fund", flex: 2, align: "left", cell: ({ plan }) => plan.fundName },
-        {
-            title: "Amount",
-            cell: ({ plan }) =>
-                formatSignedDollars(plan.kind === "aip" ? plan.amount : `-${plan.amount}`),
-        },
-    ];
 
     if (runs.length === 0) return null;
     return (
         <Section title="Coming up">
             <Card>
-                <Table
-                    label="Coming up"
-                    columns={columns}
-                    rows={runs}
-                    keyOf={({ plan, date }) => `${plan.id} ${date}`}
-                />
+                {runs.map(({ plan: { id, kind, amount, fundName }, date }) => (
+                    <Fragment key={`${id} ${date}`}>
+                        <Row>
+                            <RowWords title={runDayWords(date, today)} subtitle={fundName}>
+                                <AppText variant="row" align="right">
+                                    {formatSignedDollars(kind === "aip" ? amount : `-${amount}`)}
+                                </AppText>
+                            </RowWords>
+                        </Row>
+                        <Divider />
+                    </Fragment>
+                ))}
                 <AppText variant="caption" color="muted">
                     {MARKET_CLOSED}
                 </AppText>

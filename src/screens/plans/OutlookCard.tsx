@@ -3,6 +3,7 @@ import type { Plan } from "../../../contract/plans";
 import type { Day } from "../../../rules/days";
 import { formatRoundDollars } from "../../../rules/format";
 import Card from "../../components/cards/Card";
+import FigureTiles from "../../components/cards/FigureTiles";
 import MonthBars from "../../components/charts/MonthBars";
 import Stack from "../../components/layout/Stack";
 import AppText from "../../components/text/AppText";
@@ -16,11 +17,14 @@ interface OutlookCardProps {
 
 export default function OutlookCard({ plans, today }: OutlookCardProps): ReactElement {
     const outlook = planOutlook(plans, today);
-    const flows = outlook.flows.map(({ kind, ...figures }) => ({
-        ...figures,
+    const flows = outlook.flows.map(({ kind, amounts, total }) => ({
         name: KIND_LOOKS[kind].flow,
         tone: KIND_LOOKS[kind].tone,
+        amounts,
+        value: formatRoundDollars(total),
     }));
+    const [first, second] = flows;
+    const headline = first ? `${first.value} ${first.name.toLowerCase()}` : "Nothing scheduled";
 
     return (
         <Card>
@@ -28,14 +32,12 @@ export default function OutlookCard({ plans, today }: OutlookCardProps): ReactEl
                 <AppText variant="label" color="muted" heading={2}>
                     Next 12 months
                 </AppText>
-                {flows.map(({ name, tone, total }) => (
-                    <AppText key={name} variant="figure" color={flows.length > 1 ? tone : "ink"}>
-                        {formatRoundDollars(total)} {name}
-                    </AppText>
-                ))}
-                {flows.length === 0 && <AppText variant="figure">Nothing scheduled</AppText>}
+                {!second && <AppText variant="figure">{headline}</AppText>}
             </Stack>
-            {flows.length > 0 && <MonthBars months={outlook.months} flows={flows} />}
+            {second && (
+                <FigureTiles figures={flows.map((flow) => ({ ...flow, label: flow.name }))} />
+            )}
+            {first && <MonthBars months={outlook.months} flows={flows} />}
         </Card>
     );
 }
