@@ -53,6 +53,7 @@ export async function forOwners(owners, work) {
     const outcomes = await Promise.allSettled(owners.map((owner) => limit(work, owner)));
     const failure = outcomes.find(({ status }) => status === "rejected");
     if (failure) throw failure.reason;
+    return outcomes.map(({ value }) => value);
 }
 
 function perform(sim, operation, owner) {

@@ -31,20 +31,19 @@ function paceFor(operations) {
     };
 }
 
-async function enrollOwners(world, seed, count) {
-    const owners = [];
-    for (let number = 1; number <= count; number += 1) {
-        const name = `Owner ${number}`;
-        const records = { accounts: [], orders: [], plans: [], elections: [], fees: [] };
-        owners.push({
-            ...(await givenShareholder(world, { name })),
-            ...records,
-            random: seededRandom(`${seed} ${name}`),
-            requestCount: 0,
-            centsReceived: 0n,
-        });
-    }
-    return owners;
+/** Besides their sign-in, an owner holds the facts that the auditor works from. */
+async function enrollOwner(world, seed, name) {
+    return {
+        ...(await givenShareholder(world, { name })),
+        random: seededRandom(`${seed} ${name}`),
+        requestCount: 0,
+        accounts: [],
+        orders: [],
+        plans: [],
+        elections: [],
+        fees: [],
+        centsReceived: 0n,
+    };
 }
 
 /** Mostly tomorrow. The gaps, in which nobody runs anything, stretch a short run over years. */
@@ -106,12 +105,13 @@ async function windUp(sim) {
 
 export async function simulate(world, { seed, operations, onAudit }) {
     const pace = paceFor(operations);
+    const names = Array.from({ length: pace.ownerCount }, (_, index) => `Owner ${index + 1}`);
     const sim = {
         world,
         pace,
         random: seededRandom(seed),
         funds: await openFunds(world),
-        owners: await enrollOwners(world, seed, pace.ownerCount),
+        owners: await forOwners(names, (name) => enrollOwner(world, seed, name)),
         closures: new Set(),
         unloadedNavs: [],
         comingBack: [],
