@@ -6,12 +6,16 @@ import { text } from "node:stream/consumers";
 import { SMTPServer } from "smtp-server";
 import { onTestFinished } from "vitest";
 
-/** Gives the settings that reach them, what they took, and `isDown` to switch both off. */
+/**
+ * Gives the settings that reach them and what they took. `isDown` switches both off, and
+ * `isSilent` leaves texts unanswered.
+ */
 export async function startGateways() {
-    const gateways = { isDown: false, texts: [], mails: [] };
+    const gateways = { isDown: false, isSilent: false, unanswered: 0, texts: [], mails: [] };
 
     const sms = createServer((request, reply) => {
         if (gateways.isDown) return request.socket.destroy();
+        if (gateways.isSilent) return (gateways.unanswered += 1);
         const message = Object.fromEntries(new URL(request.url, "http://gateway").searchParams);
         if (message.password !== "gateway-secret")
             return reply.writeHead(403).end("Authorization failed");
