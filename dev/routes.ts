@@ -3,6 +3,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import formBody from "@fastify/formbody";
 import { type FastifyInstance, type FastifyRequest } from "fastify";
+import pLimit from "p-limit";
 import { z } from "zod";
 import { typedDay } from "../contract/common";
 import { easternInstant } from "../server/clock";
@@ -63,6 +64,8 @@ export function mountDevRoutes(
             liveUntil(services, easternInstant(parsed(z.object({ day: typedDay }), body).day, 10)),
         reset,
     };
+    // A second press must not drop the database that the first is filling.
+    const inTurn = pLimit(1);
 
     server.register(
         async (dev) => {
@@ -91,7 +94,7 @@ export function mountDevRoutes(
 
             for (const [name, press] of Object.entries(buttons)) {
                 dev.post(`/${name}`, async (request, reply) => {
-                    await press(request.body);
+                    await inTurn(press, request.body);
                     return reply.redirect("/dev", 303);
                 });
             }

@@ -7,10 +7,10 @@ import { serveWebApp } from "../server/http/webApp";
 import { startWorker } from "../server/jobs/worker";
 import { listen, type Running } from "../server/lifecycle";
 import { type Environment, readSettings } from "../server/settings";
-import { dropDatabase } from "./databases";
+import { recreateDatabase } from "./devDatabase";
 import { mountDevRoutes } from "./routes";
 import { fillSampleData } from "./sample/fill";
-import { type DevServices, openDevServices, prepareDatabase } from "./services";
+import { type DevServices, openDevServices } from "./services";
 import { type InboxListener } from "./standIns/inbox";
 
 export interface DevServerOptions {
@@ -44,8 +44,7 @@ async function fill(services: DevServices): Promise<void> {
 }
 
 async function empty(services: DevServices, url: string): Promise<void> {
-    await dropDatabase(url);
-    await prepareDatabase(url);
+    await recreateDatabase(url);
     await services.clock.set(new Date());
 }
 
@@ -67,9 +66,12 @@ export async function startDevServer({
 
     async function reset(): Promise<void> {
         await worker.stop();
-        await empty(services, url);
-        if (wantsSample) await fill(services);
-        worker = startWorker(services, url);
+        try {
+            await empty(services, url);
+            if (wantsSample) await fill(services);
+        } finally {
+            worker = startWorker(services, url);
+        }
     }
 
     const api = buildApi(services, settings, (server) => {
