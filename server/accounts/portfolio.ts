@@ -46,9 +46,8 @@ const HOLDINGS = sql`(
 
 const OPEN_ORDER_COUNT = sql`(
     (select count(*) from orders where account_id = accounts.id and ${IS_OPEN})
-    + (select count(*) from orders
-        where user_id = accounts.user_id and type <> 'buy' and ${IS_OPEN}
-            and to_account_id = accounts.id and account_id <> accounts.id)
+    + (select count(*) filter (where to_account_id = accounts.id and account_id <> accounts.id)
+        from orders where user_id = accounts.user_id and type <> 'buy' and ${IS_OPEN})
 )::integer`;
 
 function positionOf(holding: HoldingRow): Position {
@@ -73,10 +72,10 @@ function positionOf(holding: HoldingRow): Position {
 function accountOf({ holdings, ...account }: AccountRow): Account {
     const positions = holdings.filter(({ shares }) => new Big(shares).gt(0)).map(positionOf);
     return {
-        ...account,
         value: toDollars(sum(positions.map(({ value }) => value))),
         costBasis: toDollars(sum(positions.map(({ costBasis }) => costBasis))),
         positions,
+        ...account,
     };
 }
 

@@ -32,13 +32,12 @@ async function ordersPricedEarlier(
     userIds: readonly string[],
     day: Day,
 ): Promise<FilledOrder[]> {
-    const { rows } = await sql<FilledOrder>`
+    const { rows } = await sql<FilledOrder & { tradeDate: Day }>`
         select id, order_no, user_id, type, status, account_id, fund_id, to_account_id, to_fund_id,
-            price, priced_amount, priced_shares, withheld
-        from orders where ${openOrdersOf(userIds, "priced")} and trade_date = ${day}
-        order by order_no
+            trade_date, price, priced_amount, priced_shares, withheld
+        from orders where ${openOrdersOf(userIds, "priced")} order by order_no
     `.execute(tx.db);
-    return rows;
+    return rows.filter(({ tradeDate }) => tradeDate === day);
 }
 
 /** The caller holds the owners' locks. Returns how many orders settled. */

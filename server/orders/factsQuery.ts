@@ -80,7 +80,7 @@ const BANK = sql`(
 const SOLD_BY_DAY = sql`(
     select json_object_agg(trade_date, sold::text) from (
         select trade_date, sum(${ORDER_VALUE}) as sold from orders
-        where user_id = users.id and type <> 'buy' and ${IS_OPEN} and trade_date >= asked."placedOn"
+        where user_id = users.id and type <> 'buy' and ${IS_OPEN}
         group by trade_date
     ) days
 )`;

@@ -108,14 +108,17 @@ create table orders (
 create unique index on orders (user_id, client_id) where client_id is not null;
 create unique index on orders (plan_id, plan_date) where plan_id is not null;
 create index on orders (user_id, order_no);
-create index open_orders_by_account on orders (account_id, type)
-    where status in ('submitted', 'held', 'priced');
-create index open_orders_by_day on orders (trade_date, user_id)
-    where status in ('submitted', 'held', 'priced');
-create index open_sales on orders (user_id, trade_date)
-    where type <> 'buy' and status in ('submitted', 'held', 'priced');
 create index contributions on orders (user_id, contribution_year)
     where contribution_year is not null;
+
+-- After a close these look empty, and the planner would as soon read all of the wrong one as search
+-- the right one. "Is not null" keeps each to the queries that compare its first column.
+create index open_orders_by_account on orders (account_id, type)
+    where account_id is not null and status in ('submitted', 'held', 'priced');
+create index open_orders_by_day on orders (trade_date, user_id)
+    where trade_date is not null and status in ('submitted', 'held', 'priced');
+create index open_sales on orders (user_id)
+    where user_id is not null and type <> 'buy' and status in ('submitted', 'held', 'priced');
 
 create table ira_limits (
     year integer primary key,
