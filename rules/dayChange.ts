@@ -2,7 +2,7 @@
 // so a purchase is no gain; and a distribution counts, so the drop in NAV that it causes is no loss.
 
 import { type Day, laterOf } from "./days";
-import { type Dollars, type Nav, type Shares, toDollars, valueOf, ZERO } from "./money";
+import { type Dollars, type Nav, quotient, type Shares, toDollars, valueOf, ZERO } from "./money";
 
 export interface PricedHolding {
     navDate: Day;
@@ -35,6 +35,6 @@ export function dayChangeOf(holdings: readonly PricedHolding[]): DayChange {
         if (hasMoved && distributed) after = after.plus(valueOf(openingShares, distributed));
     }
     const change = after.minus(before);
-    const dayReturn = before.gt(0) ? change.div(before).round(RETURN_PLACES).toNumber() : null;
+    const dayReturn = before.gt(0) ? quotient(change, before, RETURN_PLACES).toNumber() : null;
     return { asOf, dayChange: toDollars(change), dayReturn };
 }

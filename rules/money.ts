@@ -28,8 +28,17 @@ export function toNav(value: BigSource): Nav {
     return toPlaces(value, 4);
 }
 
+// A constructor of its own, so that its places are no one else's.
+const Dividing = Big();
+
+/** Works out only the places wanted, where a plain division would work out twenty. */
+export function quotient(dividend: BigSource, divisor: BigSource, places: number): Big {
+    Dividing.DP = places;
+    return new Big(new Dividing(dividend).div(divisor));
+}
+
 export function sharesFor(amount: BigSource, nav: BigSource): Shares {
-    return toShares(new Big(amount).div(nav));
+    return toShares(quotient(amount, nav, 4));
 }
 
 export function valueOf(shares: BigSource, nav: BigSource): Dollars {

@@ -2,7 +2,7 @@
 
 import { TZDate, tzOffset } from "@date-fns/tz";
 import { format } from "date-fns/format";
-import { type Day, dayOfMonth, MINUTE_MS, monthOf, yearOf } from "../rules/days";
+import { type Day, dayOfMonth, HOUR_MS, MINUTE_MS, monthOf, yearOf } from "../rules/days";
 
 export interface Clock {
     now(): Date;
@@ -12,9 +12,16 @@ const EASTERN = "America/New_York";
 
 export const systemClock: Clock = { now: () => new Date() };
 
+// Converting is slow, and nearly every call asks about the same hour as the one before.
+let lastAsked = { hour: NaN, day: "" };
+
 export function easternDay(instant: Date): Day {
-    const wallClockMs = instant.getTime() + tzOffset(EASTERN, instant) * MINUTE_MS;
-    return new Date(wallClockMs).toISOString().slice(0, 10);
+    const hour = Math.floor(instant.getTime() / HOUR_MS);
+    if (hour !== lastAsked.hour) {
+        const wallClockMs = instant.getTime() + tzOffset(EASTERN, instant) * MINUTE_MS;
+        lastAsked = { hour, day: new Date(wallClockMs).toISOString().slice(0, 10) };
+    }
+    return lastAsked.day;
 }
 
 export function easternInstant(day: Day, hour: number, minute: number = 0): Date {

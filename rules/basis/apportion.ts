@@ -1,10 +1,10 @@
 // Dividing dollars by shares. No per-share figure is ever rounded: only the dollars that result.
 
 import Big, { type BigSource } from "big.js";
-import { type Dollars, type Shares, ZERO, sum, toDollars } from "../money";
+import { type Dollars, quotient, type Shares, ZERO, sum, toDollars } from "../money";
 
 export function portionOf(dollars: BigSource, shares: BigSource, allShares: BigSource): Dollars {
-    return toDollars(new Big(dollars).times(shares).div(allShares));
+    return toDollars(quotient(new Big(dollars).times(shares), allShares, 2));
 }
 
 /** Pairs each part with its dollars. Rounding the running total keeps their sum exact. */

@@ -35,26 +35,21 @@ export async function findSession(
     token: string,
     { renew }: { renew: boolean },
 ): Promise<Session | undefined> {
-    const { rows } = await sql<Session & { startedAt: Date; activeAt: Date }>`
-        select id, user_id, device_id, started_at, active_at
-        from sessions where token_hash = ${hashToken(token)}
+    const { rows } = await sql<Session>`
+        with live as (
+            select id, user_id, device_id, active_at, now
+            from sessions, cast(${services.clock.now().toISOString()} as timestamptz) now
+            where token_hash = ${hashToken(token)}
+                and now - active_at < ${IDLE_LIMIT_MS} * interval '1 ms'
+                and now - started_at < ${SESSION_LIFE_MS} * interval '1 ms'
+        ), renewed as (
+            update sessions set active_at = now from live
+            where sessions.id = live.id and ${renew}
+                and now - live.active_at >= ${RENEWAL_STEP_MS} * interval '1 ms'
+        )
+        select id, user_id, device_id from live
     `.execute(services.db);
-    if (!rows[0]) return undefined;
-
-    const { startedAt, activeAt, ...session } = rows[0];
-    const now = services.clock.now();
-    const idleMs = now.getTime() - activeAt.getTime();
-    const ageMs = now.getTime() - startedAt.getTime();
-    if (idleMs >= IDLE_LIMIT_MS || ageMs >= SESSION_LIFE_MS) return undefined;
-
-    if (renew && idleMs >= RENEWAL_STEP_MS) {
-        await services.db
-            .updateTable("sessions")
-            .set({ activeAt: now })
-            .where("id", "=", session.id)
-            .execute();
-    }
-    return session;
+    return rows[0];
 }
 
 /** Whether nothing has ended the session since its request began. */

@@ -72,7 +72,7 @@ async function postDay(
     orders: readonly LedgerOrder[],
     prices: Prices,
 ): Promise<FilledOrder[]> {
-    const openings = positions.map((position) => ({ ...position, from: day }));
+    const openings = positions.map((position) => ({ from: day, ...position }));
     const entries = priceActivity({ ...prices, positions: openings, orders, fees: [] });
     await postEntries(tx, day, positions, entries);
 

@@ -19,8 +19,12 @@ export function chunksOf<Item>(items: readonly Item[], size: number = CHUNK_SIZE
     );
 }
 
+const columnNames = new Map<string, string>();
+
 function columnName(key: string): string {
-    return key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+    const name = columnNames.get(key) ?? key.replace(/[A-Z]/g, "_$&").toLowerCase();
+    columnNames.set(key, name);
+    return name;
 }
 
 interface RowSource {
@@ -30,9 +34,11 @@ interface RowSource {
 
 function rowSource(table: keyof DB, rows: readonly Record<string, unknown>[]): RowSource {
     const names = Object.keys(rows[0] ?? {}).map((key) => [key, columnName(key)] as const);
+    const blank = Object.fromEntries<unknown>(names.map(([, column]) => [column, undefined]));
     const records = rows.map((row) => {
-        const record: Record<string, unknown> = {};
-        for (const [key, column] of names) record[column] = row[key];
+        const record = { ...blank };
+        // A field left out is read as null.
+        for (const [key, column] of names) record[column] = row[key] ?? undefined;
         return record;
     });
     return {

@@ -10,6 +10,14 @@ const POOL_SIZE = 16;
 const POOL_WAIT_MS = 15_000;
 const MOST_PREPARED_STATEMENTS = 1_000;
 
+const SESSION_OPTIONS = [
+    "-c timezone=UTC -c datestyle=ISO",
+    // Compiling costs more than any of our queries takes.
+    "-c jit=off",
+    // A server that loses power gives up its locks within a minute.
+    "-c tcp_keepalives_idle=30 -c tcp_keepalives_interval=10 -c tcp_keepalives_count=3",
+];
+
 // A day must not become a Date at local midnight.
 const DATE_ARRAY = 1182;
 const TEXT_ARRAY = 1009;
@@ -32,7 +40,7 @@ class PreparingClient extends pg.Client {
     override query(text: unknown, values?: unknown): never {
         const statement = { text: text as string, values: values as unknown[] };
         const name = statement.values.length > 0 ? statementName(statement.text) : undefined;
-        return super.query({ ...statement, name }) as never;
+        return super.query({ name, ...statement }) as never;
     }
 }
 
@@ -49,8 +57,7 @@ export function connect(url: string, log: Logger): Database {
         max: POOL_SIZE,
         Client: PreparingClient,
         types,
-        // Compiling costs more than any of our queries takes.
-        options: "-c timezone=UTC -c datestyle=ISO -c jit=off",
+        options: SESSION_OPTIONS.join(" "),
     });
     outliveLostConnections(pool, log);
 

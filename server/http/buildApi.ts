@@ -1,6 +1,6 @@
-import helmet from "@fastify/helmet";
 import { type FastifyInstance } from "fastify";
 import { type ZodTypeProvider } from "fastify-type-provider-zod";
+import helmet from "helmet";
 import { type Services } from "../services";
 import { type Settings } from "../settings";
 import { baseServer } from "./baseServer";
@@ -35,9 +35,13 @@ export function buildApi(
     const server = baseServer(services, settings);
     prepare?.(server);
     server.setErrorHandler(replyWithError);
-    server.register(helmet, {
+    // Fastify's own plugin would work the policy out again for every request.
+    const secure = helmet({
         contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     });
+    server.addHook("onRequest", (request, reply, done) =>
+        secure(request.raw, reply.raw, () => done()),
+    );
 
     server.register(
         async (scope) => {

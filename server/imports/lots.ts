@@ -84,10 +84,10 @@ export async function importLots(
             addToTotal(lots.fundTotals, fund.ticker, lot);
             if (account?.isNew)
                 opening.push({
-                    ...lot,
                     userId: account.userId,
                     accountId: account.id,
                     fundId: fund.id,
+                    ...lot,
                 });
             else addToTotal(repeatedTotals, reference, lot);
         }

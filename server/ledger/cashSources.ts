@@ -98,7 +98,7 @@ export async function loadCashSources(
     );
     const recordsOf = groupBy(records, (record) => record.transactionId);
     return rows.map((source) => ({
-        ...source,
         records: source.transactionIds.flatMap((id) => recordsOf.get(id) ?? []),
+        ...source,
     }));
 }

@@ -1,10 +1,9 @@
 // Lots brought over from a previous system. Each becomes a purchase on its own date at its own
 // basis, but its position opens on the next trade date: earlier distributions were paid elsewhere.
 
-import Big from "big.js";
 import { sql } from "kysely";
 import { type Day } from "../../rules/days";
-import { type Dollars, type Shares, toNav } from "../../rules/money";
+import { type Dollars, quotient, type Shares, toNav } from "../../rules/money";
 import { loadClosures } from "../calendar/calendar";
 import { tradeDateAt } from "../calendar/cutoff";
 import { bulkInsert } from "../db/batches";
@@ -29,7 +28,7 @@ function purchaseOf(lot: OpeningLot, createdAt: string): TransactionRow {
         date: lot.acquired,
         shares: lot.shares,
         amount: lot.basis,
-        price: toNav(new Big(lot.basis).div(lot.shares)),
+        price: toNav(quotient(lot.basis, lot.shares, 4)),
         createdAt,
     };
 }

@@ -66,7 +66,7 @@ export async function lockOrders(tx: Services, where: RawBuilder<boolean>): Prom
     return rows.map((order) => {
         const { toAccountId: accountId, toFundId: fundId } = order;
         const toPositionKey = accountId && fundId && positionKey({ accountId, fundId });
-        return { ...order, positionKey: positionKey(order), toPositionKey };
+        return { positionKey: positionKey(order), toPositionKey, ...order };
     });
 }
 

@@ -67,7 +67,7 @@ export async function findPositions(
         join positions using (account_id, fund_id)
         join accounts on accounts.id = account_id
     `.execute(services.db);
-    return rows.map((row) => ({ ...row, key: positionKey(row) }));
+    return rows.map((row) => ({ key: positionKey(row), ...row }));
 }
 
 /** Gives an empty position to each holding that has none. The caller holds the owners' locks. */

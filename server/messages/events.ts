@@ -29,14 +29,15 @@ type Contact = { id: string; email: string; mobile: string | null } & Record<
 >;
 
 function alertsFor(
-    event: AuditEntry & { id: string },
+    auditEventId: string,
+    event: AuditEntry,
     contact: Contact,
     company: CompanySettings,
 ): Message[] {
     const alerts: Message[] = [];
     if (contact.mobile && (event.text ?? contact[event.category])) {
         const body = textBody(event.detail);
-        alerts.push({ channel: "sms", to: contact.mobile, body, auditEventId: event.id });
+        alerts.push({ channel: "sms", to: contact.mobile, body, auditEventId });
     }
     if (event.mailSubject) {
         const body = alertMailBody(company, event.detail);
@@ -51,8 +52,8 @@ function alertsFor(
 export async function recordEvents(tx: Services, entries: readonly AuditEntry[]): Promise<void> {
     if (entries.length === 0) return;
     const createdAt = tx.clock.now().toISOString();
-    const events = entries.map((entry) => ({ ...entry, id: orderedId() }));
-    const rows = events.map(({ id, userId, category, detail }) => ({
+    const events = entries.map((entry) => ({ id: orderedId(), entry }));
+    const rows = events.map(({ id, entry: { userId, category, detail } }) => ({
         id,
         userId,
         category,
@@ -69,10 +70,10 @@ export async function recordEvents(tx: Services, entries: readonly AuditEntry[])
     `.execute(tx.db);
 
     const contactOf = new Map(contacts.rows.map((contact) => [contact.id, contact]));
-    const alerts = events.flatMap((event) => {
-        const contact = contactOf.get(event.userId);
-        if (!contact) throw new Error(`User ${event.userId} has no preferences`);
-        return alertsFor(event, contact, tx.company);
+    const alerts = events.flatMap(({ id, entry }) => {
+        const contact = contactOf.get(entry.userId);
+        if (!contact) throw new Error(`User ${entry.userId} has no preferences`);
+        return alertsFor(id, entry, contact, tx.company);
     });
     await sendMessages(tx, alerts);
 }

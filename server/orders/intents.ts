@@ -65,8 +65,8 @@ function keysOf(intent: OrderIntent): FactKeys {
 function existingAccount({ keys }: Services, stored: StoredAccount | null): AccountFacts {
     const { coOwnerName, coOwnerTaxIdSealed, ...account } = stored ?? notFound("account");
     return {
-        ...account,
         coOwnerKey: coOwnerTaxIdSealed ? keys.open(coOwnerTaxIdSealed) : coOwnerName,
+        ...account,
     };
 }
 
@@ -141,5 +141,5 @@ export async function gatherCase(services: Services, intent: OrderIntent): Promi
 
 export function acceptOrRefuse(orderCase: OrderCase): AcceptedOrder {
     const verdict = judgeOrder(orderCase.intent, orderCase.facts);
-    return verdict.ok ? { ...orderCase, verdict } : refuse(verdict.refusal);
+    return verdict.ok ? { verdict, ...orderCase } : refuse(verdict.refusal);
 }

@@ -21,8 +21,8 @@ export const ORDER_COLUMNS = sql`
 export function viewOrder(row: OrderRow, now: Date): Order {
     const cutoff = row.status === "submitted" ? cutoffOn(row.tradeDate) : null;
     return {
-        ...row,
         cancellableUntil: cutoff && now < cutoff ? cutoff.toISOString() : null,
+        ...row,
         createdAt: row.createdAt.toISOString(),
     };
 }

@@ -67,7 +67,7 @@ export async function saveOrder(
     order: AcceptedOrder,
     requestHash: string,
 ): Promise<Order> {
-    const row = { ...rowOf(order), requestHash };
+    const row = { requestHash, ...rowOf(order) };
     const { rows } = await sql<OrderRow>`
         with placed as (${bulkInsert("orders", [row])} returning *)
         select ${ORDER_COLUMNS} from placed orders

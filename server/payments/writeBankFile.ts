@@ -8,7 +8,7 @@ import { toDollars } from "../../rules/money";
 import { today } from "../clock";
 import { insertMany, type Progress } from "../db/batches";
 import { takeTurn } from "../db/locks";
-import { inTransaction } from "../db/transaction";
+import { inChunkTransaction } from "../db/transaction";
 import { recordStaffAction, type StaffAction } from "../messages/staffActions";
 import { refuse } from "../refusals";
 import { type Services } from "../services";
@@ -127,7 +127,7 @@ export function writeBankFile(
     by: StaffAction,
     onProgress?: Progress,
 ): Promise<BankFile | undefined> {
-    return inTransaction(services, async (tx) => {
+    return inChunkTransaction(services, async (tx) => {
         await takeTurn(tx, "bank file");
         const uncollected = await findUncollectedFile(tx);
         if (uncollected) return uncollected;

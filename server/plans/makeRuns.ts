@@ -49,7 +49,7 @@ async function runOnce(tx: Services, plans: readonly DuePlan[]): Promise<DuePlan
         const plan = mustGet(planOf, orderCase.intent.userId);
         const verdict = judgeOrder(orderCase.intent, orderCase.facts);
         if (verdict.ok) {
-            orders.push({ ...orderCase, verdict });
+            orders.push({ verdict, ...orderCase });
             advanced.push({ ...plan, nextDate: followingDate(scheduleOf(plan)) });
         } else {
             pauses.push({ planId: plan.id, reason: verdict.refusal.message });
