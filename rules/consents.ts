@@ -36,7 +36,7 @@ export const CONSENTS: Record<ConsentKind, ConsentText> = {
         title: "Authorization for recurring debits",
         paragraphs: [
             "I authorize the fund to debit the bank account I chose for this plan’s amount, on or shortly after each scheduled date, until I pause or delete the plan.",
-            "I can change, pause or delete the plan here at any time, and cancel a run until its day’s cutoff. I can also stop a debit by telling my bank at least three business days ahead.",
+            "I can change, pause or delete the plan in Fourbell at any time, and cancel a run until its day’s cutoff. I can also stop a debit by telling my bank at least three business days ahead.",
             "If my bank returns a debit, the purchase is reversed and the plan is paused.",
         ],
         agreement: "By saving this plan, I authorize these recurring debits.",

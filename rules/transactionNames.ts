@@ -25,7 +25,7 @@ export interface TransactionFacts {
 function distributionTitle({ shares, amount, capitalGain }: TransactionFacts): string {
     const fate = Number(shares) === 0 ? "paid in cash" : "reinvested";
     if (Number(capitalGain) === 0) return `Dividend ${fate}`;
-    return `${capitalGain === amount ? "Capital gain" : "Distribution"} ${fate}`;
+    return `${capitalGain === amount ? "Capital gain" : "Dividend and gains"} ${fate}`;
 }
 
 export function transactionTitle(facts: TransactionFacts): string {

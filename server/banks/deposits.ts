@@ -106,7 +106,7 @@ export async function verifyBankLink(
             return countWrongAmounts(tx, userId, link);
 
         await markBankVerified(tx, id);
-        const detail = `Your bank’s ${bankAccountName(link)} was verified and is ready to use.`;
+        const detail = `Your ${bankAccountName(link)} was verified and is ready to use.`;
         await recordEvents(tx, [
             { userId, category: "profile", detail, mailSubject: "A bank was verified" },
         ]);

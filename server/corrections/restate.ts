@@ -41,7 +41,7 @@ async function tellOwners(
         unique(corrected.map(({ position }) => position.userId)).map((userId) => ({
             userId,
             category: "transaction",
-            detail: `${reason} We corrected your transactions from ${formatDay(from)} on.`,
+            detail: `${reason} Your balance and your history from ${formatDay(from)} now reflect this.`,
             mailSubject: "We corrected your account",
         })),
     );

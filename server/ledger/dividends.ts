@@ -25,7 +25,7 @@ function dividendNotice({ amount, shares, date }: Entry, fundName: string): stri
     const form = isPaidInCash({ shares })
         ? "in cash"
         : `reinvested as ${formatShares(shares)} shares`;
-    return `${fundName} paid you ${formatDollars(amount)} for ${formatShortDay(date)}, ${form}.`;
+    return `${fundName} paid you a dividend of ${formatDollars(amount)} for ${formatShortDay(date)}, ${form}.`;
 }
 
 export async function announceDividends(

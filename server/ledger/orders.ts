@@ -126,10 +126,10 @@ export async function rejectUnfilled(
     );
     await recordEvents(
         tx,
-        orders.map(({ userId, orderNo }) => ({
+        orders.map(({ userId, orderNo, status }) => ({
             userId,
             category: "transaction",
-            detail: `Order ${orderNo} was not carried out. ${NO_SHARES_LEFT}`,
+            detail: `Order ${orderNo} was ${status === "settled" ? "reversed" : "not carried out"}. ${NO_SHARES_LEFT}`,
         })),
     );
     await closeUnfundedAccounts(

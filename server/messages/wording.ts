@@ -18,7 +18,8 @@ export function mailBody(company: CompanySettings, paragraphs: readonly string[]
 export function alertMailBody(company: CompanySettings, detail: string): string {
     return mailBody(company, [
         detail,
-        "If you don’t recognize this, open the bell in Fourbell and choose “This wasn’t me”, " +
-            `or call us at ${company.supportPhone}.`,
+        `If anything here looks wrong, call us at ${company.supportPhone}. If you think someone ` +
+            "else is using your account, find this in Fourbell under Notifications (the bell) " +
+            "and choose “This wasn’t me”.",
     ]);
 }

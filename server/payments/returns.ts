@@ -51,7 +51,7 @@ function describe(notice: BankNotice): string {
         notice.kind === "change"
             ? "Notice of change"
             : `Returned ${notice.direction} of ${formatDollars(notice.amount)}`;
-    return `${what} for ${notice.name}, ${masked(notice.accountNumber)}: ${describeCode(notice.code)} (trace ${notice.originalTraceNo}).`;
+    return `${what} for ${notice.name}, ${masked(notice.accountNumber)}: ${describeCode(notice.code)}, trace ${notice.originalTraceNo}.`;
 }
 
 async function isFirstReading(

@@ -17,8 +17,8 @@ const MEANINGS: Record<string, string> = {
     C05: "new account type",
 };
 
-/** "R01, insufficient funds", or the bare code when it is not one we know. */
+/** "insufficient funds (code R01)", or the code alone when it is not one we know. */
 export function describeCode(code: string): string {
     const meaning = MEANINGS[code];
-    return meaning ? `${code}, ${meaning}` : code;
+    return meaning ? `${meaning} (code ${code})` : `code ${code}`;
 }
