@@ -38,7 +38,14 @@ export default function RequestDetails({ request }: RequestDetailsProps): ReactE
                 />
             );
         case "correction":
-            return <CorrectionEffects effects={request.effects} />;
+            return (
+                <>
+                    <CorrectionEffects effects={request.effects} />
+                    <p className="muted">
+                        These figures are from when it was asked. Approving works them out afresh.
+                    </p>
+                </>
+            );
         case "phone":
             return (
                 <>

@@ -66,7 +66,7 @@ export default function QueueCard({ queue, uncollected }: QueueCardProps): React
             title="Due now"
             note={
                 ready
-                    ? "Each payment goes in exactly one file."
+                    ? "Each payment goes in exactly one file. The totals leave out verification deposits, whose amounts are a secret."
                     : "Nothing is due. Payments appear here once the close has settled them."
             }
         >

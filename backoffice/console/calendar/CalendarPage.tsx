@@ -53,7 +53,7 @@ export default function CalendarPage({ year, closures }: CalendarPageProps): Rea
                     hint="Its open orders take the next business day, and their owners are told."
                 />
                 <ReasonField hint="Such as a storm or a day of mourning." />
-                <Button look="caution">Close that day</Button>
+                <Button look="caution">Declare the closure</Button>
             </Task>
             {declared.length > 0 && (
                 <Task

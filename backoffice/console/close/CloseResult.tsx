@@ -48,12 +48,12 @@ export default function CloseResult({
                             value: sum(days.map((day) => day.dividendsPaid)).toNumber(),
                         },
                         {
-                            label: `Bought on ${lastDay}`,
+                            label: `Buy orders for ${lastDay}`,
                             value: formatDollars(sum(funds.map((fund) => fund.moneyIn))),
                             tone: "indigo",
                         },
                         {
-                            label: `Sold on ${lastDay}`,
+                            label: `Sell orders for ${lastDay}`,
                             value: formatDollars(sum(funds.map((fund) => fund.moneyOut))),
                             tone: "amber",
                         },

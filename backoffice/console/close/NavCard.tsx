@@ -19,6 +19,7 @@ export default function NavCard({ closeDay, paymentsToSend }: NavCardProps): Rea
     const { day, funds, isPastCutoff, isClosed } = closeDay;
     const mayAct = useMayAct();
     const mayEnter = mayAct && isPastCutoff && funds.some(({ nav }) => !nav);
+    const mayCorrect = mayAct && funds.some(({ nav }) => nav);
     const mayPreview = mayAct && isPastCutoff && !isClosed;
     const hasBlanks = funds.some(({ nav, askedNav }) => !nav && !askedNav);
     const ready = countOrders(funds, "ready");
@@ -39,6 +40,7 @@ export default function NavCard({ closeDay, paymentsToSend }: NavCardProps): Rea
     return (
         <Card
             title={`NAVs for ${formatShortDay(day)}`}
+            note={mayCorrect && "To correct an accepted NAV, choose its fund."}
             corner={
                 mayAct && (
                     <Button look="outline" icon={Upload} href="/close/navs">

@@ -63,7 +63,13 @@ export default function NavTable({
                 {
                     title: "Fund",
                     kind: "prose",
-                    cell: (fund) => <Lines first={fund.name} second={describeTrading(fund)} />,
+                    cell: (fund) => (
+                        <Lines
+                            first={fund.name}
+                            second={describeTrading(fund)}
+                            href={fund.nav ? `/funds/${fund.ticker}?day=${day}` : undefined}
+                        />
+                    ),
                 },
                 { title: "Last NAV", kind: "figure", cell: (fund) => fund.previousNav },
                 { title: formatShortDay(day), kind: "figure", cell: navOf },

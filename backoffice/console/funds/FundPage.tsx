@@ -30,9 +30,11 @@ interface FundPageProps {
     fund: Fund;
     size: FundSize;
     navs: List<DatedNav>;
+    /** Given by a link from the daily close. */
+    dayToCorrect?: string;
 }
 
-export default function FundPage({ fund, size, navs }: FundPageProps): ReactElement {
+export default function FundPage({ fund, size, navs, dayToCorrect }: FundPageProps): ReactElement {
     const mayAct = useMayAct();
     const side = (
         <>
@@ -64,8 +66,14 @@ export default function FundPage({ fund, size, navs }: FundPageProps): ReactElem
                     icon={History}
                     title="Correct a NAV"
                     note="Restates all that it priced"
+                    startsOpen={dayToCorrect ? true : undefined}
                 >
-                    <Field name="day" label="Day" type="date" initial={fund.navDate} />
+                    <Field
+                        name="day"
+                        label="Day"
+                        type="date"
+                        initial={dayToCorrect ?? fund.navDate}
+                    />
                     <Field name="nav" label="The right NAV" inputMode="decimal" />
                     <Button>Preview the correction</Button>
                 </Task>

@@ -64,7 +64,7 @@ const fundRoute: ConsoleRoute = {
             measureFund(call.services, fund.id),
             listNavs(call.services, fund.id, call.input.cursor),
         ]);
-        return <FundPage fund={fund} size={size} navs={navs} />;
+        return <FundPage fund={fund} size={size} navs={navs} dayToCorrect={call.input.day} />;
     },
     actions: {
         async previewCorrection({ services, input }) {
