@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useWatch } from "react-hook-form";
 import type { BankLink } from "../../../contract/banks";
 import type { Fund } from "../../../contract/funds";
@@ -12,6 +12,7 @@ import Sheet from "../../components/overlays/Sheet";
 import OfflineNotice from "../../components/status/OfflineNotice";
 import WriteError from "../../components/status/WriteError";
 import AppText from "../../components/text/AppText";
+import { focusNewPage } from "../../device/pageFocus";
 import { useAndroidBack } from "../../navigation/useAndroidBack";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { useAnnouncement } from "../../utils/useAnnouncement";
@@ -44,6 +45,7 @@ export default function Wizard({ funds, banks, startingValues }: WizardProps): R
     const stepWords = `Step ${step + 1} of ${STEP_TITLES.length}`;
     const onBack = step > 0 && placement.doubt !== "unknown" ? stepBack : undefined;
     useAndroidBack(onBack);
+    useEffect(() => focusNewPage(), [step]);
     useAnnouncement(`${stepWords}: ${STEP_TITLES[step]}`);
 
     const footer = reviewed ? (

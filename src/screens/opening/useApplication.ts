@@ -3,11 +3,11 @@
 
 import { useEffect, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
-import { Keyboard } from "react-native";
 import type { AccountDraft } from "../../../contract/accounts";
 import type { Order, OrderReview } from "../../../contract/orders";
 import type { Api } from "../../api/api";
 import { useWrite, type WriteStatus } from "../../api/useWrite";
+import { hideKeyboard } from "../../utils/hideKeyboard";
 import { type Placement, usePlacement } from "../trade/usePlacement";
 import { type ApplicationValues, draftAccount, stepAtFault } from "./application";
 
@@ -54,7 +54,7 @@ export function useApplication(defaultValues: ApplicationValues): Application {
     const reviewing = useWrite(review, { form, refreshes: false });
 
     const stepForward = form.handleSubmit((values) => {
-        Keyboard.dismiss();
+        hideKeyboard();
         if (formStep === FUNDING_STEP) reviewing.run(draftAccount(values));
         else setFormStep(formStep + 1);
     });

@@ -1,9 +1,11 @@
 import FileText from "lucide-react-native/icons/file-text";
+import Phone from "lucide-react-native/icons/phone";
 import type { ReactElement } from "react";
 import type { Order } from "../../../contract/orders";
 import { yearOf } from "../../../rules/days";
-import { useAccount } from "../../api/queries";
+import { useAccount, useCompany } from "../../api/queries";
 import SettingsRow from "../../components/rows/SettingsRow";
+import { dial } from "../../device/dial";
 import { useAppNavigation, useOpenTab } from "../../navigation/useAppNavigation";
 import { accountName } from "../../utils/accountNames";
 import { REGISTRATION_ICONS } from "../accounts/accountLook";
@@ -17,6 +19,7 @@ export default function OrderLinks({ order }: OrderLinksProps): ReactElement {
     const openTab = useOpenTab();
     const { accountId, status, tradeDate } = order;
     const account = useAccount(accountId).data;
+    const supportPhone = useCompany().data?.supportPhone;
 
     return (
         <>
@@ -32,6 +35,14 @@ export default function OrderLinks({ order }: OrderLinksProps): ReactElement {
                             year: String(yearOf(tradeDate)),
                         })
                     }
+                />
+            )}
+            {(status === "held" || status === "rejected") && supportPhone !== undefined && (
+                <SettingsRow
+                    icon={Phone}
+                    title="Call us about this order"
+                    subtitle={supportPhone}
+                    onPress={() => dial(supportPhone)}
                 />
             )}
             {account && (

@@ -12,7 +12,7 @@ function awaitedWords({ status, tradeDate }: Order, today: Day | undefined): str
     if (status === "held") return "under review";
     if (status === "priced") return "settling";
     if (today !== undefined && tradeDate < today) return "awaiting its price";
-    return `prices ${tradeDate === today ? "today" : formatShortDay(tradeDate)}`;
+    return `at ${tradeDate === today ? "today’s" : `the ${formatShortDay(tradeDate)}`} price`;
 }
 
 function secondLine(order: Order, today: Day | undefined): string {

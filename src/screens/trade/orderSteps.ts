@@ -46,7 +46,8 @@ function settlingStep({ status, type }: Order): OrderStep {
 export function orderSteps(order: Order): OrderStep[] {
     const placed: OrderStep = {
         title: order.planId === null ? "Placed" : "Placed by your plan",
-        detail: formatInstant(order.createdAt),
+        // The cutoff beside it is in Eastern time.
+        detail: `${formatInstant(order.createdAt)} your time`,
         state: "done",
     };
     switch (order.status) {

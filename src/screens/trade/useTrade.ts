@@ -2,10 +2,10 @@
 
 import { useEffect, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { Keyboard } from "react-native";
 import type { Order, OrderDraft } from "../../../contract/orders";
 import type { Api } from "../../api/api";
 import { useWrite, type WriteStatus } from "../../api/useWrite";
+import { hideKeyboard } from "../../utils/hideKeyboard";
 import { draftOrder } from "./draftOrder";
 import type { ReviewedOrder } from "./ReviewSheet";
 import {
@@ -66,7 +66,7 @@ export function useTrade(choices: TradeChoices, defaultValues: TradeValues): Tra
     );
 
     const startReview = form.handleSubmit(() => {
-        Keyboard.dismiss();
+        hideKeyboard();
         reviewing.run(draftOrder(ticket));
     });
 
