@@ -1,5 +1,5 @@
 import { INVESTOR } from "../../dev/sample/logins";
-import { enterPassword, signIn } from "./support/signIn";
+import { signIn } from "./support/signIn";
 import { expect, test } from "./support/test";
 
 test("tax form e-delivery that is turned off is still off when the app is reopened", async ({
@@ -14,8 +14,7 @@ test("tax form e-delivery that is turned off is still off when the app is reopen
 
     // A new tab starts with no session and nothing cached.
     const reopened = await page.context().newPage();
-    await reopened.goto("/documents");
-    await enterPassword(reopened, INVESTOR);
+    await signIn(reopened, server, INVESTOR, "/documents");
     await expect(reopened.getByRole("switch", { name: "Statement e-delivery" })).toBeChecked();
     await expect(reopened.getByRole("switch", { name: "Tax form e-delivery" })).not.toBeChecked();
 });
