@@ -1,0 +1,60 @@
+import { INVESTOR } from "../../dev/sample/logins";
+import { ROUTES } from "../../src/navigation/routes";
+import { axeFaults } from "./support/axe";
+import { enterCode, enterPassword } from "./support/signIn";
+import { expect, test } from "./support/test";
+
+/** By screen, the button that opens a sheet worth checking too. */
+const SHEETS = {
+    Events: /new device/,
+    Activity: /Dividend reinvested|purchase/,
+    Profile: "Mailing address",
+    Banks: "Add a bank",
+    Devices: /^Remove/,
+};
+
+async function idsToVisit(server, token) {
+    const firstOf = async (path) => (await server.call("GET", `/api${path}`, { token })).items[0];
+    const account = await firstOf("/accounts");
+    return {
+        accountId: account.id,
+        fundId: account.positions[0].fundId,
+        orderId: (await firstOf("/orders")).id,
+        planId: (await firstOf("/plans")).id,
+    };
+}
+
+// Pairing each theme with a width covers both of each in the two runs of this test.
+test("every screen passes axe: dark on a phone, and light on a desktop", async ({ page, server }, {
+    project,
+}) => {
+    test.slow();
+    await page.emulateMedia({ colorScheme: project.name === "phone" ? "dark" : "light" });
+
+    async function check(name) {
+        await page.getByRole("heading").first().waitFor();
+        await expect(page.getByRole("progressbar", { name: /^Loading/ })).toHaveCount(0);
+        expect.soft(await axeFaults(page), name).toEqual([]);
+    }
+
+    for (const path of ["/enroll", "/forgot-password", "/sign-in"]) {
+        await page.goto(path);
+        await check(path);
+    }
+    await enterPassword(page, INVESTOR);
+    await enterCode(page, server, INVESTOR.mobile);
+    await check("The code");
+    const reply = page.waitForResponse("**/verify-code");
+    await page.getByRole("button", { name: "Continue" }).click();
+    const ids = await idsToVisit(server, (await (await reply).json()).token);
+    await page.getByRole("navigation").waitFor();
+
+    for (const [name, { path }] of Object.entries(ROUTES)) {
+        await page.goto(`/${path.replace(/:(\w+)/g, (_match, id) => ids[id])}`);
+        await check(name);
+        if (!SHEETS[name]) continue;
+        await page.getByRole("button", { name: SHEETS[name] }).first().click();
+        await page.getByRole("dialog").waitFor();
+        await check(`${name}'s sheet`);
+    }
+});
