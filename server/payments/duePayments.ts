@@ -1,4 +1,4 @@
-import { sql } from "kysely";
+import { type RawBuilder, sql } from "kysely";
 import { unique } from "../../rules/collections";
 import { type Day } from "../../rules/days";
 import { type Dollars } from "../../rules/money";
@@ -21,7 +21,18 @@ export interface DuePayment {
     accountType: "checking" | "savings";
 }
 
-// Nothing moves for an owner who reported "This wasn't me", and only deposits to an unverified bank.
+/** For a due payment joined to its owner and bank: `ready`, or why it must stay out of the file. */
+export function readiness(
+    effectiveOn: Day,
+): RawBuilder<"ready" | "later" | "disputed" | "unverified"> {
+    return sql`case
+        when disputed_at is not null then 'disputed'
+        when not verified and purpose <> 'verification' then 'unverified'
+        when due_on > ${effectiveOn} then 'later'
+        else 'ready'
+    end`;
+}
+
 async function lockDue(tx: Services, userIds: string[], effectiveOn: Day): Promise<DuePayment[]> {
     const { rows } = await sql<DuePayment>`
         select payments.id, payments.user_id, payments.amount, order_id, order_no, users.name,
@@ -31,8 +42,8 @@ async function lockDue(tx: Services, userIds: string[], effectiveOn: Day): Promi
         join users on users.id = payments.user_id
         join bank_links on bank_links.id = payments.bank_link_id
         left join orders on orders.id = order_id
-        where payments.user_id = any(${userIds}) and payments.status = 'due' and due_on <= ${effectiveOn}
-            and (verified or purpose = 'verification') and disputed_at is null
+        where payments.user_id = any(${userIds}) and payments.status = 'due'
+            and ${readiness(effectiveOn)} = 'ready'
         order by order_no, payments.id
         for no key update of payments skip locked
     `.execute(tx.db);

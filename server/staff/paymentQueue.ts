@@ -6,6 +6,7 @@ import { type Dollars } from "../../rules/money";
 import { today } from "../clock";
 import { findUncollectedFile } from "../payments/bankFiles";
 import { clearingDays } from "../payments/clearing";
+import { readiness } from "../payments/duePayments";
 import { type Services } from "../services";
 
 export interface QueuedPayments {
@@ -27,13 +28,8 @@ export async function paymentQueue(services: Services): Promise<QueuedPayments[]
 
     // The amounts of verification deposits are a secret, so they are counted but not totalled.
     const { rows } = await sql<QueuedPayments>`
-        select case
-                when disputed_at is not null then 'disputed'
-                when not verified and purpose <> 'verification' then 'unverified'
-                when order_id = any(${[...uncleared.keys()]}) then 'uncleared'
-                when due_on > ${nextBankDay(today(services.clock))} then 'later'
-                else 'ready'
-            end as state,
+        select case when order_id = any(${[...uncleared.keys()]}) then 'uncleared'
+                else ${readiness(nextBankDay(today(services.clock)))} end as state,
             count(*)::int as count,
             coalesce(sum(amount) filter (where direction = 'debit' and purpose <> 'verification'), 0) as debits,
             coalesce(sum(amount) filter (where direction = 'credit' and purpose <> 'verification'), 0) as credits
