@@ -1,6 +1,6 @@
-import { AxeBuilder } from "@axe-core/playwright";
 import { press } from "./console/clerk";
 import { tourConsole } from "./console/tour";
+import { axeFaults } from "./support/axe";
 import { expect, test } from "./support/test";
 
 // Pairing each theme with a width covers both of each in two passes over a page.
@@ -17,12 +17,7 @@ async function check(page, name, { colorScheme, width }) {
     await page.emulateMedia({ colorScheme });
     await page.waitForLoadState();
     await page.evaluate("document.fonts.ready");
-    const { violations } = await new AxeBuilder({ page })
-        .setLegacyMode()
-        .options({ resultTypes: ["violations"], rules: { "target-size": { enabled: true } } })
-        .analyze();
-    const found = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-    expect.soft(found, `${name}, ${colorScheme}`).toEqual([]);
+    expect.soft(await axeFaults(page), `${name}, ${colorScheme}`).toEqual([]);
     expect.soft(await page.evaluate(widestOverflow), `${name}, ${width} wide`).toBe(0);
 }
 
