@@ -1,2 +1,5 @@
-/** A phone's screen reader moves to a new screen by itself. */
+// A phone's screen reader moves to a new screen, and stays in a sheet, by itself.
+
 export function focusNewPage(): void {}
+
+export function keepFocusInSheet(): void {}

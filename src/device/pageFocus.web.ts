@@ -9,3 +9,9 @@ export function focusNewPage(): void {
     title.style.outline = "none";
     title.focus({ preventScroll: true });
 }
+
+/** The focus falls out of a sheet when its next step replaces the control that had it. */
+export function keepFocusInSheet(): void {
+    if (document.activeElement !== document.body) return;
+    document.querySelector<HTMLElement>("[role=dialog] button")?.focus();
+}

@@ -1,7 +1,8 @@
 import X from "lucide-react-native/icons/x";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useEffect } from "react";
 import { Animated, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { keepFocusInSheet } from "../../device/pageFocus";
 import { useIsWide } from "../../styles/layout";
 import { useRise } from "../../styles/motion";
 import { themedStyles } from "../../styles/themedStyles";
@@ -33,6 +34,8 @@ export default function SheetPanel({
         marginTop: insets.top + spacing.xl,
         paddingBottom: Math.max(insets.bottom, spacing.l),
     };
+
+    useEffect(keepFocusInSheet);
 
     return (
         <Animated.View

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactElement, useMemo, useState } from "react";
@@ -9,6 +8,7 @@ import { useMarket, usePortfolio, useTransactions } from "../../api/queries";
 import { useRefreshAll } from "../../api/useRefreshAll";
 import Button from "../../components/buttons/Button";
 import EmptyCard from "../../components/cards/EmptyCard";
+import List from "../../components/layout/List";
 import Section from "../../components/layout/Section";
 import { useRefresh } from "../../components/layout/useRefresh";
 import MoreRows from "../../components/status/MoreRows";
@@ -97,7 +97,7 @@ export default function HistoryList({ accountId, filtering }: HistoryListProps):
         <>
             <HistoryControls filtering={filtering} />
             <StaleBanner query={query} />
-            <FlashList
+            <List
                 // Another filter is another list, which starts from its top.
                 key={JSON.stringify(filtering.filter)}
                 data={rows}
@@ -112,8 +112,6 @@ export default function HistoryList({ accountId, filtering }: HistoryListProps):
                 }
                 ListFooterComponent={<MoreRows query={query} />}
                 onEndReached={loadMore}
-                maintainVisibleContentPosition={{ disabled: true }}
-                keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
                 {...refresh}
             />

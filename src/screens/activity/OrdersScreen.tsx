@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
@@ -9,6 +8,7 @@ import EmptyCard from "../../components/cards/EmptyCard";
 import Chips from "../../components/choices/Chips";
 import type { Option } from "../../components/choices/option";
 import InnerPage from "../../components/layout/InnerPage";
+import List from "../../components/layout/List";
 import { useRefresh } from "../../components/layout/useRefresh";
 import MoreRows from "../../components/status/MoreRows";
 import QueryState from "../../components/status/QueryState";
@@ -66,7 +66,7 @@ export default function OrdersScreen({ route, navigation }: ScreenProps<"Orders"
         >
             <StaleBanner query={query} />
             <Chips label="Show" options={SHOWN_OPTIONS} value={shown} onChange={setShown} />
-            <FlashList
+            <List
                 key={shown}
                 data={query.data?.items ?? []}
                 keyExtractor={({ id }) => id}
@@ -77,7 +77,6 @@ export default function OrdersScreen({ route, navigation }: ScreenProps<"Orders"
                 )}
                 ListEmptyComponent={<QueryState query={query}>{renderNothing}</QueryState>}
                 ListFooterComponent={<MoreRows query={query} />}
-                maintainVisibleContentPosition={{ disabled: true }}
                 {...refresh}
             />
         </InnerPage>

@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { Account } from "../../../contract/accounts";
 import Button from "../../components/buttons/Button";
+import List from "../../components/layout/List";
 import Section from "../../components/layout/Section";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { themedStyles } from "../../styles/themedStyles";
@@ -30,11 +30,10 @@ export default function AccountList({ accounts }: AccountListProps): ReactElemen
             }
         >
             <View style={styles.list}>
-                <FlashList
+                <List
                     data={inUsualOrder(accounts)}
                     keyExtractor={({ id }) => id}
                     scrollEnabled={false}
-                    maintainVisibleContentPosition={{ disabled: true }}
                     renderItem={({ item }) => (
                         <View style={styles.cell}>
                             <AccountCard account={item} among={positions} />

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import Bell from "lucide-react-native/icons/bell";
 import { type ReactElement, useState } from "react";
 import type { AuditEvent } from "../../../contract/alerts";
@@ -8,6 +7,7 @@ import { useAuditEvents, useMarket } from "../../api/queries";
 import { useRefreshAll } from "../../api/useRefreshAll";
 import EmptyCard from "../../components/cards/EmptyCard";
 import InnerPage from "../../components/layout/InnerPage";
+import List from "../../components/layout/List";
 import { useRefresh } from "../../components/layout/useRefresh";
 import MoreRows from "../../components/status/MoreRows";
 import QueryState from "../../components/status/QueryState";
@@ -41,7 +41,7 @@ export default function EventsScreen(): ReactElement {
             <DisputeNotice />
             <QueryState query={query}>
                 {({ items }) => (
-                    <FlashList
+                    <List
                         data={underTheirDays(items)}
                         keyExtractor={(row) => (typeof row === "string" ? row : row.id)}
                         getItemType={(row) => typeof row}
@@ -60,7 +60,6 @@ export default function EventsScreen(): ReactElement {
                             />
                         }
                         ListFooterComponent={<MoreRows query={query} />}
-                        maintainVisibleContentPosition={{ disabled: true }}
                         {...pullToRefresh}
                     />
                 )}
