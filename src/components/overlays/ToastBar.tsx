@@ -4,7 +4,8 @@ import { themedStyles } from "../../styles/themedStyles";
 import { useAnnouncement } from "../../utils/useAnnouncement";
 import AppText from "../text/AppText";
 
-const ABOVE_TAB_BAR = 96;
+// Clear of the tab bar, and of a page's main button above it.
+const ABOVE_BOTTOM_BARS = 152;
 
 interface ToastBarProps {
     message: string | undefined;
@@ -33,7 +34,7 @@ const useStyles = themedStyles(({ colors, spacing, radii, shadows }) => ({
         position: "absolute",
         left: spacing.gutter,
         right: spacing.gutter,
-        bottom: ABOVE_TAB_BAR,
+        bottom: ABOVE_BOTTOM_BARS,
         alignItems: "center",
         pointerEvents: "none",
     },

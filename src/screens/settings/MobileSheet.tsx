@@ -1,11 +1,13 @@
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
+import { View } from "react-native";
 import { checkMobile } from "../../../rules/mobile";
 import { enterSubmits } from "../../components/fields/enterKey";
 import { useField } from "../../components/fields/useField";
 import { useToast } from "../../components/overlays/toastContext";
 import AppText from "../../components/text/AppText";
 import MobileField from "../access/MobileField";
+import SupportLine from "../access/SupportLine";
 import ChangeSheet from "./ChangeSheet";
 import { useSensitiveChange } from "./useSensitiveChange";
 
@@ -55,7 +57,7 @@ export default function MobileSheet({ step, onStep }: MobileSheetProps): ReactEl
             >
                 <AppText color="muted">
                     Your new number is saved. We’ll start sending codes and alerts to it once you
-                    enter a code from it.
+                    enter the code that we text to it.
                 </AppText>
             </ChangeSheet>
         );
@@ -72,10 +74,13 @@ export default function MobileSheet({ step, onStep }: MobileSheetProps): ReactEl
         >
             <MobileField
                 label="New mobile number"
-                hint="We confirm this with a code to your current number. If you no longer have it, call us."
+                hint="We confirm this with a code to your current number."
                 {...mobile}
                 {...enterSubmits(submit)}
             />
+            <View>
+                <SupportLine question="No longer have that number?" />
+            </View>
         </ChangeSheet>
     );
 }

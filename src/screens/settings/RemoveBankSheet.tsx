@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from "react";
 import type { BankLink } from "../../../contract/banks";
-import { formatCount } from "../../../rules/format";
 import ChoiceTiles from "../../components/choices/ChoiceTiles";
 import Notice from "../../components/feedback/Notice";
 import Field from "../../components/fields/Field";
@@ -50,7 +49,8 @@ export default function RemoveBankSheet({
             },
         },
     );
-    const itsPlans = `Its ${formatCount(bank.planCount, "plan")}`;
+    const itsPlans =
+        bank.planCount === 1 ? "The plan that uses it" : `The ${bank.planCount} plans that use it`;
 
     return (
         <ChangeSheet

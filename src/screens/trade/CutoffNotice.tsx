@@ -2,7 +2,7 @@ import Clock from "lucide-react-native/icons/clock";
 import type { ReactElement } from "react";
 import type { Market } from "../../../contract/orders";
 import { MINUTE_MS } from "../../../rules/days";
-import { formatLongWeekday } from "../../../rules/format";
+import { formatLongWeekday, formatShortDay } from "../../../rules/format";
 import { useIsOnline } from "../../api/connection";
 import { useMarket } from "../../api/queries";
 import Notice from "../../components/feedback/Notice";
@@ -31,8 +31,8 @@ export default function CutoffNotice(): ReactElement | null {
 
     return (
         <Notice icon={Clock} title={`Trades on ${formatLongWeekday(market.tradeDate)}.`}>
-            The market is closed for today. Place it before that day’s {market.cutoffTime} cutoff to
-            get its closing price.
+            The market is closed for today. Place it before {market.cutoffTime} on{" "}
+            {formatShortDay(market.tradeDate)} to get that day’s closing price.
         </Notice>
     );
 }
