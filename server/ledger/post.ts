@@ -76,7 +76,11 @@ export async function postEntries(
         day,
         reaches.filter(({ shares }) => new Big(shares).gt(0)),
     );
-    const losses = await loadOpenLosses(tx, day, positions);
+    const losses = await loadOpenLosses(
+        tx,
+        day,
+        postings.map(({ position }) => position),
+    );
     const lotsOf = groupBy(lots, (lot) => lot.positionId);
     const lossesOf = groupBy(losses, positionKey);
     const changes = postings.map(({ position, entries }) => {
