@@ -44,7 +44,8 @@ function balanceOf(source: CashSource): Balance {
 /** Null when staff must settle it by hand. */
 function bankFor({ source, cash, isDifference }: Balance): string | null {
     const isOverpaid = isDifference && cash.lt(0);
-    const hasLostItsBank = source.isBankRemoved && source.records.length > 0;
+    // An order keeps the bank that it was placed with, but a later difference does not.
+    const hasLostItsBank = source.isBankRemoved && isDifference;
     return isOverpaid || hasLostItsBank ? null : source.bankLinkId;
 }
 

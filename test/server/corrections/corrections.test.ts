@@ -75,6 +75,19 @@ describe("a corrected NAV", () => {
         await world.expectProof();
     });
 
+    it("still collects an unsent debit from a bank that has since been removed", async () => {
+        const world = await startBooks();
+        const owner = await world.investor("GROW", "1000.00");
+        await world.close("2027-01-04", { GROW: "25.43" });
+        const removedAt = world.services.clock.now();
+        await world.db.updateTable("bankLinks").set({ removedAt }).execute();
+
+        await correct(world.services, "2027-01-04", "24.53");
+        expect(await owner.payments()).toContainEqual(["debit", "purchase", "1000.00", "due"]);
+        expect(await owner.staffItems()).toEqual([]);
+        await world.expectProof();
+    });
+
     it("fills a sale that the wrong price had left no shares for", async () => {
         const world = await startBooks();
         const owner = await world.investor("GROW", "1000.00");
