@@ -9,6 +9,7 @@ import QueryState from "../../components/status/QueryState";
 import StaleBanner from "../../components/status/StaleBanner";
 import type { ScreenProps } from "../../navigation/routes";
 import DisputeNotice from "../settings/DisputeNotice";
+import VerifyBankNotice from "../settings/VerifyBankNotice";
 import UnansweredOrders from "../trade/UnansweredOrders";
 import Overview from "./Overview";
 
@@ -48,6 +49,7 @@ export default function HomeScreen({ navigation }: ScreenProps<"Home">): ReactEl
             <StaleBanner query={portfolio} />
             <UnansweredOrders />
             <DisputeNotice />
+            <VerifyBankNotice />
             <QueryState query={portfolio}>{(loaded) => <Overview portfolio={loaded} />}</QueryState>
         </TabPage>
     );

@@ -45,8 +45,8 @@ export default function FundingBank({ control, banks }: FundingBankProps): React
                     icon={Landmark}
                     title={`Verify this bank within ${DAYS_TO_VERIFY} days.`}
                 >
-                    We send it two small deposits to confirm in Settings. Your purchase is priced
-                    now, and reversed if the bank isn’t verified in time.
+                    We send it two small deposits for you to confirm. Your purchase goes ahead
+                    meanwhile, and is reversed if the bank isn’t verified in time.
                 </Notice>
             )}
             <Button

@@ -7,7 +7,7 @@ import StatusPill from "../../components/feedback/StatusPill";
 import Row from "../../components/layout/Row";
 import CardRow from "../../components/rows/CardRow";
 import AppText from "../../components/text/AppText";
-import { bankAccountLine, bankStatus } from "./bankWords";
+import { awaitsDeposits, bankAccountLine, bankStatus } from "./bankWords";
 import RemoveBankSheet from "./RemoveBankSheet";
 import VerifyBankSheet from "./VerifyBankSheet";
 
@@ -19,7 +19,7 @@ interface BankCardProps {
 export default function BankCard({ bank, banks }: BankCardProps): ReactElement {
     const [sheet, setSheet] = useState<"verify" | "remove">();
     const close = (): void => setSheet(undefined);
-    const canVerify = !bank.verified && bank.triesLeft > 0;
+    const canVerify = awaitsDeposits(bank);
 
     return (
         <CardRow

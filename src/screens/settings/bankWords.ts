@@ -20,3 +20,7 @@ export function bankStatus({ verified, triesLeft }: BankLink): { label: string; 
         ? { label: "To verify", tone: "amber" }
         : { label: "Failed", tone: "loss" };
 }
+
+export function awaitsDeposits({ verified, triesLeft }: BankLink): boolean {
+    return !verified && triesLeft > 0;
+}
