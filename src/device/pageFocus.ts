@@ -2,4 +2,4 @@
 
 export function focusNewPage(): void {}
 
-export function keepFocusInSheet(): void {}
+export function recoverFocus(): void {}

@@ -10,8 +10,10 @@ export function focusNewPage(): void {
     title.focus({ preventScroll: true });
 }
 
-/** The focus falls out of a sheet when its next step replaces the control that had it. */
-export function keepFocusInSheet(): void {
+/** For when the control that had the focus, or that opened a sheet, is gone. */
+export function recoverFocus(): void {
     if (document.activeElement !== document.body) return;
-    document.querySelector<HTMLElement>("[role=dialog] button")?.focus();
+    const inSheet = document.querySelector<HTMLElement>("[role=dialog] button");
+    if (inSheet) inSheet.focus();
+    else focusNewPage();
 }

@@ -2,7 +2,7 @@ import X from "lucide-react-native/icons/x";
 import { type ReactElement, type ReactNode, useEffect } from "react";
 import { Animated, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { keepFocusInSheet } from "../../device/pageFocus";
+import { recoverFocus } from "../../device/pageFocus";
 import { useIsWide } from "../../styles/layout";
 import { useRise } from "../../styles/motion";
 import { themedStyles } from "../../styles/themedStyles";
@@ -35,7 +35,11 @@ export default function SheetPanel({
         paddingBottom: Math.max(insets.bottom, spacing.l),
     };
 
-    useEffect(keepFocusInSheet);
+    // After each of the sheet's steps, and when it closes.
+    useEffect(() => {
+        recoverFocus();
+        return recoverFocus;
+    });
 
     return (
         <Animated.View
