@@ -44,6 +44,22 @@ describe("pricing and settling", () => {
         expect(await owner.gains()).toEqual([]);
     });
 
+    it("keeps a recent loss when the next day's sale finds no shares", async () => {
+        const world = await startBooks();
+        const owner = await world.investor("GROW", "2500.00");
+        await world.close("2027-01-04");
+        await owner.sell("GROW", { amount: "2400.00" });
+        world.at("2027-01-05", 16);
+        await owner.sell("GROW", { shares: "1.0000" });
+        await world.close("2027-01-05", { GROW: "20.00" });
+        await world.close("2027-01-06", { GROW: "20.00" });
+
+        expect(await owner.statuses()).toEqual(["settled", "settled", "rejected"]);
+        expect(await owner.gains()).toEqual([
+            ["2027-01-05", "short", "100.0000", "2000.00", "2500.00", "0.00"],
+        ]);
+    });
+
     it("funds and activates a new account by an exchange", async () => {
         const world = await startBooks();
         const owner = await world.investor("GROW", "2000.00");
