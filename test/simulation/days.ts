@@ -13,7 +13,7 @@ import { chargeFee, reviewHolds, runClose, runPlans } from "./office";
 import { changePlan, startPlan } from "./planning";
 import { buy, cancel, elect, exchange, openAccount, repeatRequest, sell } from "./trading";
 
-const OWNERS_AT_ONCE = 4;
+const OWNERS_AT_ONCE = 6;
 export const ACTIONS_PER_VISIT = 4;
 
 const VISIT_TIMES = [

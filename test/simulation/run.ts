@@ -1,6 +1,6 @@
 // npm run simulate -- [--seed N] [--operations N] [--keep]
 // A long run is shared among several companies, each with the next seed and a process and database
-// of its own. That uses every core, and a failure is replayed without the other companies.
+// of its own. That uses more cores, and a failure is replayed without the other companies.
 
 import { fork } from "node:child_process";
 import { randomInt } from "node:crypto";
@@ -16,7 +16,7 @@ import { openWorld } from "../support/world";
 import { countCases } from "./coverage";
 import { simulate } from "./simulate";
 
-const MOST_OPERATIONS_PER_COMPANY = 25_000;
+const MOST_OPERATIONS_PER_COMPANY = 50_000;
 // Each has a pool of its own, and a stock PostgreSQL allows 100 connections.
 const MOST_COMPANIES_AT_ONCE = 4;
 

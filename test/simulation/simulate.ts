@@ -20,7 +20,7 @@ const STAFF_OPERATIONS_A_DAY = 6;
 const DAYS_TO_CLEAR_DEBITS = 12;
 
 function paceFor(operations) {
-    const visitorsAtOnce = Math.ceil(operations / 7_000);
+    const visitorsAtOnce = Math.ceil(operations / 3_200);
     const operationsADay = 2 * visitorsAtOnce * ACTIONS_PER_VISIT + STAFF_OPERATIONS_A_DAY;
     return {
         visitorsAtOnce,
