@@ -1,4 +1,7 @@
+import { sql } from "kysely";
 import { describe, expect, test } from "vitest";
+import { loadPortfolio } from "../../../server/accounts/portfolio";
+import { inTransaction } from "../../../server/db/transaction";
 import { loadDistributions } from "../../../server/funds/distributions";
 import { givenShareholder } from "../../support/fixtures";
 import { closeDay } from "../../support/trading";
@@ -83,5 +86,35 @@ describe("the day's change", () => {
         await closeDay(world, "2027-01-06", { BOND: "10.10" });
 
         expect(await home(owner)).toMatchObject({ dayChange: "10.00", asOf: "2027-01-06" });
+    });
+});
+
+test("Home reads no one else's orders, though the statistics say that none are open", async () => {
+    const { world, owner } = await givenInvestor();
+    const other = await givenShareholder(world);
+    const addOrders = (status) =>
+        sql`
+            with account as (
+                insert into accounts (user_id, registration, opened_at)
+                values (${other.id}, 'individual', now()) returning id, user_id
+            )
+            insert into orders (user_id, account_id, type, fund_id, amount, estimated_amount,
+                bank_link_id, status, trade_date, created_at)
+            select account.user_id, account.id, 'sell', fund_id, 1, 1,
+                bank_link_id, ${status}, trade_date, now()
+            from account, (select * from orders limit 1) model, generate_series(1, 3000)
+        `.execute(world.db);
+    await addOrders("settled");
+    await sql`vacuum analyze orders`.execute(world.db);
+    await addOrders("submitted");
+
+    const rowsRead = sql`
+        select sum(pg_stat_get_xact_tuples_returned(oid))::integer as count from pg_class
+        where relname = 'orders' or relname like 'open\\_%'`;
+    await inTransaction(world.services, async (tx) => {
+        const [before] = (await rowsRead.execute(tx.db)).rows;
+        await loadPortfolio(tx, owner.id);
+        const [after] = (await rowsRead.execute(tx.db)).rows;
+        expect(after.count - before.count).toBeLessThan(10);
     });
 });

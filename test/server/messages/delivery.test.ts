@@ -1,8 +1,9 @@
+import { sql } from "kysely";
 import { describe, expect, it, onTestFinished } from "vitest";
 import { startWorker } from "../../../server/jobs/worker";
 import { deliverWaiting } from "../../../server/messages/deliver";
 import { kannelSender } from "../../../server/messages/kannel";
-import { sendMessages } from "../../../server/messages/outbox";
+import { gatherMessages, sendMessages } from "../../../server/messages/outbox";
 import { smtpSender } from "../../../server/messages/smtp";
 import { discardMessage, listUnsentMessages } from "../../../server/messages/unsent";
 import { givenFund, givenShareholder } from "../../support/fixtures";
@@ -92,6 +93,22 @@ describe("the outbox", () => {
         );
         await Promise.all([deliverWaiting(world.services), deliverWaiting(world.services)]);
         expect((await world.messages()).map(({ body }) => body).sort()).toEqual(bodies.sort());
+    });
+
+    it("gives a code its job at once, and gathers single alerts into one", async () => {
+        const { services, db } = await startWorld();
+        const text = { channel: "sms", to: "+16085550142", body: "Hello" };
+        const jobs = sql`
+            select json_array_length(payload -> 'ids') as size
+            from graphile_worker._private_jobs order by priority`;
+
+        await sendMessages(services, [text]);
+        await sendMessages(services, [{ ...text, expiresAt: services.clock.now() }]);
+        await sendMessages(services, [text]);
+        expect((await jobs.execute(db)).rows).toEqual([{ size: 1 }]);
+
+        await Promise.all([gatherMessages(services), gatherMessages(services)]);
+        expect((await jobs.execute(db)).rows).toEqual([{ size: 1 }, { size: 2 }]);
     });
 
     it("drops a code that expired unsent", async () => {
