@@ -32,6 +32,7 @@ export default defineConfig([
     expo,
     {
         files: ["**/*.{ts,tsx}"],
+        settings: { "import/ignore": ["node_modules"], "import/cache": { lifetime: "Infinity" } },
         rules: {
             ...Object.assign({}, ...typescript.configs.recommended.map((config) => config.rules)),
             "@typescript-eslint/explicit-function-return-type": [

@@ -4,13 +4,22 @@ import { axeFaults } from "./support/axe";
 import { enterCode, enterPassword } from "./support/signIn";
 import { expect, test } from "./support/test";
 
-/** By screen, the button that opens a sheet worth checking too. */
+const pressing = (name) => (page) => page.getByRole("button", { name }).first().click();
+
+/** By screen, how to open a sheet that is checked too. */
 const SHEETS = {
-    Events: /new device/,
-    Activity: /Dividend reinvested|purchase/,
-    Profile: "Mailing address",
-    Banks: "Add a bank",
-    Devices: /^Remove/,
+    Events: pressing(/new device/),
+    Activity: pressing(/Dividend reinvested|purchase/),
+    History: pressing(/Export/),
+    Beneficiaries: pressing(/^Add a/),
+    Plan: pressing("Delete plan"),
+    Profile: pressing("Mailing address"),
+    Banks: pressing("Add a bank"),
+    Devices: pressing(/^Remove/),
+    async Trade(page) {
+        await page.getByRole("textbox", { name: "Amount" }).fill("60,000");
+        await pressing("Review order")(page);
+    },
 };
 
 async function idsToVisit(server, token) {
@@ -53,7 +62,7 @@ test("every screen passes axe: dark on a phone, and light on a desktop", async (
         await page.goto(`/${path.replace(/:(\w+)/g, (_match, id) => ids[id])}`);
         await check(name);
         if (!SHEETS[name]) continue;
-        await page.getByRole("button", { name: SHEETS[name] }).first().click();
+        await SHEETS[name](page);
         await page.getByRole("dialog").waitFor();
         await check(`${name}'s sheet`);
     }

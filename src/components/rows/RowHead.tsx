@@ -1,12 +1,14 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { themedStyles } from "../../styles/themedStyles";
 import { fonts } from "../../theme/fonts";
 import type { Tone } from "../../theme/theme";
 import AppText from "../text/AppText";
 import IconTile from "./IconTile";
 import RowWords from "./RowWords";
+
+const VERY_LARGE_TEXT = 1.6;
 
 export interface RowHeadProps {
     icon: LucideIcon;
@@ -28,10 +30,12 @@ export default function RowHead({
     trailing,
 }: RowHeadProps): ReactElement {
     const styles = useStyles();
+    // Very large text needs the room more than a decoration does.
+    const showsIcon = useWindowDimensions().fontScale < VERY_LARGE_TEXT;
 
     return (
         <View style={styles.row}>
-            <IconTile icon={icon} tone={tone} plain={!tone} />
+            {showsIcon && <IconTile icon={icon} tone={tone} plain={!tone} />}
             <RowWords title={title} subtitle={subtitle}>
                 {amount ? (
                     <AppText variant="row" align="right" style={styles.amount}>
