@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useAccount, useBeneficiaries } from "../../api/queries";
 import Button from "../../components/buttons/Button";
 import Notice from "../../components/feedback/Notice";
@@ -7,6 +7,7 @@ import LeaveGuard from "../../components/overlays/LeaveGuard";
 import QueryState from "../../components/status/QueryState";
 import StaleBanner from "../../components/status/StaleBanner";
 import WriteError from "../../components/status/WriteError";
+import { recoverFocus } from "../../device/pageFocus";
 import type { ScreenProps } from "../../navigation/routes";
 import { accountName } from "../../utils/accountNames";
 import BeneficiaryEditor from "./BeneficiaryEditor";
@@ -17,6 +18,9 @@ export default function BeneficiariesScreen({ route }: ScreenProps<"Beneficiarie
     const account = useAccount(accountId).data;
     const saved = useBeneficiaries(accountId);
     const draft = useBeneficiaryDraft(accountId, saved.refetch);
+
+    // The Save button goes once there is nothing left to save.
+    useEffect(() => recoverFocus(), [draft.people]);
 
     return (
         <InnerPage

@@ -4,11 +4,12 @@ import { expect } from "@playwright/test";
 
 const MOST_TAB_STOPS = 40;
 
-const hasFocus = (control) => control.evaluate((element) => element === document.activeElement);
+const hasFocus = (element) => element.evaluate((node) => node === document.activeElement);
 
 export function keyboardOn(page) {
     async function tabTo(control) {
-        for (let stop = 0; stop < MOST_TAB_STOPS && !(await hasFocus(control)); stop++)
+        const element = await control.elementHandle();
+        for (let stop = 0; stop < MOST_TAB_STOPS && !(await hasFocus(element)); stop++)
             await page.keyboard.press("Tab");
         await expect(control).toBeFocused();
     }
