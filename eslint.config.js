@@ -41,7 +41,7 @@ export default defineConfig([
             ],
             "@typescript-eslint/no-non-null-assertion": "error",
             "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true }],
-            "import/no-cycle": ["error", { ignoreExternal: true }],
+            "import/no-cycle": ["error", { ignoreExternal: true, disableScc: true }],
             "import/no-restricted-paths": ["error", { zones }],
             "no-restricted-syntax": [
                 "error",
