@@ -15,8 +15,8 @@ import { asMinutesPass, runCommand, startCommand, startServer } from "./support/
 
 /** With more plans due than a job puts in one commit. */
 async function startBusyFirm() {
-    const world = await startFirm(12);
-    return { world, planCount: await givenPlans(world, 50) };
+    const world = await startFirm(13);
+    return { world, planCount: await givenPlans(world, 40) };
 }
 
 /** Stops a job in the commit that has one owner, and lets its other commits through. */

@@ -36,11 +36,16 @@ async function raceWorkers(world, servers, lock) {
     await release();
 }
 
-test("two servers share sign-ins, the lockout and an owner's limits", async () => {
+test("two servers share an address's requests, sign-ins, an owner's shares and the lockout", async () => {
     const world = await startFirm(2);
     const [owner, lockedOut] = world.owners;
-    const servers = await startBoth(world);
+    const servers = await startBoth(world, { REQUESTS_PER_MINUTE: "40" });
     const { texts, mails } = world.gateways;
+
+    const ask = async (count) =>
+        statuses(await repeat(count, (index) => servers[index % 2].call("GET", "/company")));
+    expect(await ask(44)).toEqual([...Array(40).fill(200), ...Array(4).fill(429)]);
+    await asMinutesPass(world, servers, () => ask(2)).toEqual([200, 200]);
 
     const { challengeId } = (await logIn(servers[0], owner)).body;
     await eventually(() => texts).toHaveLength(1);
@@ -65,12 +70,6 @@ test("two servers share sign-ins, the lockout and an owner's limits", async () =
     ]);
     await eventually(() => countRows(world, "outbox")).toBe(0);
     expect(mails.filter(({ to }) => to.includes(lockedOut.email))).toHaveLength(1);
-});
-
-test("two servers share an address's limit on requests", async () => {
-    const servers = await startBoth(await startFirm(0), { REQUESTS_PER_MINUTE: "10" });
-    const replies = await repeat(14, (index) => servers[index % 2].call("GET", "/company"));
-    expect(statuses(replies)).toEqual([...Array(10).fill(200), ...Array(4).fill(429)]);
 });
 
 test("two workers in one plan run make each order and send each text once", async () => {

@@ -31,6 +31,7 @@ export function countBlocked(world) {
     return administer(world, async (client, name) => {
         const { rowCount } = await client.query(
             `select from pg_stat_activity where datname = $1 and wait_event_type = 'Lock'
+                and backend_type = 'client backend'
                 and wait_event in ('relation', 'transactionid', 'tuple', 'advisory')`,
             [name],
         );

@@ -9,6 +9,8 @@ import { eventually } from "./obstacles";
 
 const STOPPED_CLOCK = new URL("./stoppedClock.js", import.meta.url).href;
 const QUICK_MINUTE_MS = 500;
+// The mail library times a greeting by the date, which these tests move by leaps.
+const PATIENT_MAIL = "connectionTimeout=86400000&greetingTimeout=86400000";
 
 function launch(world, entry, words, settings) {
     const child = fork(`${inject("buildFolder")}/${entry}.js`, words, {
@@ -22,6 +24,7 @@ function launch(world, entry, words, settings) {
             CONSOLE_PORT: "0",
             LOG_LEVEL: "info",
             ...world.gateways.settings,
+            SMTP_URL: `${world.gateways.settings.SMTP_URL}?${PATIENT_MAIL}`,
             ...settings,
         }),
     });
