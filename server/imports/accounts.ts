@@ -1,5 +1,6 @@
 import { type Insertable } from "kysely";
 import { keyBy } from "../../rules/collections";
+import { type Registration } from "../../rules/terms";
 import { easternInstant } from "../clock";
 import { anyOf, insertMany } from "../db/batches";
 import { orderedId } from "../db/ids";
@@ -17,22 +18,16 @@ import {
 import { type ImportRun, type Tally } from "./importRun";
 import { type ImportedPeople } from "./people";
 
-export interface ImportedAccount {
-    id: string;
-    userId: string;
-    isNew: boolean;
-}
-
 export interface ImportedAccounts extends Tally {
-    /** By the previous system's number. Null where its own line, or its owner's, is bad. */
-    byReference: Map<string, ImportedAccount | null>;
+    /** By the previous system's number. One is bad if its own line is, or its owner's. */
+    byReference: Map<string, "new" | "repeated" | "bad">;
     /** Of the new accounts that are not on the defaults. */
     choices: AccountChoices[];
 }
 
 function accountRow(
     tx: Services,
-    { id, userId }: ImportedAccount,
+    { id, userId }: { id: string; userId: string },
     importRef: string,
     details: AccountDetails,
 ): Insertable<Accounts> {
@@ -48,6 +43,18 @@ function accountRow(
         coOwnerTaxIdSealed: coOwner ? tx.keys.seal(coOwner.taxId) : null,
         openedAt: easternInstant(opened, 0),
     };
+}
+
+export async function findImportedAccounts(
+    tx: Services,
+    references: readonly string[],
+): Promise<Map<string | null, { id: string; userId: string; registration: Registration }>> {
+    const stored = await tx.db
+        .selectFrom("accounts")
+        .select(["id", "userId", "importRef", "registration"])
+        .where("importRef", "=", anyOf(references))
+        .execute();
+    return keyBy(stored, (account) => account.importRef);
 }
 
 export async function importAccounts(
@@ -68,7 +75,7 @@ export async function importAccounts(
             const importRef = row.get("accountNo", checkReference);
             if (accounts.byReference.has(importRef))
                 row.reject(`Account ${importRef} is listed twice.`);
-            accounts.byReference.set(importRef, null);
+            accounts.byReference.set(importRef, "bad");
             const owner = row.get("shareholderId", checkReference);
             if (!people.userIds.has(owner))
                 row.reject(`Shareholder ${owner} is not in the shareholders file.`);
@@ -84,21 +91,19 @@ export async function importAccounts(
     });
 
     for await (const chunk of chunks) {
-        const stored = await tx.db
-            .selectFrom("accounts")
-            .select(["id", "userId", "importRef", "registration"])
-            .where("importRef", "=", anyOf(chunk.map(({ importRef }) => importRef)))
-            .execute();
-        const storedByRef = keyBy(stored, (account) => account.importRef);
+        const storedByRef = await findImportedAccounts(
+            tx,
+            chunk.map(({ importRef }) => importRef),
+        );
 
         const rows: Insertable<Accounts>[] = [];
         for (const { importRef, userId, place, details, choices } of chunk) {
             if (!userId) continue;
             const known = storedByRef.get(importRef);
-            const account = { id: known?.id ?? orderedId(), userId, isNew: !known };
-            accounts.byReference.set(importRef, account);
-            if (!known && choices) accounts.choices.push({ accountId: account.id, ...choices });
-            if (!known) rows.push(accountRow(tx, account, importRef, details));
+            accounts.byReference.set(importRef, known ? "repeated" : "new");
+            const id = orderedId();
+            if (!known && choices) accounts.choices.push({ accountId: id, ...choices });
+            if (!known) rows.push(accountRow(tx, { id, userId }, importRef, details));
             else if (known.userId !== userId || known.registration !== details.registration) {
                 run.addFault(
                     `${place}: Account ${importRef} was imported before with another owner or registration.`,
@@ -107,7 +112,7 @@ export async function importAccounts(
         }
         if (run.faultCount === 0) await insertMany(tx.db, "accounts", rows);
         accounts.added += rows.length;
-        accounts.alreadyImported += stored.length;
+        accounts.alreadyImported += storedByRef.size;
     }
     return accounts;
 }

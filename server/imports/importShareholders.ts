@@ -40,6 +40,8 @@ export function importShareholders(
         const run = startImportRun(tx, listeners);
         const people = await importPeople(run, files.shareholders);
         const accounts = await importAccounts(run, files.accounts, people);
+        // The lots, which take longest, need none of this memory.
+        people.userIds.clear();
         const lots = await importLots(run, files.lots, accounts);
         if (run.faultCount > 0) refuseFile(run.firstFaults, { faultCount: run.faultCount });
         for (const choices of chunksOf(accounts.choices)) await carryOverElections(tx, choices);

@@ -1,13 +1,14 @@
 import Big from "big.js";
 import { sql } from "kysely";
-import { keyBy } from "../../rules/collections";
+import { keyBy, mustGet, unique } from "../../rules/collections";
 import { type Dollars, type Shares, toDollars, toShares } from "../../rules/money";
 import { chunksOf } from "../db/batches";
 import { type SourceFile } from "../files/sourceFile";
 import { listFunds } from "../funds/funds";
-import { type OpeningLot, postOpeningLots } from "../ledger/openingLots";
-import { type ImportedAccounts } from "./accounts";
-import { checkReference, LOT_COLUMNS, lotIn } from "./formats";
+import { postOpeningLots } from "../ledger/openingLots";
+import { type Services } from "../services";
+import { findImportedAccounts, type ImportedAccounts } from "./accounts";
+import { checkReference, LOT_COLUMNS, type LotDetails, lotIn } from "./formats";
 import { type ImportRun, type Tally } from "./importRun";
 
 export interface LotTotal {
@@ -18,6 +19,12 @@ export interface LotTotal {
 export interface ImportedLots extends Tally {
     /** Of the whole file, by ticker, to hold against the previous system's. */
     fundTotals: Map<string, LotTotal>;
+}
+
+interface LotLine {
+    reference: string;
+    fund: { id: string; ticker: string };
+    lot: LotDetails;
 }
 
 function addToTotal(totals: Map<string, LotTotal>, key: string, lot: LotTotal): void {
@@ -36,7 +43,7 @@ async function checkRepeated(
     inFile: Map<string, LotTotal>,
 ): Promise<void> {
     const repeated = [...accounts.byReference]
-        .filter(([, account]) => account?.isNew === false)
+        .filter(([, state]) => state === "repeated")
         .map(([reference]) => reference);
     for (const references of chunksOf(repeated)) {
         const { rows } = await sql<Partial<LotTotal> & { importRef: string }>`
@@ -53,6 +60,15 @@ async function checkRepeated(
             }
         }
     }
+}
+
+async function postLines(tx: Services, lines: readonly LotLine[]): Promise<void> {
+    const stored = await findImportedAccounts(tx, unique(lines.map((line) => line.reference)));
+    const lots = lines.map(({ reference, fund, lot }) => {
+        const { id, userId } = mustGet(stored, reference);
+        return { userId, accountId: id, fundId: fund.id, ...lot };
+    });
+    await postOpeningLots(tx, lots);
 }
 
 export async function importLots(
@@ -78,20 +94,13 @@ export async function importLots(
     const lots: ImportedLots = { added: 0, alreadyImported: 0, fundTotals: new Map() };
     const repeatedTotals = new Map<string, LotTotal>();
     for await (const chunk of chunks) {
-        const opening: OpeningLot[] = [];
-        for (const { reference, fund, lot } of chunk) {
-            const account = accounts.byReference.get(reference);
-            addToTotal(lots.fundTotals, fund.ticker, lot);
-            if (account?.isNew)
-                opening.push({
-                    userId: account.userId,
-                    accountId: account.id,
-                    fundId: fund.id,
-                    ...lot,
-                });
-            else addToTotal(repeatedTotals, reference, lot);
+        const opening: LotLine[] = [];
+        for (const line of chunk) {
+            addToTotal(lots.fundTotals, line.fund.ticker, line.lot);
+            if (accounts.byReference.get(line.reference) === "new") opening.push(line);
+            else addToTotal(repeatedTotals, line.reference, line.lot);
         }
-        if (run.faultCount === 0) await postOpeningLots(run.tx, opening);
+        if (run.faultCount === 0) await postLines(run.tx, opening);
         lots.added += opening.length;
         lots.alreadyImported += chunk.length - opening.length;
     }

@@ -7,7 +7,7 @@ import { lockOwners } from "./locks";
 
 // Memory follows the product of these two.
 export const CHUNKS_IN_FLIGHT = 4;
-const ITEMS_PER_CHUNK = 500;
+const ITEMS_PER_CHUNK = 250;
 
 export interface OwnerWork {
     userId: string;

@@ -12,9 +12,6 @@ import { fundsOnOrder } from "../orders/openOrders";
 import { type Services } from "../services";
 import { type DuePlan, makeRuns, morningOf } from "./makeRuns";
 
-// Half the usual chunk, since each run carries all its facts in memory.
-const RUNS_PER_COMMIT = 500;
-
 // A withdrawal plan on a fund whose first shares are still on order would be paused for having none.
 const AWAITS_FIRST_SHARES = sql`(
     kind = 'swp'
@@ -59,7 +56,7 @@ async function runAllOwners(
     services: Services,
     due: DueRuns,
     onProgress?: Progress,
-    chunkSize: number = RUNS_PER_COMMIT,
+    chunkSize?: number,
 ): Promise<number> {
     const { rows: owners } = await sql<OwnerWork>`
         select user_id, count(*)::integer as items from plans where ${isDue(due)}
