@@ -1,7 +1,7 @@
 // The auditor's cost basis for one holding: lots, average cost or FIFO, and wash sales.
 
 import { daysAfter, daysFrom, monthsAfter } from "./calendar";
-import { least, portion, total } from "./numbers";
+import { portion, total } from "./numbers";
 
 const WASH_DAYS = 30;
 
