@@ -10,8 +10,9 @@ const MAY_IMPORT = {
     server: ["rules", "contract"],
     backoffice: ["rules", "contract", "server"],
     production: ["rules", "contract", "server", "backoffice"],
+    scripts: [],
     dev: ["rules", "contract", "server", "backoffice"],
-    bench: ["rules", "contract", "server", "backoffice", "dev"],
+    bench: ["rules", "contract", "server", "backoffice", "dev", "production", "scripts"],
 };
 const FOLDERS = [...Object.keys(MAY_IMPORT), "test"];
 

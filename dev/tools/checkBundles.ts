@@ -2,8 +2,8 @@
 
 import { readdir, readFile } from "node:fs/promises";
 import { join } from "node:path";
-import { SAMPLE_FUNDS } from "../dev/sample/funds";
-import { SAMPLE_SHAREHOLDERS, SAMPLE_STAFF, TEST_PASSWORD } from "../dev/sample/logins";
+import { SAMPLE_FUNDS } from "../sample/funds";
+import { SAMPLE_SHAREHOLDERS, SAMPLE_STAFF, TEST_PASSWORD } from "../sample/logins";
 
 const TRACES = [
     TEST_PASSWORD,

@@ -1,9 +1,9 @@
 // Writes server/db/tables.ts from the migrations, by way of a scratch database.
 
 import { execSync } from "node:child_process";
-import { migrate } from "../server/db/migrate";
-import { createDatabase, dropDatabase, siblingUrl } from "./databases";
-import { devSettings } from "./settings";
+import { migrate } from "../../server/db/migrate";
+import { createDatabase, dropDatabase, siblingUrl } from "../databases";
+import { devSettings } from "../settings";
 
 const OUT_FILE = "server/db/tables.ts";
 const url = siblingUrl(devSettings().DATABASE_URL, `fourbell_types_${process.pid}`);

@@ -1,12 +1,12 @@
 import swagger from "@fastify/swagger";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
-import { apiError } from "../contract/common";
-import { devSettings } from "../dev/settings";
-import { fakeSender } from "../dev/standIns/inbox";
-import { version } from "../package.json";
-import { systemClock } from "../server/clock";
-import { buildApi } from "../server/http/buildApi";
-import { openServices } from "../server/openServices";
+import { apiError } from "../../contract/common";
+import { devSettings } from "../settings";
+import { fakeSender } from "../standIns/inbox";
+import { version } from "../../package.json";
+import { systemClock } from "../../server/clock";
+import { buildApi } from "../../server/http/buildApi";
+import { openServices } from "../../server/openServices";
 
 export const OPENAPI_FILE = "docs/openapi.json";
 
