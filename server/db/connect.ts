@@ -40,7 +40,12 @@ class PreparingClient extends pg.Client {
     override query(text: unknown, values?: unknown): never {
         const statement = { text: text as string, values: values as unknown[] };
         const name = statement.values.length > 0 ? statementName(statement.text) : undefined;
-        return super.query({ name, ...statement }) as never;
+        // The promise that pg would make keeps every result in memory until a full collection.
+        return new Promise((resolve, reject) => {
+            super.query({ name, ...statement }, (error, result) =>
+                error ? reject(error) : resolve(result),
+            );
+        }) as never;
     }
 }
 

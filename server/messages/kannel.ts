@@ -35,8 +35,9 @@ export function kannelSender(settings: SmsSettings): SmsSender {
                 charset: "UTF-8",
                 ...(GSM_ALPHABET.test(body) ? {} : { coding: UCS2_CODING }),
             };
-            for (const [name, value] of Object.entries(parameters))
-                url.searchParams.set(name, value);
+            const query = new URLSearchParams(url.search);
+            for (const [name, value] of Object.entries(parameters)) query.set(name, value);
+            url.search = query.toString();
 
             const status = await statusOf(url);
             if (status !== ACCEPTED) throw new Error(`The SMS gateway answered ${status}`);
