@@ -2,7 +2,7 @@ import expo from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import typescript from "typescript-eslint";
 
-/** Which of our folders each one may import, besides itself. */
+/** Which of our folders each may import. Cycles are left to oxlint, which finds them far faster. */
 const MAY_IMPORT = {
     rules: [],
     contract: ["rules"],
@@ -33,7 +33,6 @@ export default defineConfig([
     expo,
     {
         files: ["**/*.{ts,tsx}"],
-        settings: { "import/ignore": ["node_modules"], "import/cache": { lifetime: "Infinity" } },
         rules: {
             ...Object.assign({}, ...typescript.configs.recommended.map((config) => config.rules)),
             "@typescript-eslint/explicit-function-return-type": [
@@ -42,7 +41,6 @@ export default defineConfig([
             ],
             "@typescript-eslint/no-non-null-assertion": "error",
             "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true }],
-            "import/no-cycle": ["error", { ignoreExternal: true, disableScc: true }],
             "import/no-restricted-paths": ["error", { zones }],
             "no-restricted-syntax": [
                 "error",
