@@ -48,11 +48,12 @@ function accountRow(
 export async function findImportedAccounts(
     tx: Services,
     references: readonly string[],
-): Promise<Map<string | null, { id: string; userId: string; registration: Registration }>> {
+): Promise<Map<string, { id: string; userId: string; registration: Registration }>> {
     const stored = await tx.db
         .selectFrom("accounts")
         .select(["id", "userId", "importRef", "registration"])
         .where("importRef", "=", anyOf(references))
+        .$narrowType<{ importRef: string }>()
         .execute();
     return keyBy(stored, (account) => account.importRef);
 }
