@@ -1,6 +1,6 @@
 import expo from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
-import typescript from "typescript-eslint";
+import { configs as typescriptConfigs } from "typescript-eslint";
 
 /** Which of our folders each may import. Cycles are left to oxlint, which finds them far faster. */
 const MAY_IMPORT = {
@@ -34,7 +34,7 @@ export default defineConfig([
     {
         files: ["**/*.{ts,tsx}"],
         rules: {
-            ...Object.assign({}, ...typescript.configs.recommended.map((config) => config.rules)),
+            ...Object.assign({}, ...typescriptConfigs.recommended.map((config) => config.rules)),
             "@typescript-eslint/explicit-function-return-type": [
                 "error",
                 { allowExpressions: true },
@@ -74,6 +74,11 @@ export default defineConfig([
     },
     {
         files: ["test/**"],
-        rules: { "@typescript-eslint/explicit-function-return-type": "off" },
+        rules: {
+            "@typescript-eslint/explicit-function-return-type": "off",
+            "expo/no-env-var-destructuring": "off",
+            // Playwright reads what a fixture needs from this pattern.
+            "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
+        },
     },
 ]);
