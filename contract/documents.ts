@@ -4,7 +4,7 @@ import { id, instant, listOf, pageQuery, year } from "./common";
 const kind = z.enum(["statement", "tax_form", "confirm"]);
 
 /** Its PDF is at GET /documents/:id/file. */
-export const accountDocument = z.object({
+const accountDocument = z.object({
     id,
     accountId: id,
     kind,

@@ -22,7 +22,7 @@ export const transaction = z.object({
 });
 export type Transaction = z.infer<typeof transaction>;
 
-export const historyFilter = z.object({
+const historyFilter = z.object({
     from: typedDay.optional(),
     to: typedDay.optional(),
     type: z.enum([...TRANSACTION_KINDS, "exchange"]).optional(),

@@ -59,7 +59,7 @@ export function monthName(day: Day): string {
     return MONTHS[monthOf(day) - 1] ?? "";
 }
 
-export function weekdayName(day: Day): string {
+function weekdayName(day: Day): string {
     return WEEKDAYS[weekdayOf(day)] ?? "";
 }
 

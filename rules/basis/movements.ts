@@ -16,7 +16,7 @@ function changeMethod(book: BasisBook, method: BasisMethod): void {
     book.method = method;
 }
 
-export function lotOf(purchase: Movement): Lot {
+function lotOf(purchase: Movement): Lot {
     return {
         purchaseId: purchase.id,
         acquired: purchase.date,

@@ -36,7 +36,7 @@ describe("the daily close", () => {
             "nav:GROW": "$26",
             choice: "preview",
         });
-        expect(preview.text).toMatch(/Orders settled 1 .* Sold on Jan 5 \$260.00/);
+        expect(preview.text).toMatch(/Orders settled 1 .* Sell orders for Jan 5 \$260.00/);
         expect(await shares()).toBe("40.0000");
 
         expect((await clerk.submit(preview.url, { action: "close" })).text).toContain(
