@@ -1,12 +1,13 @@
 // A shareholder's audit events, and the alerts that report them.
 
-import { sql } from "kysely";
+import { type RawBuilder, sql } from "kysely";
+import { keyBy, mustGet } from "../../rules/collections";
 import { type AuditCategory } from "../../rules/terms";
 import { bulkInsert } from "../db/batches";
 import { orderedId } from "../db/ids";
 import { type Services } from "../services";
 import { type CompanySettings } from "../settings";
-import { type Message, sendMessages } from "./outbox";
+import { type Message, outboxRows, sendMessages } from "./outbox";
 import { alertMailBody, textBody } from "./wording";
 
 export interface AuditEntry {
@@ -23,36 +24,45 @@ export interface AuditEntry {
 }
 
 /** Where a shareholder is reached, and which categories they want texted. */
-type Contact = { id: string; email: string; mobile: string | null } & Record<
-    AuditCategory,
-    boolean
->;
+export interface Contact extends Record<AuditCategory, boolean> {
+    email: string;
+    mobile: string | null;
+}
+
+/** The `Contact` of a row of `users`. Security events have no toggle and no text. */
+export const CONTACT = sql<Contact>`(
+    select json_build_object(
+        'email', email, 'mobile', verified_mobile_e164, 'transaction', sms_transactions,
+        'maintenance', sms_maintenance, 'profile', sms_profile, 'security', false)
+    from preferences where user_id = users.id
+)`;
+
+interface AuditEvent {
+    id: string;
+    entry: AuditEntry;
+}
 
 function alertsFor(
-    auditEventId: string,
-    event: AuditEntry,
+    { id, entry }: AuditEvent,
     contact: Contact,
     company: CompanySettings,
 ): Message[] {
     const alerts: Message[] = [];
-    if (contact.mobile && (event.text ?? contact[event.category])) {
-        const body = textBody(event.detail);
-        alerts.push({ channel: "sms", to: contact.mobile, body, auditEventId });
+    if (contact.mobile && (entry.text ?? contact[entry.category])) {
+        const body = textBody(entry.detail);
+        alerts.push({ channel: "sms", to: contact.mobile, body, auditEventId: id });
     }
-    if (event.mailSubject) {
-        const body = alertMailBody(company, event.detail);
-        for (const to of new Set([contact.email, event.replacedEmail ?? contact.email])) {
-            alerts.push({ channel: "email", to, subject: event.mailSubject, body });
+    if (entry.mailSubject) {
+        const body = alertMailBody(company, entry.detail);
+        for (const to of new Set([contact.email, entry.replacedEmail ?? contact.email])) {
+            alerts.push({ channel: "email", to, subject: entry.mailSubject, body });
         }
     }
     return alerts;
 }
 
-/** Call it in the transaction of the change itself. Security events have no toggle and no text. */
-export async function recordEvents(tx: Services, entries: readonly AuditEntry[]): Promise<void> {
-    if (entries.length === 0) return;
+function eventInsert(tx: Services, events: readonly AuditEvent[]): RawBuilder<unknown> {
     const createdAt = tx.clock.now().toISOString();
-    const events = entries.map((entry) => ({ id: orderedId(), entry }));
     const rows = events.map(({ id, entry: { userId, category, detail } }) => ({
         id,
         userId,
@@ -60,20 +70,34 @@ export async function recordEvents(tx: Services, entries: readonly AuditEntry[])
         detail,
         createdAt,
     }));
+    return bulkInsert("auditEvents", rows);
+}
 
-    const contacts = await sql<Contact>`
-        with recorded as (${bulkInsert("auditEvents", rows)} returning user_id)
-        select users.id, email, verified_mobile_e164 as mobile, sms_transactions as transaction,
-            sms_maintenance as maintenance, sms_profile as profile, false as security
-        from users join preferences on preferences.user_id = users.id
-        where users.id = any(array(select user_id from recorded))
+/** Call it in the transaction of the change itself. */
+export async function recordEvents(tx: Services, entries: readonly AuditEntry[]): Promise<void> {
+    if (entries.length === 0) return;
+    const events = entries.map((entry) => ({ id: orderedId(), entry }));
+    const { rows } = await sql<{ id: string; contact: Contact }>`
+        with recorded as (${eventInsert(tx, events)} returning user_id)
+        select id, ${CONTACT} as contact from users where id = any(array(select user_id from recorded))
     `.execute(tx.db);
 
-    const contactOf = new Map(contacts.rows.map((contact) => [contact.id, contact]));
-    const alerts = events.flatMap(({ id, entry }) => {
-        const contact = contactOf.get(entry.userId);
-        if (!contact) throw new Error(`User ${entry.userId} has no preferences`);
-        return alertsFor(id, entry, contact, tx.company);
-    });
+    const users = keyBy(rows, (user) => user.id);
+    const alerts = events.flatMap((event) =>
+        alertsFor(event, mustGet(users, event.entry.userId).contact, tx.company),
+    );
     await sendMessages(tx, alerts);
+}
+
+/** For a caller that has the contact in hand: `with` clauses that record an event in its statement. */
+export function eventClauses(
+    tx: Services,
+    entry: AuditEntry,
+    contact: Contact,
+): RawBuilder<unknown> {
+    const event = { id: orderedId(), entry };
+    const recorded = sql`recorded as (${eventInsert(tx, [event])})`;
+    const alerts = outboxRows(tx, alertsFor(event, contact, tx.company));
+    if (alerts.length === 0) return recorded;
+    return sql`${recorded}, queued as (${bulkInsert("outbox", alerts)})`;
 }

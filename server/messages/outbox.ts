@@ -1,9 +1,10 @@
 // Messages are queued in the commit of the change they report, and sent later by the worker. So a
 // gateway that is down fails no order, and a crash loses no alert.
 
-import { sql } from "kysely";
+import { type Insertable, sql } from "kysely";
 import { CHUNK_SIZE, chunksOf, insertMany } from "../db/batches";
 import { orderedId } from "../db/ids";
+import { type Outbox } from "../db/tables";
 import { inChunkTransaction } from "../db/transaction";
 import { type Services } from "../services";
 
@@ -25,7 +26,7 @@ const ALERT_PRIORITY = 10;
 
 async function addDeliveryJobs(
     tx: Services,
-    rows: readonly { id: string; expiresAt?: Date | null }[],
+    rows: readonly Pick<Insertable<Outbox>, "id" | "expiresAt">[],
 ): Promise<void> {
     const jobs = chunksOf(rows, MESSAGES_PER_JOB).map((chunk) => ({
         identifier: "deliver",
@@ -39,24 +40,32 @@ async function addDeliveryJobs(
     `.execute(tx.db);
 }
 
-/**
- * Commits that add a job take turns at the disk, because the queue notifies its workers. So alerts
- * too few to fill a job wait for `gatherMessages`. A code does not wait.
- */
-export async function sendMessages(tx: Services, messages: readonly Message[]): Promise<void> {
-    const createdAt = tx.clock.now().toISOString();
-    const hasJob = messages.length >= MESSAGES_PER_JOB || messages.some((each) => each.expiresAt);
-    const rows = messages.map((message) => ({
+export function outboxRows(
+    { clock, keys }: Services,
+    messages: readonly Message[],
+    hasJob: boolean = false,
+): Insertable<Outbox>[] {
+    const createdAt = clock.now().toISOString();
+    return messages.map((message) => ({
         id: orderedId(),
         channel: message.channel,
         recipient: message.to,
         subject: message.subject ?? null,
-        bodySealed: tx.keys.seal(message.body),
+        bodySealed: keys.seal(message.body),
         auditEventId: message.auditEventId ?? null,
         expiresAt: message.expiresAt ?? null,
         hasJob,
         createdAt,
     }));
+}
+
+/**
+ * Commits that add a job take turns at the disk, because the queue notifies its workers. So alerts
+ * too few to fill a job wait for `gatherMessages`. A code does not wait.
+ */
+export async function sendMessages(tx: Services, messages: readonly Message[]): Promise<void> {
+    const hasJob = messages.length >= MESSAGES_PER_JOB || messages.some((each) => each.expiresAt);
+    const rows = outboxRows(tx, messages, hasJob);
     await insertMany(tx.db, "outbox", rows);
     if (hasJob) await addDeliveryJobs(tx, rows);
 }

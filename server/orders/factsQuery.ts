@@ -6,6 +6,7 @@ import { type Day } from "../../rules/days";
 import { type Dollars, type Shares } from "../../rules/money";
 import { type AccountFacts, type FundFacts, type OrderFacts } from "../../rules/orders/facts";
 import { contributionFacts } from "../ira/contributions";
+import { CONTACT, type Contact } from "../messages/events";
 import { type Services } from "../services";
 import { fundsOnOrder, IS_OPEN, ORDER_VALUE, RESERVED_SHARES } from "./openOrders";
 
@@ -42,6 +43,8 @@ export interface StoredFacts extends Pick<OrderFacts, "bank" | "contributions" |
     closures: Day[];
     /** The order that already has this client id. */
     earlier: { id: string; requestHash: string } | null;
+    /** With a new client id: what lets one statement save the order, its event and its alerts. */
+    forSaving: { orderNo: string; contact: Contact } | null;
 }
 
 function accountFacts(id: RawBuilder<unknown>): RawBuilder<StoredAccount | null> {
@@ -95,6 +98,10 @@ const EARLIER = sql`(
     from orders where user_id = users.id and client_id = asked."clientId"
 )`;
 
+const FOR_SAVING = sql`case when asked."clientId" is not null and ${EARLIER} is null then json_build_object(
+    'orderNo', nextval('orders_order_no_seq')::text, 'contact', ${CONTACT}
+) end`;
+
 const FACTS = sql`
     birth_date, address_changed_at, bank_changed_at, disputed_at is not null as is_disputed,
     ${accountFacts(sql`asked."accountId"`)} as account,
@@ -108,7 +115,8 @@ const FACTS = sql`
     ${IS_ON_ORDER} as is_on_order,
     ${contributionFacts(sql`extract(year from asked."placedOn")::integer`)} as contributions,
     array(select date from closures where date >= asked."placedOn") as closures,
-    ${EARLIER} as earlier`;
+    ${EARLIER} as earlier,
+    ${FOR_SAVING} as for_saving`;
 
 /** A row for each of `keys`, in the same order. */
 export async function queryFacts(

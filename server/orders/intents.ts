@@ -35,10 +35,9 @@ export interface OrderIntent extends OrderTerms {
     bankLinkId?: string;
 }
 
-export interface OrderCase {
+export interface OrderCase extends Pick<StoredFacts, "earlier" | "forSaving"> {
     intent: OrderIntent;
     facts: OrderFacts;
-    earlier: StoredFacts["earlier"];
 }
 
 export interface AcceptedOrder extends OrderCase {
@@ -129,7 +128,8 @@ export async function gatherCases(
     return intents.map((intent, index) => {
         const stored = rows[index];
         if (!stored) throw new Error("An order was intended by a user who does not exist");
-        return { intent, facts: factsOf(services, intent, stored), earlier: stored.earlier };
+        const { earlier, forSaving } = stored;
+        return { intent, facts: factsOf(services, intent, stored), earlier, forSaving };
     });
 }
 

@@ -7,7 +7,7 @@ import { formatShortDay, masked } from "../../rules/format";
 import { describeOrder } from "../../rules/orders/describe";
 import { bulkInsert } from "../db/batches";
 import { type Orders } from "../db/tables";
-import { type AuditEntry, recordEvents } from "../messages/events";
+import { type AuditEntry, eventClauses, recordEvents } from "../messages/events";
 import { type Services } from "../services";
 import { type AcceptedOrder } from "./intents";
 import { ORDER_COLUMNS, type OrderRow, viewOrder } from "./orderView";
@@ -67,14 +67,16 @@ export async function saveOrder(
     order: AcceptedOrder,
     requestHash: string,
 ): Promise<Order> {
-    const row = { requestHash, ...rowOf(order) };
+    if (!order.forSaving) throw new Error("An order was placed without a client id");
+    const { orderNo, contact } = order.forSaving;
+    const row = { orderNo, requestHash, ...rowOf(order) };
     const { rows } = await sql<OrderRow>`
-        with placed as (${bulkInsert("orders", [row])} returning *)
+        with placed as (${bulkInsert("orders", [row])} returning *),
+            ${eventClauses(tx, placementEvent(order, orderNo), contact)}
         select ${ORDER_COLUMNS} from placed orders
     `.execute(tx.db);
     const [saved] = rows;
     if (!saved) throw new Error("An order was not written");
-    await recordEvents(tx, [placementEvent(order, saved.orderNo)]);
     return viewOrder(saved, tx.clock.now());
 }
 
