@@ -4,7 +4,6 @@ import { dirname } from "node:path";
 import { text } from "node:stream/consumers";
 import { type Command, InvalidArgumentError } from "commander";
 import { formatDollars } from "../../rules/format";
-import { type SourceFile } from "../../server/files/sourceFile";
 import {
     type BankFile,
     bankFileText,
@@ -13,13 +12,12 @@ import {
     listBankFiles,
     markCollected,
 } from "../../server/payments/bankFiles";
-import { readReturns } from "../../server/payments/returns";
 import { writeBankFile } from "../../server/payments/writeBankFile";
 import { refuse } from "../../server/refusals";
 import { countPaymentsToSend } from "../../server/staff/paymentQueue";
-import { NOTICE_OUTCOMES } from "../wording";
 import { type Ops } from "./ops";
-import { asFile, by, type Reasoned, reasonOption } from "./options";
+import { by, type Reasoned, reasonOption } from "./options";
+import { addReturnsCommand } from "./returnsCommand";
 import { type TableRow } from "./terminal";
 
 interface SaveOptions extends Reasoned {
@@ -132,17 +130,5 @@ export function addBankCommands(program: Command, ops: Ops): void {
             await saveBankFile(ops, await findBankFile(await ops.open(), fileNo), options);
         });
 
-    bankFile
-        .command("returns")
-        .description("read returns and notices of change; a second reading changes nothing")
-        .argument("<file>", "a NACHA file from the bank", asFile)
-        .addOption(reasonOption("Returns from the bank"))
-        .action(async (file: SourceFile, options: Reasoned) => {
-            const notices = await readReturns(await ops.open(), file, by(options));
-            const rows = notices.map(({ outcome, detail }) => ({
-                Outcome: NOTICE_OUTCOMES[outcome],
-                Notice: detail,
-            }));
-            ops.table(rows, "The file holds no returns or notices of change.");
-        });
+    addReturnsCommand(bankFile, ops);
 }

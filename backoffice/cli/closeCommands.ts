@@ -6,7 +6,7 @@ import { refuse } from "../../server/refusals";
 import { describeMissingNav, describeProof } from "../wording";
 import { doOrPreview } from "./doOrPreview";
 import { type Ops } from "./ops";
-import { asDay, by, type Reasoned, reasonOption } from "./options";
+import { asDay, by, previewOption, type Reasoned, reasonOption } from "./options";
 
 function printClose(ops: Ops, { days, waiting, lastClosed }: CloseSummary): void {
     const rows = days.map(({ day, ordersSettled, dividendsPaid }) => ({
@@ -24,7 +24,7 @@ export function addCloseCommands(program: Command, ops: Ops): void {
         .command("close")
         .description("close every business day not yet closed, in order")
         .requiredOption("--through <date>", "the last day to close", asDay)
-        .option("--preview", "show what it would do and change nothing")
+        .addOption(previewOption())
         .addOption(reasonOption("Daily close"))
         .action((options: { through: Day; preview?: boolean } & Reasoned) =>
             doOrPreview(ops, options.preview, async (services) => {

@@ -5,7 +5,7 @@ import { rejectHold, releaseHold } from "../../server/holds/holds";
 import { describeHoldReason } from "../wording";
 import { doOrPreview } from "./doOrPreview";
 import { type Ops } from "./ops";
-import { by, type Reasoned, reasonOption } from "./options";
+import { by, previewOption, type Reasoned, reasonOption } from "./options";
 import { printCorrection } from "./printCorrection";
 
 export function addHoldCommands(program: Command, ops: Ops): void {
@@ -32,7 +32,7 @@ export function addHoldCommands(program: Command, ops: Ops): void {
     holds
         .command("release <order-no>")
         .description("let an order go ahead at its own trade date’s NAV")
-        .option("--preview", "show the effects and change nothing")
+        .addOption(previewOption())
         .addOption(reasonOption())
         .action((orderNo: string, options: { preview?: boolean } & Reasoned) =>
             doOrPreview(ops, options.preview, async (services) => {

@@ -35,6 +35,10 @@ export function reasonOption(usual?: string): Option {
     return usual ? option.default(usual) : option.makeOptionMandatory();
 }
 
+export function previewOption(): Option {
+    return new Option("--preview", "show the effects and change nothing");
+}
+
 /** The command line has no logins, so the audit trail names the system's user. */
 export function by({ reason }: Reasoned): StaffAction {
     const user = process.env.SUDO_USER ?? process.env.USER ?? process.env.USERNAME;

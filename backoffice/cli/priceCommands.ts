@@ -13,7 +13,7 @@ import { loadNavs } from "../../server/funds/navs";
 import { describeLoad, formatPerShare } from "../wording";
 import { doOrPreview } from "./doOrPreview";
 import { type Ops } from "./ops";
-import { asDay, asFile, by, type Reasoned, reasonOption } from "./options";
+import { asDay, asFile, by, previewOption, type Reasoned, reasonOption } from "./options";
 import { printCorrection } from "./printCorrection";
 
 interface LoadOptions extends Reasoned {
@@ -47,7 +47,7 @@ function addNavCommands(navs: Command, ops: Ops): void {
         .requiredOption("--fund <ticker>", "the fund")
         .requiredOption("--date <date>", "the day of the wrong NAV", asDay)
         .requiredOption("--nav <nav>", "the right NAV")
-        .option("--preview", "show the effects and change nothing")
+        .addOption(previewOption())
         .addOption(reasonOption())
         .action((options: CorrectOptions) =>
             doOrPreview(ops, options.preview, async (services) => {

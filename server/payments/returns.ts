@@ -3,6 +3,7 @@
 import { sql } from "kysely";
 import { formatCount, formatDollars, masked } from "../../rules/format";
 import { reversePurchase } from "../corrections/reversePurchase";
+import { addSummaries, type CorrectionSummary } from "../corrections/summary";
 import { type PaymentPurpose } from "../db/tables";
 import { inTransaction } from "../db/transaction";
 import { type SourceFile } from "../files/sourceFile";
@@ -25,8 +26,13 @@ interface SentPayment {
     last4: string;
 }
 
-export interface ReadNotice {
+interface Handling {
     outcome: "reversed" | "returned_payment" | "bank_change" | "unmatched" | "already_read";
+    /** What reversing a purchase changed. */
+    correction?: CorrectionSummary;
+}
+
+export interface ReadNotice extends Handling {
     detail: string;
 }
 
@@ -72,11 +78,7 @@ async function isFirstReading(
     return numInsertedOrUpdatedRows === 1n;
 }
 
-async function takeBack(
-    tx: Services,
-    notice: BankNotice,
-    payment: SentPayment,
-): Promise<ReadNotice["outcome"]> {
+async function takeBack(tx: Services, notice: BankNotice, payment: SentPayment): Promise<Handling> {
     await tx.db
         .updateTable("payments")
         .set({ status: "returned", returnCode: notice.code })
@@ -84,12 +86,12 @@ async function takeBack(
         .execute();
     const returned = `Your bank (${masked(payment.last4)}) returned`;
     if (payment.direction === "debit" && payment.purpose === "purchase" && payment.orderId) {
-        await reversePurchase(
+        const correction = await reversePurchase(
             tx,
             payment.orderId,
             `${returned} the payment: ${describeCode(notice.code)}.`,
         );
-        return "reversed";
+        return { outcome: "reversed", correction };
     }
     // The amounts of the deposits are the secret that verifies a bank.
     const what =
@@ -104,17 +106,19 @@ async function takeBack(
             mailSubject: "Your bank returned a payment",
         },
     ]);
-    return "returned_payment";
+    return { outcome: "returned_payment" };
 }
 
-async function actOn(
-    tx: Services,
-    notice: BankNotice,
-    payment?: SentPayment,
-): Promise<ReadNotice["outcome"]> {
-    if (!(await isFirstReading(tx, notice, payment))) return "already_read";
-    if (!payment) return "unmatched";
-    return notice.kind === "change" ? "bank_change" : takeBack(tx, notice, payment);
+async function actOn(tx: Services, notice: BankNotice, payment?: SentPayment): Promise<Handling> {
+    if (!(await isFirstReading(tx, notice, payment))) return { outcome: "already_read" };
+    if (!payment) return { outcome: "unmatched" };
+    return notice.kind === "change" ? { outcome: "bank_change" } : takeBack(tx, notice, payment);
+}
+
+/** Undefined when no purchase was reversed. */
+export function totalCorrection(notices: readonly ReadNotice[]): CorrectionSummary | undefined {
+    const corrections = notices.flatMap(({ correction }) => correction ?? []);
+    return corrections.length > 0 ? corrections.reduce(addSummaries) : undefined;
 }
 
 /** All of the file or none of it. Entries that are neither returns nor notices are passed over. */
@@ -135,9 +139,9 @@ export async function readReturns(
         const results: ReadNotice[] = [];
         for (const [index, notice] of notices.entries()) {
             const payment = payments[index];
-            const outcome = await actOn(tx, notice, payment);
+            const { outcome, correction } = await actOn(tx, notice, payment);
             const detail = describe(notice);
-            results.push({ outcome, detail });
+            results.push({ outcome, correction, detail });
             if (outcome === "reversed" || outcome === "already_read") continue;
             const amount = notice.kind === "return" ? notice.amount : null;
             await addStaffItem(tx, {

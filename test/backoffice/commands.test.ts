@@ -175,6 +175,8 @@ describe("the staff commands", () => {
             "returns.ach",
             returnsFile([[entriesIn(content)[0], "R01"]]).open(),
         );
+        expect(await ops("bank-file returns --preview", returns)).toMatchObject(says("40.0000"));
+        expect(await shares()).toBe("40.0000");
         expect(await ops("bank-file returns", returns)).toMatchObject(says("Purchase reversed"));
         expect(await shares()).toBeUndefined();
     });

@@ -97,6 +97,12 @@ it("writes a bank file, gives it again, and pays a returned credit once more", a
         [await text(returnsFile([[entriesIn(content)[0], "R02"]]).open())],
         "returns.ach",
     );
+    const previewed = await clerk.post("/bank-files", {
+        action: "upload",
+        choice: "preview",
+        file,
+    });
+    expect(previewed.text).toMatch(/Nothing has been changed yet.*Returned payment/);
     expect((await clerk.post("/bank-files", { action: "upload", file })).text).toContain(
         "Returned payment",
     );

@@ -54,6 +54,7 @@ export default function BankPage({
                         label="File from the bank"
                         hint="Reading a file twice changes nothing."
                         button="Read returns"
+                        offersPreview
                     />
                 </Card>
             )}

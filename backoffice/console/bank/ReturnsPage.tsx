@@ -1,7 +1,7 @@
 import { Landmark } from "lucide-react";
 import { type ReactElement } from "react";
 import { formatCount } from "../../../rules/format";
-import { type ReadNotice } from "../../../server/payments/returns";
+import { type ReadNotice, totalCorrection } from "../../../server/payments/returns";
 import { NOTICE_OUTCOMES } from "../../wording";
 import Button from "../components/Button";
 import Card from "../components/Card";
@@ -10,6 +10,7 @@ import Page from "../components/Page";
 import Pill from "../components/Pill";
 import Table from "../components/Table";
 import { type Tone } from "../components/tones";
+import CorrectionEffects from "../funds/CorrectionEffects";
 
 const TONES: Partial<Record<ReadNotice["outcome"], Tone>> = {
     reversed: "indigo",
@@ -19,12 +20,30 @@ const TONES: Partial<Record<ReadNotice["outcome"], Tone>> = {
 interface ReturnsPageProps {
     fileName: string;
     notices: ReadNotice[];
+    isPreview: boolean;
 }
 
-export default function ReturnsPage({ fileName, notices }: ReturnsPageProps): ReactElement {
+export default function ReturnsPage({
+    fileName,
+    notices,
+    isPreview,
+}: ReturnsPageProps): ReactElement {
+    const correction = totalCorrection(notices);
+
     return (
-        <Page section="Bank files" backTo="/bank-files" title="Returns read">
-            <Card title={formatCount(notices.length, "notice")} note={fileName}>
+        <Page
+            section="Bank files"
+            backTo="/bank-files"
+            title={isPreview ? "Returns preview" : "Returns read"}
+        >
+            <Card
+                title={formatCount(notices.length, "notice")}
+                note={
+                    isPreview
+                        ? `Nothing has been changed yet. Read ${fileName} to go ahead.`
+                        : fileName
+                }
+            >
                 <Table
                     items={notices}
                     whenEmpty={
@@ -51,8 +70,9 @@ export default function ReturnsPage({ fileName, notices }: ReturnsPageProps): Re
                         },
                     ]}
                 />
+                {correction && <CorrectionEffects effects={correction} />}
                 <div className="buttons">
-                    <Button href="/bank-files">Done</Button>
+                    <Button href="/bank-files">{isPreview ? "Back to bank files" : "Done"}</Button>
                 </div>
             </Card>
         </Page>

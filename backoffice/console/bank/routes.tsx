@@ -1,6 +1,7 @@
 import { Readable } from "node:stream";
 import { z } from "zod";
 import { DISPUTE_ITEM } from "../../../server/alerts/dispute";
+import { inTransaction, preview } from "../../../server/db/transaction";
 import {
     type BankFile,
     bankFileText,
@@ -79,9 +80,12 @@ const filesRoute: ConsoleRoute = {
                 content: Readable.from(handOver(call, file)),
             };
         },
-        async upload({ services, upload, by }) {
-            const notices = await readReturns(services, upload(), by("Returns from the bank"));
-            return <ReturnsPage fileName={upload().name} notices={notices} />;
+        async upload({ services, input, upload, by }) {
+            const isPreview = input.choice === "preview";
+            const notices = await (isPreview ? preview : inTransaction)(services, (tx) =>
+                readReturns(tx, upload(), by("Returns from the bank")),
+            );
+            return <ReturnsPage fileName={upload().name} notices={notices} isPreview={isPreview} />;
         },
     },
 };
