@@ -1,6 +1,6 @@
 // A whole server on a database of its own, with a stopped clock and an inbox.
 
-import { inject, onTestFinished } from "vitest";
+import { afterAll, inject, onTestFinished } from "vitest";
 import { createDatabase, databaseName } from "../../dev/databases";
 import { devSettings } from "../../dev/settings";
 import { easternInstant } from "../../server/clock";
@@ -19,7 +19,7 @@ export async function freshDatabase() {
     return url;
 }
 
-/** For `beforeAll`: the caller stops it. The clock starts on Monday 2027-01-04, 10:00 am Eastern. */
+/** The caller stops it. The clock starts on Monday 2027-01-04, 10:00 am Eastern. */
 export async function openWorld(environment = {}) {
     const DATABASE_URL = environment.DATABASE_URL ?? (await freshDatabase());
     const settings = devSettings({
@@ -92,5 +92,12 @@ export async function openWorld(environment = {}) {
 export async function startWorld(environment) {
     const world = await openWorld(environment);
     onTestFinished(() => world.stop());
+    return world;
+}
+
+/** One world for all of a file's tests. Call it at the top of the file. */
+export async function sharedWorld() {
+    const world = await openWorld();
+    afterAll(() => world.stop());
     return world;
 }

@@ -1,14 +1,10 @@
-import { beforeAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { DAY_MS, MINUTE_MS } from "../../../rules/days";
 import { isSignedIn, logIn, repeat, resetPasswordTo, signInWithCode } from "../../support/codes";
 import { givenShareholder } from "../../support/fixtures";
-import { openWorld } from "../../support/world";
+import { sharedWorld } from "../../support/world";
 
-let world;
-beforeAll(async () => {
-    world = await openWorld();
-    return () => world.stop();
-});
+const world = await sharedWorld();
 
 async function phoneWithUnlock() {
     const owner = await givenShareholder(world);

@@ -1,4 +1,4 @@
-import { beforeAll, expect, test, vi } from "vitest";
+import { expect, test, vi } from "vitest";
 import { MINUTE_MS } from "../../../rules/days";
 import { tryUnderLockout } from "../../../server/access/lockout";
 import {
@@ -11,13 +11,9 @@ import {
     verifyCode,
 } from "../../support/codes";
 import { givenShareholder } from "../../support/fixtures";
-import { openWorld } from "../../support/world";
+import { sharedWorld } from "../../support/world";
 
-let world;
-beforeAll(async () => {
-    world = await openWorld();
-    return () => world.stop();
-});
+const world = await sharedWorld();
 
 const guess = ({ loginId }) => logIn(world, { loginId, password: "not-the-password-1" });
 

@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { HOUR_MS, MINUTE_MS } from "../../../rules/days";
 import {
     askForReset,
@@ -14,13 +14,9 @@ import {
     verifyCode,
 } from "../../support/codes";
 import { givenShareholder, signInAs } from "../../support/fixtures";
-import { openWorld } from "../../support/world";
+import { sharedWorld } from "../../support/world";
 
-let world;
-beforeAll(async () => {
-    world = await openWorld();
-    return () => world.stop();
-});
+const world = await sharedWorld();
 
 const NEW_PASSWORD = "twelve-char5";
 const reset = (body) =>

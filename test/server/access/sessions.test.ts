@@ -1,15 +1,11 @@
-import { beforeAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { DAY_MS, MINUTE_MS } from "../../../rules/days";
 import { purgeExpired } from "../../../server/access/purge";
 import { isSignedIn, logIn, repeat, signInWithCode, statuses } from "../../support/codes";
 import { givenShareholder, signInAs } from "../../support/fixtures";
-import { openWorld } from "../../support/world";
+import { sharedWorld } from "../../support/world";
 
-let world;
-beforeAll(async () => {
-    world = await openWorld();
-    return () => world.stop();
-});
+const world = await sharedWorld();
 
 const newSession = async () => signInAs(world, (await givenShareholder(world)).id);
 const stayActive = (token) => world.call("POST", "/auth/activity", { token });

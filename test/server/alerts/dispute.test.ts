@@ -1,15 +1,11 @@
-import { beforeAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { clearDispute } from "../../../server/shareholders/recover";
 import { codeSentTo, isSignedIn, logIn, signInWithCode, verifyCode } from "../../support/codes";
 import { givenFund, givenShareholder } from "../../support/fixtures";
 import { closeDay, openAccountFor, sendOrder } from "../../support/trading";
-import { openWorld, STAFF } from "../../support/world";
+import { sharedWorld, STAFF } from "../../support/world";
 
-let world;
-beforeAll(async () => {
-    world = await openWorld();
-    return () => world.stop();
-});
+const world = await sharedWorld();
 
 test("“This wasn’t me” shuts out every device but the one that said so", async () => {
     const owner = await givenShareholder(world);

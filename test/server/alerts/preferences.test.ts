@@ -1,14 +1,10 @@
-import { beforeAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { CONSENTS } from "../../../rules/consents";
 import { confirmed, mailSubjects, repeat } from "../../support/codes";
 import { givenShareholder } from "../../support/fixtures";
-import { openWorld } from "../../support/world";
+import { sharedWorld } from "../../support/world";
 
-let world;
-beforeAll(async () => {
-    world = await openWorld();
-    return () => world.stop();
-});
+const world = await sharedWorld();
 
 async function alertTexts(owner) {
     const bodies = (await world.messages(owner.mobile)).map(({ body }) => body);

@@ -4,13 +4,9 @@ import { insertBankLink } from "../../../server/banks/links";
 import { atOnce, codeSentTo, confirmed, mailSubjects, repeat, statuses } from "../../support/codes";
 import { givenFund, givenShareholder } from "../../support/fixtures";
 import { openAccountFor } from "../../support/trading";
-import { openWorld } from "../../support/world";
+import { sharedWorld } from "../../support/world";
 
-let world;
-beforeAll(async () => {
-    world = await openWorld();
-    return () => world.stop();
-});
+const world = await sharedWorld();
 
 const BANK = {
     bankName: "Harbor Savings",

@@ -1,15 +1,11 @@
-import { beforeAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { DAY_MS } from "../../../rules/days";
 import { labelDevice } from "../../../server/devices/labels";
 import { isSignedIn, logIn, repeat, resetPasswordTo, signInWithCode } from "../../support/codes";
 import { givenShareholder } from "../../support/fixtures";
-import { openWorld } from "../../support/world";
+import { sharedWorld } from "../../support/world";
 
-let world;
-beforeAll(async () => {
-    world = await openWorld();
-    return () => world.stop();
-});
+const world = await sharedWorld();
 
 const fail = (owner, times) => repeat(times, () => logIn(world, { ...owner, password: "wrong" }));
 

@@ -1,4 +1,4 @@
-import { beforeAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import {
     codeSentTo,
     askForReset,
@@ -9,13 +9,9 @@ import {
     verifyCode,
 } from "../../support/codes";
 import { givenShareholder } from "../../support/fixtures";
-import { openWorld } from "../../support/world";
+import { sharedWorld } from "../../support/world";
 
-let world;
-beforeAll(async () => {
-    world = await openWorld();
-    return () => world.stop();
-});
+const world = await sharedWorld();
 
 const ADDRESS = { line1: " 9  Elm St ", city: "Boston", state: "Mass.", zip: "021341000" };
 

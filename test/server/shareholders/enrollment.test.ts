@@ -1,4 +1,4 @@
-import { beforeAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { DAY_MS } from "../../../rules/days";
 import { addShareholder } from "../../../server/shareholders/add";
 import { inviteEveryone, inviteShareholder } from "../../../server/shareholders/invite";
@@ -6,13 +6,9 @@ import { insertShareholder } from "../../../server/shareholders/records";
 import { shareholderStanding } from "../../../server/shareholders/standing";
 import { atOnce, codeSentTo, logIn, mailSubjects, repeat, verifyCode } from "../../support/codes";
 import { givenShareholder } from "../../support/fixtures";
-import { openWorld, STAFF } from "../../support/world";
+import { sharedWorld, STAFF } from "../../support/world";
 
-let world;
-beforeAll(async () => {
-    world = await openWorld();
-    return () => world.stop();
-});
+const world = await sharedWorld();
 
 let peopleMade = 0;
 

@@ -1,15 +1,11 @@
-import { beforeAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { recoverPhone, unlockShareholder } from "../../../server/shareholders/recover";
 import { shareholderStanding } from "../../../server/shareholders/standing";
 import { isSignedIn, logIn, mailSubjects, repeat, signInWithCode } from "../../support/codes";
 import { givenShareholder } from "../../support/fixtures";
-import { openWorld, STAFF } from "../../support/world";
+import { sharedWorld, STAFF } from "../../support/world";
 
-let world;
-beforeAll(async () => {
-    world = await openWorld();
-    return () => world.stop();
-});
+const world = await sharedWorld();
 
 const staffActionsOn = ({ id }) =>
     world.db
