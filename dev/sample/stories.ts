@@ -53,6 +53,7 @@ export const INVESTOR_STORY: Story = {
         }),
     19: (owner) => owner.trade("individual", "sell", "FBTMX", { amount: "2400.00" }),
     26: (owner) => owner.trade("joint", "buy", "FBSGX", { shares: "10.0000" }),
+    31: (owner) => owner.trade("individual", "buy", "FBTMX", { amount: "750.00" }),
     35: (owner) => owner.trade("individual", "sell", "FBCBX", { amount: "1200.00" }),
     36: (owner) => owner.exchange("individual", "FBCBX", "FBTMX", "3000.00"),
 };
