@@ -11,7 +11,8 @@ export default defineConfig({
     expect: { timeout: 20_000 },
     reporter: "list",
     use: {
-        launchOptions: { executablePath: findChromium() },
+        // Without a graphics card, Chromium would emulate one, which is slower than drawing directly.
+        launchOptions: { executablePath: findChromium(), args: ["--disable-gpu"] },
         contextOptions: { reducedMotion: "reduce" },
         timezoneId: "America/Chicago",
         screenshot: "only-on-failure",
