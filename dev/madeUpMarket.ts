@@ -2,11 +2,11 @@
 
 import { createHash } from "node:crypto";
 import Big from "big.js";
-import { nextBusinessDay, previousBusinessDay } from "../rules/calendar";
+import { nextBusinessDay } from "../rules/calendar";
 import { type Day } from "../rules/days";
 import { type Nav, sum } from "../rules/money";
 import { loadClosures } from "../server/calendar/calendar";
-import { tradeDateAt } from "../server/calendar/cutoff";
+import { lastCutoffDay } from "../server/calendar/cutoff";
 import { closeThrough } from "../server/close/closeDays";
 import { listDistributions } from "../server/funds/distributions";
 import { listFunds } from "../server/funds/funds";
@@ -66,7 +66,7 @@ async function makeUpNavs(
 /** A clerk's evening for every day whose cutoff has passed: NAVs, the close and the bank file. */
 export async function closeWithMadeUpNavs(services: Services): Promise<void> {
     const closures = await loadClosures(services);
-    const through = previousBusinessDay(tradeDateAt(services.clock.now(), closures), closures);
+    const through = lastCutoffDay(services.clock.now(), closures);
     const entries = await makeUpNavs(services, through, closures);
     await loadNavs(services, { entries, acceptMoves: true }, DEV_STAFF);
     await closeThrough(services, through, DEV_STAFF);

@@ -1,7 +1,7 @@
 // E-delivery notices. Mail is not private, so they say what is ready and never what it holds.
 
 import { sql } from "kysely";
-import { groupBy } from "../../rules/collections";
+import { groupBy, unique } from "../../rules/collections";
 import { CHUNK_SIZE, type Progress } from "../db/batches";
 import { inChunkTransaction } from "../db/transaction";
 import { type Message, sendMessages } from "../messages/outbox";
@@ -38,7 +38,7 @@ function noticesFor({ email, posted }: Recipient, company: CompanySettings): Mes
         subject,
         body: mailBody(company, [
             "New in Fourbell:",
-            [...new Set(ofKind.map(lineOf))].join("\n"),
+            unique(ofKind.map(lineOf)).join("\n"),
             `To read, print or save a document, sign in at ${company.appUrl} and open Documents.`,
             `You chose electronic delivery. For a free paper copy, call ${company.supportPhone}.`,
         ]),
