@@ -83,7 +83,12 @@ export function formatLongWeekday(day: Day): string {
     return `${weekdayName(day)}, ${monthName(day)} ${dayOfMonth(day)}`;
 }
 
+/** The same words, which no screen or page will split across lines. */
+export function unbroken(words: string): string {
+    return words.replaceAll(" ", "\u00A0");
+}
+
 /** •••• 4821 */
 export function masked(number: string): string {
-    return `•••• ${number.slice(-4)}`;
+    return unbroken(`•••• ${number.slice(-4)}`);
 }

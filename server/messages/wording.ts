@@ -3,7 +3,7 @@ import { type CompanySettings } from "../settings";
 /** One curly quote or bullet would switch a text to UCS-2, and more than double its parts. */
 export function textBody(detail: string): string {
     const plain = detail
-        .replaceAll("•••• ", "x")
+        .replace(/••••\s/g, "x")
         .replace(/[‘’]/g, "'")
         .replace(/[“”]/g, '"')
         .replace(/[−·]/g, "-");

@@ -2,7 +2,7 @@
 
 import { lightFormat } from "date-fns/lightFormat";
 import type { Day } from "../../rules/days";
-import { formatShortDay } from "../../rules/format";
+import { formatShortDay, unbroken } from "../../rules/format";
 
 /** ISO 8601, or milliseconds since 1970 */
 type Instant = string | number;
@@ -13,10 +13,10 @@ export function localDay(instant: Instant): Day {
 
 /** 9:14 am */
 export function formatTime(instant: Instant): string {
-    return lightFormat(instant, "h:mm aaa");
+    return unbroken(lightFormat(instant, "h:mm aaa"));
 }
 
 /** Jan 7, 9:14 am */
 export function formatInstant(instant: Instant): string {
-    return `${formatShortDay(localDay(instant))}, ${formatTime(instant)}`;
+    return `${unbroken(formatShortDay(localDay(instant)))}, ${formatTime(instant)}`;
 }

@@ -68,6 +68,6 @@ test.each([
 test("contact details are shown whole or masked", () => {
     expect(formatPhone("+12025550123")).toBe("(202) 555-0123");
     expect(formatPhone("+447400123456")).toBe("+447400123456");
-    expect(maskedContact("+12025550123")).toBe("•••• 0123");
+    expect(maskedContact("+12025550123")).toBe("••••\u00A00123");
     expect(maskedContact("maria@example.com")).toBe("m•••@example.com");
 });

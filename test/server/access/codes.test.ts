@@ -35,7 +35,7 @@ test("a new device gets no token, only a text that names the action", async () =
     expect((await logIn(world, owner)).body).toEqual({
         mfaRequired: true,
         challengeId: expect.any(String),
-        sentTo: "•••• 0123",
+        sentTo: "••••\u00A00123",
     });
 
     const [text] = await world.messages(owner.mobile);

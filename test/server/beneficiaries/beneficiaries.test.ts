@@ -25,7 +25,7 @@ test("a set is saved whole, replaces the last, may be empty, and is always repor
 
     await save([heir("Ann", 100)]);
     expect((await events()).at(-1)).toBe(
-        "You changed the beneficiaries of account •••• 4821 to Ann (primary, 100%).",
+        "You changed the beneficiaries of account ••••\u00A04821 to Ann (primary, 100%).",
     );
     expect((await save(set)).body.items).toMatchObject(set);
     expect(await saved()).toMatchObject(set);

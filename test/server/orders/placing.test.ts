@@ -19,7 +19,7 @@ describe("buying", () => {
             estimatedShares: "0.1633",
         });
         expect((await events()).at(-1)).toBe(
-            `You placed order ${order.orderNo} to buy $100.00 of GROW Fund in account •••• 4821, at the Jan 5 price.`,
+            `You placed order ${order.orderNo} to buy $100.00 of GROW Fund in account ••••\u00A04821, at the Jan 5 price.`,
         );
     });
 

@@ -121,6 +121,9 @@ test("plans follow their owner to another bank, or pause when there is none", as
 
     await inTransaction(world.services, (tx) => movePlansOffBank(tx, second, null));
     expect(await list("/plans")).toMatchObject([
-        { status: "paused", pauseReason: "Bank account •••• 0099 was removed. Choose another." },
+        {
+            status: "paused",
+            pauseReason: "Bank account ••••\u00A00099 was removed. Choose another.",
+        },
     ]);
 });

@@ -120,7 +120,7 @@ test("a phone change alerts the old number, which keeps the texts until the new 
 
     expect((await verify(owner, mobile)).body.mobileVerified).toBe(true);
     expect((await verifyCode(world, { challengeId, code })).body.code).toBe("code_ended");
-    expect((await logIn(world, owner)).body.sentTo).toBe("•••• 0188");
+    expect((await logIn(world, owner)).body.sentTo).toBe("••••\u00A00188");
 });
 
 test("a code sent to one number does not verify the next", async () => {

@@ -33,7 +33,7 @@ test("recovering a phone shuts the lost one out, and sends codes to the new numb
     await recoverPhone(world.services, { userId: owner.id, mobile: "202.555.0144" }, STAFF);
     expect(await isSignedIn(world, token)).toBe(false);
     expect((await world.call("POST", "/auth/unlock", { body: secret })).status).toBe(401);
-    expect((await logIn(world, owner, { deviceToken })).body.sentTo).toBe("•••• 0144");
+    expect((await logIn(world, owner, { deviceToken })).body.sentTo).toBe("••••\u00A00144");
 
     expect((await world.messages(owner.mobile))[0].body).toContain(
         "set your mobile number to x0144",
