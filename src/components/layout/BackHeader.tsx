@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { themedStyles } from "../../styles/themedStyles";
 import IconButton from "../buttons/IconButton";
 import AppText from "../text/AppText";
+import SecondLine from "../text/SecondLine";
 
 export interface BackHeaderProps {
     title: string;
@@ -34,11 +35,7 @@ export default function BackHeader({
                 <AppText variant="heading" heading={1} maxFontSizeMultiplier={1.5}>
                     {title}
                 </AppText>
-                {subtitle ? (
-                    <AppText variant="caption" color="muted">
-                        {subtitle}
-                    </AppText>
-                ) : null}
+                <SecondLine>{subtitle}</SecondLine>
             </View>
             {children}
         </View>

@@ -6,6 +6,7 @@ import { fonts } from "../../theme/fonts";
 import type { Tone } from "../../theme/theme";
 import Tappable from "../buttons/Tappable";
 import AppText, { type TextColor } from "../text/AppText";
+import SecondLine from "../text/SecondLine";
 import IconTile from "./IconTile";
 import RowWords from "./RowWords";
 
@@ -40,11 +41,7 @@ export default function LedgerRow({
                     <AppText variant="row" color={amountColor} align="right" style={styles.amount}>
                         {amount}
                     </AppText>
-                    {detail ? (
-                        <AppText variant="caption" color="muted" align="right">
-                            {detail}
-                        </AppText>
-                    ) : null}
+                    <SecondLine align="right">{detail}</SecondLine>
                 </View>
             </RowWords>
         </Tappable>

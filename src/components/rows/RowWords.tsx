@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { themedStyles } from "../../styles/themedStyles";
 import AppText from "../text/AppText";
+import SecondLine from "../text/SecondLine";
 
 const LEAST_TITLE_WIDTH = 100;
 
@@ -20,11 +21,7 @@ export default function RowWords({ title, subtitle, children }: RowWordsProps): 
         <View style={styles.words}>
             <View style={[styles.titles, { flexBasis: LEAST_TITLE_WIDTH * fontScale }]}>
                 <AppText variant="row">{title}</AppText>
-                {subtitle ? (
-                    <AppText variant="caption" color="muted">
-                        {subtitle}
-                    </AppText>
-                ) : null}
+                <SecondLine>{subtitle}</SecondLine>
             </View>
             {children}
         </View>

@@ -1,35 +1,21 @@
-import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
-import { Platform, Pressable } from "react-native";
-import { Switch } from "react-native-paper";
+import { Pressable } from "react-native";
 import { themedStyles } from "../../styles/themedStyles";
-import { paperTheme } from "../../theme/paperTheme";
-import { useTheme } from "../../theme/themeContext";
 import Card from "../cards/Card";
-import RowHead from "./RowHead";
+import RowHead, { type RowHeadProps } from "./RowHead";
+import Toggle from "./Toggle";
+import type { ToggleProps } from "./toggleProps";
 
-interface SwitchRowProps {
-    icon: LucideIcon;
-    title: string;
-    subtitle?: string;
-    value: boolean;
-    onChange: (value: boolean) => void;
-    disabled?: boolean;
-}
+type SwitchRowProps = Pick<RowHeadProps, "icon" | "title" | "subtitle"> &
+    Omit<ToggleProps, "label">;
 
 export default function SwitchRow({
-    value,
-    onChange,
-    disabled,
-    ...head
+    icon,
+    title,
+    subtitle,
+    ...toggle
 }: SwitchRowProps): ReactElement {
     const styles = useStyles();
-    const theme = useTheme();
-    const { white, indigoFill, outline } = theme.colors;
-    const trackColors = Platform.select<object>({
-        web: { activeThumbColor: white, activeTrackColor: indigoFill, trackColor: outline },
-        default: { trackColor: { true: indigoFill, false: outline } },
-    });
 
     return (
         <Card style={styles.card}>
@@ -37,23 +23,13 @@ export default function SwitchRow({
             <Pressable
                 accessible={false}
                 tabIndex={-1}
-                disabled={disabled}
-                onPress={() => onChange(!value)}
+                disabled={toggle.disabled}
+                onPress={() => toggle.onChange(!toggle.value)}
                 style={styles.label}
             >
-                <RowHead {...head} />
+                <RowHead icon={icon} title={title} subtitle={subtitle} />
             </Pressable>
-            <Switch
-                accessible
-                accessibilityLabel={head.title}
-                theme={paperTheme(theme)}
-                thumbColor={white}
-                {...trackColors}
-                value={value}
-                disabled={disabled}
-                onValueChange={onChange}
-                style={Platform.OS === "web" && [styles.browserSwitch, disabled && styles.dimmed]}
-            />
+            <Toggle label={title} {...toggle} />
         </Card>
     );
 }
@@ -61,6 +37,4 @@ export default function SwitchRow({
 const useStyles = themedStyles((theme) => ({
     card: { flexDirection: "row", alignItems: "center", paddingVertical: theme.spacing.m },
     label: { flex: 1 },
-    browserSwitch: { height: 26 },
-    dimmed: { opacity: 0.35 },
 }));

@@ -1,0 +1,6 @@
+export interface ToggleProps {
+    label: string;
+    value: boolean;
+    onChange: (value: boolean) => void;
+    disabled?: boolean;
+}
