@@ -36,7 +36,7 @@ export default function ChipFace({
                 isFocused && styles.focused,
             ]}
         >
-            <AppText variant="overline" color={color} numberOfLines={1} style={styles.label}>
+            <AppText variant="overline" color={color} align="center" style={styles.label}>
                 {label}
             </AppText>
             {Icon && <Icon size={12} strokeWidth={3} color={colors[color]} />}
@@ -48,7 +48,7 @@ const useStyles = themedStyles(({ colors, spacing, radii }) => ({
     chip: {
         minHeight: CHIP_HEIGHT,
         minWidth: TARGET_SIZE,
-        maxWidth: 260,
+        maxWidth: "100%",
         // The margin belongs to the control around the chip, and makes up its target.
         marginVertical: (TARGET_SIZE - CHIP_HEIGHT) / 2,
         flexDirection: "row",
@@ -56,6 +56,7 @@ const useStyles = themedStyles(({ colors, spacing, radii }) => ({
         justifyContent: "center",
         gap: 2,
         paddingHorizontal: spacing.m,
+        paddingVertical: spacing.xs,
         borderRadius: radii.panel,
         borderWidth: 1,
         borderColor: colors.rule,

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import Tappable from "../buttons/Tappable";
 import ChipFace from "./ChipFace";
 import ChipRow from "./ChipRow";
@@ -19,6 +20,7 @@ export default function Chips<Value extends string>({
                     aria-label={option.label}
                     aria-checked={option.value === value}
                     onPress={() => onChange(option.value)}
+                    style={styles.chip}
                 >
                     <ChipFace label={option.label} isChosen={option.value === value} />
                 </Tappable>
@@ -26,3 +28,7 @@ export default function Chips<Value extends string>({
         </ChipRow>
     );
 }
+
+const styles = StyleSheet.create({
+    chip: { maxWidth: "100%" },
+});

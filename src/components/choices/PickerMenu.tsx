@@ -64,14 +64,14 @@ export default function PickerMenu<Value extends string>({
 
     if (!isWheel) {
         return (
-            <View>
+            <View style={styles.menu}>
                 <View aria-hidden>{face}</View>
                 {picker}
             </View>
         );
     }
     return (
-        <View>
+        <View style={styles.menu}>
             <Tappable aria-label={label} aria-valuetext={chosen ?? placeholder} onPress={openWheel}>
                 {face}
             </Tappable>
@@ -88,6 +88,7 @@ export default function PickerMenu<Value extends string>({
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+    menu: { maxWidth: "100%" },
     overFace: {
         position: "absolute",
         width: "100%",
