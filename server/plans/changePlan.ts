@@ -11,7 +11,7 @@ import { type Plans } from "../db/tables";
 import { inTransaction } from "../db/transaction";
 import { accepted } from "../refusals";
 import { type Services } from "../services";
-import { approvePlan } from "./approvePlan";
+import { approvePlan, requireNextRunPossible } from "./approvePlan";
 import { asOfToday, findPlan } from "./findPlans";
 import { authorizeDebits, recordPlanAction } from "./planRecords";
 import { FUND_NAME, type PlanRow, wouldChange } from "./planRows";
@@ -76,6 +76,7 @@ async function pausePlan(tx: Services, plan: PlanRow): Promise<PlanRow> {
 
 async function resumePlan(tx: Services, plan: PlanRow): Promise<PlanRow> {
     await approvePlan(tx, plan);
+    if (plan.pauseReason) await requireNextRunPossible(tx, plan);
     const saved = await savePlan(tx, plan, { status: "active", pausedOn: null, pauseReason: null });
     await recordPlanAction(tx, "resumed", saved);
     return saved;

@@ -70,6 +70,23 @@ test("after downtime, missed withdrawals are judged at their own days' values", 
     expect((await list("/plans"))[0].pauseReason).toContain("only $470.00");
 });
 
+test("a withdrawal plan that ran dry resumes only once it is lowered or money is on its way", async () => {
+    const { world, owner, buy, plan } = await givenInvestor({ amount: "1000" });
+    const tooLarge = async () => `/plans/${(await plan({ kind: "swp", amount: "1200" })).body.id}`;
+    const [lowered, refilled] = [await tooLarge(), await tooLarge()];
+    await closeDay(world, "2027-01-15", { GROW: "25.00" });
+    world.at("2027-01-19");
+
+    expect((await owner.patch(lowered, { status: "active" })).body).toEqual({
+        code: "not_enough_shares",
+        message:
+            "This plan would pause again on Feb 15. You have only $1,000.00 of GROW Fund available. Edit it first.",
+    });
+    expect((await owner.patch(lowered, { status: "active", amount: "1000" })).status).toBe(200);
+    await buy({ amount: "5000" });
+    expect((await owner.patch(refilled, { status: "active" })).body.status).toBe("active");
+});
+
 test("a withdrawal is not paused because yesterday's first purchase is unpriced", async () => {
     const { world, plan, list } = await givenNewInvestor();
     await plan({ kind: "swp", startDate: "2027-01-05" });
