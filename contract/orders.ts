@@ -94,6 +94,7 @@ export const order = z.object({
     status: z.enum(ORDER_STATUSES),
     holdReason: z.string().nullable(),
     endReason: z.string().nullable().describe("Why it was cancelled or rejected"),
+    isReversed: z.boolean().describe("Rejected after it was booked, as when its debit is returned"),
     tradeDate: day,
     cancellableUntil: instant.nullable(),
     estimatedAmount: dollars,

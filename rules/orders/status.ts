@@ -4,3 +4,7 @@ import type { OrderStatus } from "../terms";
 export function isOpenOrder({ status }: { status: OrderStatus }): boolean {
     return status === "submitted" || status === "held" || status === "priced";
 }
+
+export function isStoppedOrder({ status }: { status: OrderStatus }): boolean {
+    return status === "cancelled" || status === "rejected";
+}

@@ -5,7 +5,7 @@ import ReceiptPanel from "../../components/cards/ReceiptPanel";
 import Notice from "../../components/feedback/Notice";
 import Stack from "../../components/layout/Stack";
 import HoldNotice from "./HoldNotice";
-import { fundWords, ORDER_TYPE_NAMES, sizeWords, STATUS_LOOKS } from "./orderWords";
+import { fundWords, ORDER_NOUNS, ORDER_TYPE_NAMES, sizeWords, statusLook } from "./orderWords";
 import { type Lines, orderLines } from "./receiptLines";
 
 interface OrderReceiptProps {
@@ -15,7 +15,7 @@ interface OrderReceiptProps {
 
 /** A placed order's status, figures and, if it was held or ended, the reason. */
 export default function OrderReceipt({ order, moreLines = [] }: OrderReceiptProps): ReactElement {
-    const { label, tone } = STATUS_LOOKS[order.status];
+    const { label, tone } = statusLook(order);
 
     return (
         <Stack gap="l">
@@ -33,7 +33,14 @@ export default function OrderReceipt({ order, moreLines = [] }: OrderReceiptProp
                 />
             )}
             {order.endReason !== null && (
-                <Notice tone={order.status === "rejected" ? "amber" : "muted"}>
+                <Notice
+                    tone={order.status === "rejected" ? "amber" : "muted"}
+                    title={
+                        order.isReversed
+                            ? `We reversed this ${ORDER_NOUNS[order.type]}.`
+                            : undefined
+                    }
+                >
                     {order.endReason}
                 </Notice>
             )}

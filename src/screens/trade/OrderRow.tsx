@@ -6,7 +6,7 @@ import { isOpenOrder } from "../../../rules/orders/status";
 import StatusPill from "../../components/feedback/StatusPill";
 import CardRow from "../../components/rows/CardRow";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
-import { fundWords, ORDER_TYPE_ICONS, orderTitle, STATUS_LOOKS } from "./orderWords";
+import { fundWords, ORDER_TYPE_ICONS, orderTitle, statusLook } from "./orderWords";
 
 function awaitedWords({ status, tradeDate }: Order, today: Day | undefined): string {
     if (status === "held") return "under review";
@@ -29,7 +29,7 @@ interface OrderRowProps {
 
 export default function OrderRow({ order, today }: OrderRowProps): ReactElement {
     const navigation = useAppNavigation();
-    const { label, tone, icon } = STATUS_LOOKS[order.status];
+    const { label, tone, icon } = statusLook(order);
 
     return (
         <CardRow

@@ -1,6 +1,7 @@
 import ChartPie from "lucide-react-native/icons/chart-pie";
 import type { ReactElement } from "react";
 import { ORDER_TYPES } from "../../../rules/terms";
+import type { Read } from "../../api/allOf";
 import { useIsOnline } from "../../api/connection";
 import Button, { type Action } from "../../components/buttons/Button";
 import EmptyCard from "../../components/cards/EmptyCard";
@@ -9,6 +10,7 @@ import { useField } from "../../components/fields/useField";
 import InnerPage from "../../components/layout/InnerPage";
 import LeaveGuard from "../../components/overlays/LeaveGuard";
 import OfflineNotice from "../../components/status/OfflineNotice";
+import StaleBanner from "../../components/status/StaleBanner";
 import WriteError from "../../components/status/WriteError";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { accountName } from "../../utils/accountNames";
@@ -25,9 +27,15 @@ const TYPE_OPTIONS = ORDER_TYPES.map((type) => ({ value: type, label: ORDER_TYPE
 interface TradeFormProps {
     choices: TradeChoices;
     startingValues: TradeValues;
+    /** What the choices were read by, to say how old they are. */
+    query: Read<unknown>;
 }
 
-export default function TradeForm({ choices, startingValues }: TradeFormProps): ReactElement {
+export default function TradeForm({
+    choices,
+    startingValues,
+    query,
+}: TradeFormProps): ReactElement {
     const navigation = useAppNavigation();
     const isConnected = useIsOnline();
     const { control, ticket, reviewing, reviewed, placement, startReview, backToForm } = useTrade(
@@ -57,6 +65,7 @@ export default function TradeForm({ choices, startingValues }: TradeFormProps): 
     const footer = (
         <>
             {isConnected && <WriteError write={reviewing} />}
+            {!reviewed && <OfflineNotice />}
             <Button {...next} busy={reviewing.isBusy} disabled={!isConnected} />
         </>
     );
@@ -67,7 +76,7 @@ export default function TradeForm({ choices, startingValues }: TradeFormProps): 
             subtitle={account && accountName(account)}
             footer={!hasNoShares && footer}
         >
-            {!reviewed && <OfflineNotice />}
+            <StaleBanner query={query} />
             {!reviewed && !placement.doubt && <UnansweredOrders />}
             <Segments label="Kind of trade" options={TYPE_OPTIONS} {...type} />
             {hasNoShares ? (

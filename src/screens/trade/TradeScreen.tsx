@@ -56,6 +56,7 @@ export default function TradeScreen({ route }: ScreenProps<"Trade">): ReactEleme
     const { portfolio, funds, banks } = loaded.data;
     return (
         <TradeForm
+            query={loaded}
             choices={{ accounts: inUsualOrder(portfolio.items), funds, banks }}
             startingValues={startingValuesFor(route.params, pastOrders.data?.items ?? [])}
         />

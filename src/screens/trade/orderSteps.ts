@@ -3,8 +3,10 @@
 import type { Order } from "../../../contract/orders";
 import { formatCutoff } from "../../../rules/calendar";
 import { formatNav, formatWeekday } from "../../../rules/format";
+import { isStoppedOrder } from "../../../rules/orders/status";
 import type { OrderType } from "../../../rules/terms";
 import { formatInstant } from "../../utils/instants";
+import { statusLook } from "./orderWords";
 
 interface OrderStep {
     title: string;
@@ -16,6 +18,18 @@ const SETTLING: Record<OrderType, string> = {
     buy: "We debit your bank and post your confirmation.",
     sell: "We pay your bank and post your confirmation.",
     exchange: "We post your confirmation.",
+};
+
+const REVERSING: Record<OrderType, string> = {
+    buy: "Its shares were taken back out of your account. That is not a sale, and isn’t taxed.",
+    sell: "The sale was undone. Your history shows it and its reversal.",
+    exchange: "The exchange was undone. Your history shows it and its reversal.",
+};
+
+const UNDER_REVIEW: OrderStep = {
+    title: "Under review",
+    detail: "We’ll tell you as soon as it is decided.",
+    state: "next",
 };
 
 function pricingStep({ status, tradeDate, price }: Order): OrderStep {
@@ -43,36 +57,25 @@ function settlingStep({ status, type }: Order): OrderStep {
     };
 }
 
-export function orderSteps(order: Order): OrderStep[] {
-    const placed: OrderStep = {
-        title: order.planId === null ? "Placed" : "Placed by your plan",
+function placedStep({ planId, createdAt }: Order): OrderStep {
+    return {
+        title: planId === null ? "Placed" : "Placed by your plan",
         // The cutoff beside it is in Eastern time.
-        detail: `${formatInstant(order.createdAt)} your time`,
+        detail: `${formatInstant(createdAt)} your time`,
         state: "done",
     };
-    switch (order.status) {
-        case "cancelled":
-        case "rejected":
-            return [
-                placed,
-                {
-                    title: "Stopped",
-                    detail: "This order has no effect on your shares.",
-                    state: "stopped",
-                },
-            ];
-        case "held":
-            return [
-                placed,
-                {
-                    title: "Under review",
-                    detail: "We’ll tell you as soon as it is decided.",
-                    state: "next",
-                },
-                pricingStep(order),
-                settlingStep(order),
-            ];
-        default:
-            return [placed, pricingStep(order), settlingStep(order)];
-    }
+}
+
+function endingStep(order: Order): OrderStep {
+    return {
+        title: statusLook(order).label,
+        detail: order.isReversed ? REVERSING[order.type] : "No shares or money moved.",
+        state: "stopped",
+    };
+}
+
+export function orderSteps(order: Order): OrderStep[] {
+    if (isStoppedOrder(order)) return [placedStep(order), endingStep(order)];
+    const review = order.status === "held" ? [UNDER_REVIEW] : [];
+    return [placedStep(order), ...review, pricingStep(order), settlingStep(order)];
 }

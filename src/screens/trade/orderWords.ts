@@ -10,6 +10,7 @@ import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Tag from "lucide-react-native/icons/tag";
+import Undo2 from "lucide-react-native/icons/undo-2";
 import type { Contribution } from "../../../contract/ira";
 import type { Order } from "../../../contract/orders";
 import { formatCutoff } from "../../../rules/calendar";
@@ -36,14 +37,25 @@ export const ORDER_TYPE_ICONS: Record<OrderType, LucideIcon> = {
     exchange: ArrowLeftRight,
 };
 
-export const STATUS_LOOKS: Record<OrderStatus, { label: string; tone: Tone; icon: LucideIcon }> = {
+interface StatusLook {
+    label: string;
+    tone: Tone;
+    icon: LucideIcon;
+}
+
+const STATUS_LOOKS: Record<OrderStatus | "reversed", StatusLook> = {
     submitted: { label: "Submitted", tone: "indigo", icon: Clock },
     held: { label: "Held", tone: "amber", icon: ShieldCheck },
     priced: { label: "Priced", tone: "indigo", icon: Tag },
     settled: { label: "Settled", tone: "gain", icon: CircleCheck },
     cancelled: { label: "Cancelled", tone: "muted", icon: Ban },
     rejected: { label: "Rejected", tone: "loss", icon: CircleX },
+    reversed: { label: "Reversed", tone: "amber", icon: Undo2 },
 };
+
+export function statusLook({ status, isReversed }: Order): StatusLook {
+    return STATUS_LOOKS[isReversed ? "reversed" : status];
+}
 
 interface OrderSize {
     amount?: Dollars | null;

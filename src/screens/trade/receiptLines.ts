@@ -15,7 +15,7 @@ import {
     masked,
 } from "../../../rules/format";
 import { type Dollars, ZERO } from "../../../rules/money";
-import { isOpenOrder } from "../../../rules/orders/status";
+import { isOpenOrder, isStoppedOrder } from "../../../rules/orders/status";
 import type { OrderType } from "../../../rules/terms";
 import type { ReceiptLine } from "../../components/cards/ReceiptPanel";
 import { TERM_NAMES } from "../accounts/accountLook";
@@ -124,6 +124,9 @@ export function orderLines(order: Order): Lines {
         },
         ...figureLines(order),
         contributionLine(order.isRollover ? "rollover" : order.contributionYear),
-        order.bankLast4 !== null && bankLine(order.type, order.bankLast4),
+        order.bankLast4 !== null &&
+            (isStoppedOrder(order)
+                ? { label: "Bank", value: masked(order.bankLast4) }
+                : bankLine(order.type, order.bankLast4)),
     ];
 }

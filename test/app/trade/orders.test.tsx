@@ -117,6 +117,7 @@ describe("the trade form", () => {
 
         await setDeviceOnline(false);
         await expectText(OFFLINE_MESSAGE);
+        await expectText(/^Offline\. Values as of/);
         expect(screen.getByRole("button", { name: "Review order" })).toBeDisabled();
 
         await press("Back");
@@ -206,6 +207,21 @@ describe("placing an order", () => {
             expect((await AsyncStorage.getAllKeys()).join()).not.toContain("sentOrders");
         },
     );
+
+    test("a purchase whose debit came back reads as reversed, not as rejected or paid", async () => {
+        const api = createFakeApi();
+        const { id } = Object.assign(placeOrder(api.state, PURCHASE), {
+            status: "rejected",
+            isReversed: true,
+            endReason: "Your bank returned the payment.",
+            cancellableUntil: null,
+        });
+        await renderApp({ api, path: `/orders/${id}` });
+
+        await expectText("We reversed this purchase. Your bank returned the payment.");
+        await expectText(/^Its shares were taken back out of your account/);
+        expect(screen.queryByText(/Rejected|Paid from/)).toBeNull();
+    });
 
     test("a held order's page gives the reason, and no way to cancel", async () => {
         const api = createFakeApi();

@@ -33,6 +33,10 @@ test("a returned debit reverses its run and pauses that plan alone, until it is 
     await closeDay(world, "2027-03-15", { GROW: "25.00" });
 
     expect(await runsOf(bounced)).toEqual(["2027-03-15 settled", "2027-01-15 rejected"]);
+    expect(await list(`/orders?planId=${bounced.id}`)).toMatchObject([
+        { isReversed: false },
+        { isReversed: true },
+    ]);
     expect(await runsOf(other)).toEqual([
         "2027-03-15 settled",
         "2027-02-16 settled",

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { withholdingOn } from "../../../../rules/ira";
 import { sharesFor, valueOf } from "../../../../rules/money";
-import { isOpenOrder } from "../../../../rules/orders/status";
+import { isOpenOrder, isStoppedOrder } from "../../../../rules/orders/status";
 import { fieldRefusal } from "../../../../rules/refusal";
 import { checkDollars, checkShares } from "../../../../rules/typedAmounts";
 import { withTotals } from "./accountCalls";
@@ -96,6 +96,7 @@ export function placeOrder(state, request) {
         cancellableUntil: holdReason ? null : cutoff,
         planId: null,
         endReason: null,
+        isReversed: false,
         price: null,
         pricedAmount: null,
         pricedShares: null,
@@ -108,7 +109,7 @@ export function placeOrder(state, request) {
 
 const IN_STATE = {
     open: isOpenOrder,
-    ended: ({ status }) => status === "cancelled" || status === "rejected",
+    ended: isStoppedOrder,
 };
 
 export function orderCalls(state) {
