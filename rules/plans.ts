@@ -26,12 +26,13 @@ export interface Schedule {
     nextDate: Day;
 }
 
-export function scheduleOf(plan: {
+export interface PlanDates {
     frequency: Frequency;
     startDate: Day;
     nextDate: Day;
-}): Schedule {
-    const { frequency, startDate, nextDate } = plan;
+}
+
+export function scheduleOf({ frequency, startDate, nextDate }: PlanDates): Schedule {
     return { frequency, dayOfMonth: dayOfMonth(startDate), nextDate };
 }
 

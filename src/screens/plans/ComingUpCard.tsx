@@ -2,30 +2,28 @@ import { Fragment, type ReactElement } from "react";
 import type { Plan } from "../../../contract/plans";
 import type { Day } from "../../../rules/days";
 import { formatSignedDollars } from "../../../rules/format";
+import type { Run } from "../../../rules/planForecast";
 import Card from "../../components/cards/Card";
 import Divider from "../../components/layout/Divider";
 import Row from "../../components/layout/Row";
 import Section from "../../components/layout/Section";
 import RowWords from "../../components/rows/RowWords";
 import AppText from "../../components/text/AppText";
-import { upcomingRuns } from "./planOutlook";
 import { MARKET_CLOSED, runDayWords } from "./planWords";
 
 const RUNS_SHOWN = 5;
 
 interface ComingUpCardProps {
-    plans: readonly Plan[];
+    runs: readonly Run<Plan>[];
     today: Day;
 }
 
-export default function ComingUpCard({ plans, today }: ComingUpCardProps): ReactElement | null {
-    const runs = upcomingRuns(plans, today).slice(0, RUNS_SHOWN);
-
+export default function ComingUpCard({ runs, today }: ComingUpCardProps): ReactElement | null {
     if (runs.length === 0) return null;
     return (
         <Section title="Coming up">
             <Card>
-                {runs.map(({ plan: { id, kind, amount, fundName }, date }) => (
+                {runs.slice(0, RUNS_SHOWN).map(({ plan: { id, kind, amount, fundName }, date }) => (
                     <Fragment key={`${id} ${date}`}>
                         <Row>
                             <RowWords title={runDayWords(date, today)} subtitle={fundName}>

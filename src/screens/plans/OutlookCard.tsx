@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import type { Plan } from "../../../contract/plans";
 import type { Day } from "../../../rules/days";
 import { formatRoundDollars } from "../../../rules/format";
+import type { Run } from "../../../rules/planForecast";
 import Card from "../../components/cards/Card";
 import FigureTiles from "../../components/cards/FigureTiles";
 import MonthBars from "../../components/charts/MonthBars";
@@ -11,12 +12,12 @@ import { planOutlook } from "./planOutlook";
 import { KIND_LOOKS } from "./planWords";
 
 interface OutlookCardProps {
-    plans: readonly Plan[];
+    runs: readonly Run<Plan>[];
     today: Day;
 }
 
-export default function OutlookCard({ plans, today }: OutlookCardProps): ReactElement {
-    const outlook = planOutlook(plans, today);
+export default function OutlookCard({ runs, today }: OutlookCardProps): ReactElement {
+    const outlook = planOutlook(runs, today);
     const flows = outlook.flows.map(({ kind, amounts, total }) => ({
         name: KIND_LOOKS[kind].flow,
         tone: KIND_LOOKS[kind].tone,

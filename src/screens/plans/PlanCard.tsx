@@ -12,20 +12,29 @@ import Stack from "../../components/layout/Stack";
 import CardRow from "../../components/rows/CardRow";
 import AppText from "../../components/text/AppText";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
-import { KIND_LOOKS, PLAN_STATUS_LOOKS, standingWords } from "./planWords";
+import { comingPauseWords, KIND_LOOKS, PLAN_STATUS_LOOKS, standingWords } from "./planWords";
 
 interface PlanCardProps {
     plan: Plan;
     account: Account | undefined;
     standing: IraStanding | undefined;
     today: Day;
+    /** The run that it could not make, as things stand. */
+    pausesOn: Day | undefined;
 }
 
-export default function PlanCard({ plan, account, standing, today }: PlanCardProps): ReactElement {
+export default function PlanCard({
+    plan,
+    account,
+    standing,
+    today,
+    pausesOn,
+}: PlanCardProps): ReactElement {
     const navigation = useAppNavigation();
     const { icon, tone } = KIND_LOOKS[plan.kind];
     const contributes = plan.kind === "aip" && account?.registration === "ira";
     const thisYear = contributes ? standing?.contributionYears[0] : undefined;
+    const warning = plan.pauseReason ?? (pausesOn && comingPauseWords(plan.kind, pausesOn));
 
     return (
         <CardRow
@@ -58,9 +67,9 @@ export default function PlanCard({ plan, account, standing, today }: PlanCardPro
                     {standingWords(plan, today)}
                 </AppText>
             </Row>
-            {plan.pauseReason !== null && (
+            {warning !== undefined && (
                 <AppText variant="label" color="amber">
-                    {plan.pauseReason}
+                    {warning}
                 </AppText>
             )}
         </CardRow>

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import type { Plan } from "../../../contract/plans";
 import { CONSENTS } from "../../../rules/consents";
+import type { Read } from "../../api/allOf";
 import { useWrite } from "../../api/useWrite";
 import Button from "../../components/buttons/Button";
 import TermsCard from "../../components/cards/TermsCard";
@@ -10,6 +11,7 @@ import InnerPage from "../../components/layout/InnerPage";
 import LeaveGuard from "../../components/overlays/LeaveGuard";
 import { useToast } from "../../components/overlays/toastContext";
 import OfflineNotice from "../../components/status/OfflineNotice";
+import StaleBanner from "../../components/status/StaleBanner";
 import WriteError from "../../components/status/WriteError";
 import AppText from "../../components/text/AppText";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
@@ -17,16 +19,15 @@ import { accountName } from "../../utils/accountNames";
 import PlanAmountFields from "./PlanAmountFields";
 import PlanBankField from "./PlanBankField";
 import {
-    accountOf,
     blankDraft,
     draftOf,
     newPlanFrom,
     planChangeFrom,
     type PlanChoices,
     type PlanDraft,
-    type PlanTarget,
     restOfYear,
 } from "./planDraft";
+import { accountOf, type PlanTarget } from "./planHoldings";
 import PlanIraNotes from "./PlanIraNotes";
 import PlanScheduleFields from "./PlanScheduleFields";
 import PlanTargetFields from "./PlanTargetFields";
@@ -37,9 +38,17 @@ interface PlanFormProps {
     plan: Plan | undefined;
     wanted: Partial<PlanTarget>;
     choices: PlanChoices;
+    /** What the choices were read by, to say how old they are. */
+    query: Read<unknown>;
 }
 
-export default function PlanForm({ title, plan, wanted, choices }: PlanFormProps): ReactElement {
+export default function PlanForm({
+    title,
+    plan,
+    wanted,
+    choices,
+    query,
+}: PlanFormProps): ReactElement {
     const navigation = useAppNavigation();
     const showToast = useToast();
     const [opened] = useState(() => (plan ? draftOf(plan, choices) : blankDraft(wanted, choices)));
@@ -72,7 +81,7 @@ export default function PlanForm({ title, plan, wanted, choices }: PlanFormProps
             subtitle={account && accountName(account)}
             footer={
                 <>
-                    <WriteError write={save} />
+                    {save.message ? <WriteError write={save} /> : <OfflineNotice />}
                     {draft.kind === "aip" && (
                         <AppText variant="caption" color="muted" align="center">
                             {CONSENTS.plan_debits.agreement}
@@ -82,7 +91,7 @@ export default function PlanForm({ title, plan, wanted, choices }: PlanFormProps
                 </>
             }
         >
-            {!save.message && <OfflineNotice />}
+            <StaleBanner query={query} />
             <PlanTargetFields control={control} choices={choices} plan={plan} />
             <PlanAmountFields
                 control={control}

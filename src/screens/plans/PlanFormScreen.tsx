@@ -1,20 +1,13 @@
 import type { ReactElement } from "react";
-import { LIMITS } from "../../../rules/limits";
 import { allOf } from "../../api/allOf";
-import {
-    useBankLinks,
-    useFunds,
-    useMarket,
-    useOrders,
-    usePlans,
-    usePortfolio,
-} from "../../api/queries";
+import { useBankLinks, useFunds, useMarket, usePlans, usePortfolio } from "../../api/queries";
 import InnerPage from "../../components/layout/InnerPage";
 import QueryState from "../../components/status/QueryState";
 import type { ScreenProps } from "../../navigation/routes";
 import EndedPlanCard from "./EndedPlanCard";
 import NoAccountCard from "./NoAccountCard";
 import PlanForm from "./PlanForm";
+import { useOpenOrders } from "./useOpenOrders";
 
 export default function PlanFormScreen({ route }: ScreenProps<"PlanForm">): ReactElement {
     const { planId, ...wanted } = route.params ?? {};
@@ -23,7 +16,7 @@ export default function PlanFormScreen({ route }: ScreenProps<"PlanForm">): Reac
         portfolio: usePortfolio(),
         funds: useFunds(),
         banks: useBankLinks(),
-        openOrders: useOrders({ state: "open", limit: LIMITS.rowsPerPage }),
+        openOrders: useOpenOrders(),
         market: useMarket(),
     });
     const { data } = query;
@@ -45,6 +38,7 @@ export default function PlanFormScreen({ route }: ScreenProps<"PlanForm">): Reac
             title={title}
             plan={plan}
             wanted={wanted}
+            query={query}
             choices={{
                 accounts,
                 funds: data.funds,

@@ -1,8 +1,5 @@
 import type { ReactElement } from "react";
-import type { Account } from "../../../contract/accounts";
-import type { IraStanding } from "../../../contract/ira";
 import type { Plan } from "../../../contract/plans";
-import type { Day } from "../../../rules/days";
 import { PLAN_KINDS, type PlanKind } from "../../../rules/terms";
 import RequiredDistributionNotice from "../../components/ira/RequiredDistributionNotice";
 import Columns from "../../components/layout/Columns";
@@ -11,25 +8,25 @@ import { useIsWide } from "../../styles/layout";
 import ComingUpCard from "./ComingUpCard";
 import OutlookCard from "./OutlookCard";
 import PlanCard from "./PlanCard";
+import { accountOf } from "./planHoldings";
+import { forecastYear, type OutlookFacts } from "./planOutlook";
 import { KIND_LOOKS } from "./planWords";
 
 interface PlanOverviewProps {
     plans: readonly Plan[];
-    accounts: readonly Account[];
-    standing: IraStanding | undefined;
-    today: Day;
+    /** Those on show. The others still count, since all of an owner's IRAs share one limit. */
+    shown: readonly Plan[];
+    facts: OutlookFacts;
 }
 
-export default function PlanOverview({
-    plans,
-    accounts,
-    standing,
-    today,
-}: PlanOverviewProps): ReactElement {
+export default function PlanOverview({ plans, shown, facts }: PlanOverviewProps): ReactElement {
     const isWide = useIsWide();
+    const { standing, today } = facts;
+    const forecast = forecastYear(plans, facts);
+    const runs = forecast.runs.filter(({ plan }) => shown.includes(plan));
 
     function renderGroup(kind: PlanKind): ReactElement | null {
-        const group = plans.filter((plan) => plan.kind === kind);
+        const group = shown.filter((plan) => plan.kind === kind);
         if (group.length === 0) return null;
         return (
             <Section key={kind} title={KIND_LOOKS[kind].groupName}>
@@ -37,9 +34,10 @@ export default function PlanOverview({
                     <PlanCard
                         key={plan.id}
                         plan={plan}
-                        account={accounts.find(({ id }) => id === plan.accountId)}
+                        account={accountOf(plan, facts)}
                         standing={standing}
                         today={today}
+                        pausesOn={forecast.pauses.find((run) => run.plan === plan)?.date}
                     />
                 ))}
             </Section>
@@ -50,9 +48,9 @@ export default function PlanOverview({
         <Columns
             left={
                 <>
-                    <OutlookCard plans={plans} today={today} />
+                    <OutlookCard runs={runs} today={today} />
                     <RequiredDistributionNotice standing={standing} />
-                    {isWide && <ComingUpCard plans={plans} today={today} />}
+                    {isWide && <ComingUpCard runs={runs} today={today} />}
                 </>
             }
             right={PLAN_KINDS.map(renderGroup)}

@@ -3,9 +3,8 @@ import type { Control } from "react-hook-form";
 import type { Day } from "../../../rules/days";
 import { checkStartDate } from "../../../rules/plans";
 import { FREQUENCIES } from "../../../rules/terms";
-import Segments from "../../components/choices/Segments";
 import DateField from "../../components/fields/DateField";
-import Field from "../../components/fields/Field";
+import PickerField from "../../components/fields/PickerField";
 import { useField } from "../../components/fields/useField";
 import type { PlanDraft } from "./planDraft";
 import { FREQUENCY_NAMES, MARKET_CLOSED, scheduleWords } from "./planWords";
@@ -32,9 +31,7 @@ export default function PlanScheduleFields({
 
     return (
         <>
-            <Field label="Frequency" error={frequency.error}>
-                <Segments label="Frequency" options={FREQUENCY_OPTIONS} {...frequency} />
-            </Field>
+            <PickerField label="Frequency" options={FREQUENCY_OPTIONS} {...frequency} />
             <DateField
                 label={isNew ? "Start date" : "Next run"}
                 min={today}

@@ -7,7 +7,8 @@ import Segments from "../../components/choices/Segments";
 import { required, useField } from "../../components/fields/useField";
 import AccountPicker from "../trade/AccountPicker";
 import FundPicker from "../trade/FundPicker";
-import { accountOf, fundsFor, type PlanChoices, type PlanDraft, usableFundId } from "./planDraft";
+import { fundsFor, type PlanChoices, type PlanDraft, usableFundId } from "./planDraft";
+import { accountOf } from "./planHoldings";
 import { KIND_LOOKS } from "./planWords";
 
 const KIND_OPTIONS = PLAN_KINDS.map((value) => ({ value, label: KIND_LOOKS[value].verb }));

@@ -15,10 +15,13 @@ import type { ScreenProps } from "../../navigation/routes";
 import { accountName } from "../../utils/accountNames";
 import NoAccountCard from "./NoAccountCard";
 import PlanOverview from "./PlanOverview";
+import { useOpenOrders } from "./useOpenOrders";
 
 export default function PlansScreen({ route, navigation }: ScreenProps<"Plans">): ReactElement {
     const refreshAll = useRefreshAll();
     const query = allOf({ plans: usePlans(), portfolio: usePortfolio(), market: useMarket() });
+    // Without them the outlook is only less exact, so the plans do not wait.
+    const openOrders = useOpenOrders().data?.items ?? [];
     const accounts = query.data?.portfolio.items ?? [];
     const onlyAccount = accounts.find(({ id }) => id === route.params?.accountId);
     const showsIra = (onlyAccount ? [onlyAccount] : accounts).some(
@@ -58,10 +61,9 @@ export default function PlansScreen({ route, navigation }: ScreenProps<"Plans">)
                     if (shown.length > 0)
                         return (
                             <PlanOverview
-                                plans={shown}
-                                accounts={accounts}
-                                standing={standing}
-                                today={market.today}
+                                plans={plans}
+                                shown={shown}
+                                facts={{ accounts, openOrders, standing, today: market.today }}
                             />
                         );
                     if (accounts.every(({ status }) => status === "closed"))

@@ -1,10 +1,8 @@
 // A plan as its form holds it: where it starts, which funds it may use, and what is sent.
 
 import Big from "big.js";
-import type { Account, Position } from "../../../contract/accounts";
 import type { BankLink } from "../../../contract/banks";
 import type { Fund } from "../../../contract/funds";
-import type { Order } from "../../../contract/orders";
 import type { NewPlan, Plan, PlanChange } from "../../../contract/plans";
 import { unique } from "../../../rules/collections";
 import { addDays, type Day, dayOf, yearOf } from "../../../rules/days";
@@ -18,6 +16,7 @@ import {
 import type { Frequency, PlanKind } from "../../../rules/terms";
 import { checkDollars } from "../../../rules/typedAmounts";
 import { checkWithholding, USUAL_WITHHOLDING } from "../../components/ira/iraChoices";
+import { accountOf, type Holdings, isHeldOrOnOrder, type PlanTarget } from "./planHoldings";
 
 /** The fields are named as the server names them, so its refusals land beside them. */
 export interface PlanDraft {
@@ -31,36 +30,11 @@ export interface PlanDraft {
     withholdingPercent: string;
 }
 
-export type PlanTarget = Pick<PlanDraft, "kind" | "accountId" | "fundId">;
-
 /** What a plan can be made from. */
-export interface PlanChoices {
-    accounts: Account[];
+export interface PlanChoices extends Holdings {
     funds: Fund[];
     banks: BankLink[];
-    openOrders: Order[];
     today: Day;
-}
-
-export function accountOf(
-    { accountId }: PlanTarget,
-    { accounts }: PlanChoices,
-): Account | undefined {
-    return accounts.find(({ id }) => id === accountId);
-}
-
-export function positionOf(target: PlanTarget, choices: PlanChoices): Position | undefined {
-    return accountOf(target, choices)?.positions.find(({ fundId }) => fundId === target.fundId);
-}
-
-function isHeldOrOnOrder(target: PlanTarget, choices: PlanChoices): boolean {
-    const isOnOrder = choices.openOrders.some(
-        (order) =>
-            order.type !== "sell" &&
-            (order.toAccountId ?? order.accountId) === target.accountId &&
-            (order.toFundId ?? order.fundId) === target.fundId,
-    );
-    return isOnOrder || positionOf(target, choices) !== undefined;
 }
 
 /** Funds held or on order come first. Only they can be withdrawn from, and only open ones bought. */

@@ -85,3 +85,9 @@ export function standingWords({ nextDate, pausedOn, pauseReason }: Plan, today: 
     if (!pausedOn) return `Next ${runDayWords(nextDate, today)}`;
     return `${pauseReason ? "Since" : "Paused by you,"} ${formatShortDay(pausedOn)}`;
 }
+
+export function comingPauseWords(kind: PlanKind, day: Day): string {
+    return kind === "swp"
+        ? `At today’s value the fund can’t cover the ${formatDay(day)} run, so the plan would pause.`
+        : `The ${formatDay(day)} run would go over your IRA limit, so the plan would pause.`;
+}

@@ -15,7 +15,7 @@ test("a new plan is listed as active with its next date", async () => {
     const { api } = await renderApp({ path: FORM });
     await choose("Fund", "Core Bond");
     await fill("Amount", "100");
-    await press("Quarterly", "radio");
+    await choose("Frequency", "Quarterly");
     await chooseDate("Start date", "2027-01-15");
     await press("Save plan");
 

@@ -1,8 +1,17 @@
-import { planOutlook } from "../../../src/screens/plans/planOutlook";
+import { forecastYear, planOutlook } from "../../../src/screens/plans/planOutlook";
 import { scheduleWords } from "../../../src/screens/plans/planWords";
 import { samplePlan } from "./samplePlan";
 
 const TODAY = "2027-01-07";
+
+function forecast(plans, { value = "90000.00", registration = "individual", ...facts } = {}) {
+    const positions = [{ fundId: "market", availableValue: value }];
+    const accounts = [{ id: "individual", registration, positions }];
+    return forecastYear(plans, { accounts, openOrders: [], today: TODAY, ...facts });
+}
+
+const outlookOf = (plans, facts) => planOutlook(forecast(plans, facts).runs, TODAY);
+const pauseDates = (plans, facts) => forecast(plans, facts).pauses.map(({ date }) => date);
 
 test("the outlook starts next month once this month's runs are made", () => {
     const quarterly = samplePlan({
@@ -10,7 +19,7 @@ test("the outlook starts next month once this month's runs are made", () => {
         frequency: "quarterly",
         nextDate: "2027-04-04",
     });
-    const { months, flows } = planOutlook([samplePlan(), quarterly], TODAY);
+    const { months, flows } = outlookOf([samplePlan(), quarterly]);
 
     expect([months[0], months.at(-1)]).toEqual(["2027-02-01", "2028-01-01"]);
     expect(flows).toMatchObject([{ kind: "aip", total: "12000.00" }]);
@@ -19,7 +28,7 @@ test("the outlook starts next month once this month's runs are made", () => {
 
 test("a plan for the 31st counts once in each month, this one included", () => {
     const monthEnd = samplePlan({ kind: "swp", startDate: "2026-12-31", nextDate: "2027-01-31" });
-    const { months, flows } = planOutlook([monthEnd], TODAY);
+    const { months, flows } = outlookOf([monthEnd]);
 
     expect(months[0]).toBe("2027-01-01");
     expect(flows).toEqual([{ kind: "swp", amounts: Array(12).fill("500.00"), total: "6000.00" }]);
@@ -27,7 +36,31 @@ test("a plan for the 31st counts once in each month, this one included", () => {
 
 test("paused plans, and plans that start years from now, add nothing", () => {
     const plans = [samplePlan({ status: "paused" }), samplePlan({ nextDate: "2030-02-04" })];
-    expect(planOutlook(plans, TODAY).flows).toEqual([]);
+    expect(outlookOf(plans).flows).toEqual([]);
+});
+
+test("withdrawals stop at the first that the holding cannot fund", () => {
+    const plans = [samplePlan({ kind: "swp" })];
+
+    expect(outlookOf(plans, { value: "1500.00" }).flows).toMatchObject([{ total: "1500.00" }]);
+    expect(pauseDates(plans, { value: "1500.00" })).toEqual(["2027-05-04"]);
+    expect(pauseDates(plans, { value: "1499.99" })).toEqual(["2027-04-04"]);
+});
+
+test("open purchases and earlier investments fund a withdrawal, but not the same day's", () => {
+    const plans = [samplePlan({ kind: "swp" }), samplePlan()];
+    const purchase = { ...samplePlan(), type: "buy", price: null, estimatedAmount: "500.00" };
+
+    expect(pauseDates(plans, { value: "0.00" })).toEqual(["2027-02-04"]);
+    expect(pauseDates(plans, { value: "0.00", openOrders: [purchase] })).toEqual([]);
+});
+
+test("investments in an IRA stop at the year's limit", () => {
+    const contributionYears = [{ year: 2027, limit: "7500.00", remaining: "1000.00" }];
+    const facts = { registration: "ira", standing: { contributionYears } };
+
+    expect(outlookOf([samplePlan()], facts).flows).toMatchObject([{ total: "1000.00" }]);
+    expect(pauseDates([samplePlan()], facts)).toEqual(["2027-04-04"]);
 });
 
 test.each([
