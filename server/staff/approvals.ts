@@ -10,6 +10,7 @@ import { recordStaffAction, type StaffAction } from "../messages/staffActions";
 import { notFound, refuse } from "../refusals";
 import { type Services } from "../services";
 import { type ApprovalRequest, carryOut, subjectOf } from "./approvalRequests";
+import { handsBehind, isSecondPerson } from "./hands";
 import { type StaffMember } from "./roles";
 
 export interface Approval {
@@ -19,6 +20,7 @@ export interface Approval {
     reason: string;
     status: ApprovalStatus;
     askedBy: string;
+    askedHands: string[];
     askerLogin: string;
     askerName: string;
     askedAt: Date;
@@ -29,10 +31,11 @@ export interface Approval {
 /** A signed-in member of staff, and why they act. */
 export interface ConsoleAction extends StaffAction {
     staffId: string;
+    hands: string[];
 }
 
 export function actionOf(member: StaffMember, reason: string): ConsoleAction {
-    return { staffId: member.id, actor: member.loginId, reason };
+    return { staffId: member.id, hands: handsBehind(member), actor: member.loginId, reason };
 }
 
 /** Runs work that asks for, decides or replaces approvals. Such work takes turns. */
@@ -55,7 +58,8 @@ export function listApprovals(
         .selectFrom("approvals")
         .innerJoin("staff as asker", "asker.id", "askedBy")
         .leftJoin("staff as decider", "decider.id", "decidedBy")
-        .select(["approvals.id", "summary", "reason", "status", "askedBy", "askedAt", "decidedAt"])
+        .select(["approvals.id", "summary", "reason", "status", "decidedAt"])
+        .select(["askedBy", "askedHands", "askedAt"])
         .select([
             "asker.loginId as askerLogin",
             "asker.name as askerName",
@@ -99,6 +103,7 @@ export function askApproval(
                 summary,
                 reason: by.reason,
                 askedBy: by.staffId,
+                askedHands: by.hands,
                 askedAt: tx.clock.now(),
             })
             .execute();
@@ -128,18 +133,20 @@ async function recordDecision(
         .execute();
 }
 
+/** Why this member of staff cannot be the second person, if they cannot. */
+export function obstacleToApproving(approval: Approval, member: StaffMember): string | undefined {
+    if (isSecondPerson(member, approval.askedHands)) return undefined;
+    return approval.askedBy === member.id
+        ? "You asked for this, so someone else must approve it."
+        : `One person has held both your login and ${approval.askerName}’s, through a set-up link, so you cannot approve this.`;
+}
+
 export function approve(services: Services, id: string, approver: StaffMember): Promise<Approval> {
     return amongApprovals(services, async (tx) => {
         const approval = await waitingApproval(tx, id);
-        if (approval.askedBy === approver.id) {
-            refuse(
-                {
-                    code: "own_request",
-                    message: "You asked for this, so someone else must approve it.",
-                },
-                403,
-            );
-        }
+        const obstacle = obstacleToApproving(approval, approver);
+        if (obstacle) refuse({ code: "same_person", message: obstacle }, 403);
+
         const { askerLogin, reason } = approval;
         await carryOut(tx, approval.request, {
             actor: askerLogin,

@@ -1,5 +1,5 @@
 // How a member of staff gets a password and an authenticator: from a link that works once, so that
-// no one else ever knows either.
+// nobody hands either of them over.
 
 import { DAY_MS } from "../../rules/days";
 import { checkPassword } from "../../rules/passwords";
@@ -26,11 +26,17 @@ export interface SetUp {
 
 interface BlankCredentials {
     setUpToken: string;
-    columns: { passwordHash: null; secretSealed: string; setUpHash: Buffer; setUpExpiresAt: Date };
+    columns: {
+        passwordHash: null;
+        secretSealed: string;
+        setUpHash: Buffer;
+        setUpExpiresAt: Date;
+        linkHolders: string[];
+    };
 }
 
 /** What a login holds while it waits to be set up, and the token that sets it up. */
-export function blankCredentials(services: Services): BlankCredentials {
+export function blankCredentials(services: Services, linkHolders: string[] = []): BlankCredentials {
     const setUpToken = newToken();
     return {
         setUpToken,
@@ -39,6 +45,7 @@ export function blankCredentials(services: Services): BlankCredentials {
             secretSealed: services.keys.seal(newAuthenticatorSecret()),
             setUpHash: hashToken(setUpToken),
             setUpExpiresAt: new Date(services.clock.now().getTime() + SET_UP_LIFE_MS),
+            linkHolders,
         },
     };
 }

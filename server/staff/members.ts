@@ -19,10 +19,14 @@ export interface StaffListing extends StaffMember {
     signedInAt: Date | null;
 }
 
+/** The command line has no hands to name: whoever uses it needs no second person anyway. */
+type LinkMaker = StaffAction & { hands?: string[] };
+
 export async function listStaff(services: Services): Promise<StaffListing[]> {
     const rows = await services.db
         .selectFrom("staff")
-        .select(["id", "loginId", "name", "role", "signedInAt", "active", "setUpExpiresAt"])
+        .select(["id", "loginId", "name", "role", "linkHolders"])
+        .select(["signedInAt", "active", "setUpExpiresAt"])
         .orderBy("active", "desc")
         .orderBy("name")
         .execute();
@@ -35,12 +39,12 @@ export async function listStaff(services: Services): Promise<StaffListing[]> {
 export function addStaff(
     services: Services,
     typed: { loginId: string; name: string; role: StaffRole },
-    by: StaffAction,
+    by: LinkMaker,
 ): Promise<{ id: string; setUpToken: string }> {
     return inTransaction(services, async (tx) => {
         const name = accepted(checkName(typed.name), "name");
         const loginId = accepted(checkLoginId(typed.loginId), "loginId");
-        const { setUpToken, columns } = blankCredentials(tx);
+        const { setUpToken, columns } = blankCredentials(tx, by.hands);
         const added = await tx.db
             .insertInto("staff")
             .values({ loginId, name, role: typed.role, ...columns, createdAt: tx.clock.now() })
@@ -57,10 +61,10 @@ export function addStaff(
 }
 
 /** For a forgotten password or a lost phone: voids both, and gives a new set-up token. */
-export function resetStaff(services: Services, loginId: string, by: StaffAction): Promise<string> {
+export function resetStaff(services: Services, loginId: string, by: LinkMaker): Promise<string> {
     return inTransaction(services, async (tx) => {
         await clearLockout(tx, staffLockoutKey(loginId));
-        const { setUpToken, columns } = blankCredentials(tx);
+        const { setUpToken, columns } = blankCredentials(tx, by.hands);
         const member = await tx.db
             .updateTable("staff")
             .set(columns)

@@ -13,6 +13,8 @@ export interface StaffMember {
     loginId: string;
     name: string;
     role: StaffRole;
+    /** Other logins that could have taken this one over, by way of a set-up link. */
+    linkHolders: string[];
 }
 
 export function hasRole(member: StaffMember, least: StaffRole): boolean {

@@ -41,7 +41,7 @@ export function findSignedInStaff(
         .where("activeAt", ">", before(now, IDLE_LIMIT_MS))
         .where("startedAt", ">", before(now, SESSION_LIFE_MS))
         .where("staff.active", "=", true)
-        .returning(["staff.id", "loginId", "name", "role"])
+        .returning(["staff.id", "loginId", "name", "role", "linkHolders"])
         .executeTakeFirst();
 }
 

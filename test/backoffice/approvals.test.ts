@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { givenFund } from "../support/fixtures";
+import { givenFund, PASSWORD } from "../support/fixtures";
 import { officeWithHolding, startOffice } from "./office";
 
 async function withTwoClerks(office) {
@@ -52,6 +52,75 @@ describe("releasing a held order", () => {
         expect((await decide(lee, "approve")).status).toBe(409);
         expect((await approvals()).map(({ status }) => status)).toEqual(["withdrawn", "declined"]);
         expect(await shares()).toBeUndefined();
+    });
+});
+
+describe("logins whose set-up links one person has held", () => {
+    async function withAdministrator() {
+        const office = await withTwoClerks(await officeWithHolding({ amount: "60000.00" }));
+        const ada = await office.signedIn("ada", "administrator");
+        async function setUpFrom(page) {
+            const [link] = /\/set-up\/[\w-]+/.exec(page);
+            const browser = office.browser();
+            const [, secret] = /<code>(.*)<\/code>/.exec((await browser.get(link)).html);
+            await browser.post(link, {
+                password: PASSWORD,
+                code: office.code(secret.replaceAll(" ", "")),
+            });
+            return browser;
+        }
+        return {
+            ...office,
+            ada,
+            setUpFrom,
+            ask: (asker) => asker.post(`/holds/${office.order.orderNo}`, RELEASE),
+            add: async (maker, loginId) =>
+                setUpFrom(
+                    (
+                        await maker.post("/staff", {
+                            action: "add",
+                            name: "Pat Lee",
+                            loginId,
+                            role: "administrator",
+                        })
+                    ).html,
+                ),
+        };
+    }
+
+    it("cannot approve each other, however many there are", async () => {
+        const { ada, kim, add, ask, decide, shares } = await withAdministrator();
+        const [first, second] = [await add(ada, "first"), await add(ada, "second")];
+        const third = await add(first, "third");
+
+        for (const [asker, approver] of [
+            [ada, first],
+            [first, ada],
+            [first, second],
+            [ada, third],
+            [third, second],
+        ]) {
+            await ask(asker);
+            expect((await decide(approver, "approve")).status).toBe(403);
+        }
+        expect((await second.get("/approvals")).text).toContain("Staff kim or Staff lee can.");
+        await decide(kim, "approve");
+        expect(await shares()).toBe("2400.0000");
+    });
+
+    it("include one reset in the console, until it is reset by command", async () => {
+        const { ada, kim, ops, setUpFrom, ask, decide, shares } = await withAdministrator();
+        const reset = await ada.post(`/staff/${kim.id}`, { action: "reset", reason: "Lost phone" });
+        const takenOver = await setUpFrom(reset.html);
+        await ask(ada);
+        expect((await decide(takenOver, "approve")).status).toBe(403);
+
+        await ask(takenOver);
+        const restored = await setUpFrom((await ops("staff reset kim --reason Locked")).out);
+        expect((await decide(ada, "approve")).status).toBe(403);
+        await ask(ada);
+        await decide(restored, "approve");
+        expect(await shares()).toBe("2400.0000");
     });
 });
 

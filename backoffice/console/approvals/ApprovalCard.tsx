@@ -1,7 +1,10 @@
 import { ChartLine, History, type LucideIcon, ShieldCheck, Smartphone } from "lucide-react";
 import { type ReactElement } from "react";
 import { formatEastern } from "../../../server/clock";
-import { type Approval } from "../../../server/staff/approvals";
+import { type Approval, obstacleToApproving } from "../../../server/staff/approvals";
+import { isSecondPerson } from "../../../server/staff/hands";
+import { type StaffListing } from "../../../server/staff/members";
+import { hasRole } from "../../../server/staff/roles";
 import Banner from "../components/Banner";
 import Button from "../components/Button";
 import Card from "../components/Card";
@@ -21,12 +24,26 @@ const ICONS: Record<Approval["request"]["kind"], LucideIcon> = {
 
 interface ApprovalCardProps {
     approval: Approval;
+    /** Everyone on the staff. */
+    members: StaffListing[];
 }
 
-export default function ApprovalCard({ approval }: ApprovalCardProps): ReactElement {
+function whoCanApprove({ approval, members }: ApprovalCardProps): string {
+    const names = members
+        .filter((member) => member.standing !== "off" && hasRole(member, "operator"))
+        .filter((member) => isSecondPerson(member, approval.askedHands))
+        .map(({ name }) => name);
+    return names.length > 0
+        ? `${new Intl.ListFormat("en-US", { type: "disjunction" }).format(names)} can.`
+        : "No login can yet. Use the command line, or give a colleague a login there with “staff add” or “staff reset”.";
+}
+
+export default function ApprovalCard({ approval, members }: ApprovalCardProps): ReactElement {
     const { id, request, summary, reason, askerName, askedAt } = approval;
     const mayAct = useMayAct();
-    const isOwn = useVisit().staff?.id === approval.askedBy;
+    const { staff } = useVisit();
+    const isOwn = staff?.id === approval.askedBy;
+    const obstacle = staff && obstacleToApproving(approval, staff);
 
     return (
         <Card>
@@ -38,12 +55,14 @@ export default function ApprovalCard({ approval }: ApprovalCardProps): ReactElem
             />
             <Facts facts={{ Reason: reason }} />
             <RequestDetails request={request} />
+            {mayAct && obstacle && (
+                <Banner tone="indigo">
+                    {obstacle} {whoCanApprove({ approval, members })}
+                </Banner>
+            )}
             {mayAct && isOwn && (
                 <Form action="withdraw" subject={id}>
-                    <div className="inline">
-                        <Banner tone="indigo">
-                            You asked for this, so someone else must approve it.
-                        </Banner>
+                    <div className="buttons">
                         <Button look="outline">Withdraw</Button>
                     </div>
                 </Form>
@@ -55,7 +74,7 @@ export default function ApprovalCard({ approval }: ApprovalCardProps): ReactElem
                         <Button look="outline" choice="decline">
                             Decline
                         </Button>
-                        <Button choice="approve">Approve</Button>
+                        {!obstacle && <Button choice="approve">Approve</Button>}
                     </div>
                 </Form>
             )}

@@ -1,6 +1,7 @@
 import { Stamp } from "lucide-react";
 import { type ReactElement } from "react";
 import { type Approval } from "../../../server/staff/approvals";
+import { type StaffListing } from "../../../server/staff/members";
 import Card from "../components/Card";
 import Empty from "../components/Empty";
 import Lines from "../components/Lines";
@@ -21,16 +22,17 @@ const TONES: Record<Approval["status"], Tone> = {
 
 interface ApprovalsPageProps {
     approvals: Approval[];
+    members: StaffListing[];
 }
 
-export default function ApprovalsPage({ approvals }: ApprovalsPageProps): ReactElement {
+export default function ApprovalsPage({ approvals, members }: ApprovalsPageProps): ReactElement {
     const waiting = approvals.filter(({ status }) => status === "waiting");
     const decided = approvals.filter(({ status }) => status !== "waiting").slice(0, DECIDED_SHOWN);
 
     return (
         <Page section="A second person" title="Approvals">
             {waiting.map((approval) => (
-                <ApprovalCard key={approval.id} approval={approval} />
+                <ApprovalCard key={approval.id} approval={approval} members={members} />
             ))}
             {waiting.length === 0 && (
                 <Card>

@@ -1,11 +1,17 @@
 import { approve, decline, listApprovals } from "../../../server/staff/approvals";
+import { listStaff } from "../../../server/staff/members";
 import { readId } from "../http/forms";
 import { type ConsoleRoute } from "../http/route";
 import ApprovalsPage from "./ApprovalsPage";
 
 export const approvalsRoute: ConsoleRoute = {
     path: "/approvals",
-    draw: async ({ services }) => <ApprovalsPage approvals={await listApprovals(services)} />,
+    draw: async ({ services }) => (
+        <ApprovalsPage
+            approvals={await listApprovals(services)}
+            members={await listStaff(services)}
+        />
+    ),
     actions: {
         async decide({ services, staff, input, by }) {
             const id = readId(input.subject, "request");

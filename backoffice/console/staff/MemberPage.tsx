@@ -23,7 +23,7 @@ export default function MemberPage({ member }: MemberPageProps): ReactElement {
     const reset = (
         <Card
             title="Reset the login"
-            note="Voids their password and authenticator, ends a lockout, and gives a new set-up link."
+            note="Voids their password and authenticator, ends a lockout, and gives a new set-up link. You will see that link, so the two of you can no longer approve each other. “staff reset” on the command line avoids that."
         >
             <Form action="reset">
                 <ReasonField />

@@ -11,7 +11,7 @@ export default function RoleField({ initial }: RoleFieldProps): ReactElement {
         <Field
             name="role"
             label="Role"
-            hint="Viewers only read. Operators do the day’s work and approve one another. Administrators also manage staff."
+            hint="Viewers only read. Operators do the day’s work, and approve requests. Administrators also manage staff."
             initial={initial}
             choices={Object.entries(ROLE_NAMES)}
         />

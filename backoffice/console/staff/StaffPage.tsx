@@ -18,6 +18,10 @@ interface StaffPageProps {
 }
 
 export default function StaffPage({ members }: StaffPageProps): ReactElement {
+    function linkMakerOf({ linkHolders: [makerId] }: StaffListing): string {
+        return members.find(({ id }) => id === makerId)?.name ?? "Command line";
+    }
+
     const newLogin = (
         <Card title="Add someone" note="You get a link for them to set up their login.">
             <Form action="add">
@@ -31,7 +35,10 @@ export default function StaffPage({ members }: StaffPageProps): ReactElement {
 
     return (
         <Page section="Who may sign in" title="Staff" side={newLogin}>
-            <Card title={formatCount(members.length, "login")}>
+            <Card
+                title={formatCount(members.length, "login")}
+                note="For approvals, an administrator and every login that they set up count as one person. A login set up by command stands alone."
+            >
                 <Table
                     items={members}
                     columns={[
@@ -43,6 +50,7 @@ export default function StaffPage({ members }: StaffPageProps): ReactElement {
                             ),
                         },
                         { title: "Role", cell: ({ role }) => ROLE_NAMES[role] },
+                        { title: "Set up by", kind: "prose", cell: linkMakerOf },
                         {
                             title: "Last sign-in",
                             cell: ({ signedInAt }) =>

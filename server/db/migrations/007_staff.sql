@@ -14,6 +14,9 @@ create table staff (
     used_steps integer[] not null default '{}',
     set_up_hash bytea unique,
     set_up_expires_at timestamptz,
+    -- Other logins that could have taken this one over: whoever made its set-up link in the
+    -- console, and whoever could have taken over theirs.
+    link_holders uuid[] not null default '{}',
     -- Logins are switched off and never removed, since the audit trail names them.
     active boolean not null default true,
     signed_in_at timestamptz,
@@ -39,6 +42,8 @@ create table approvals (
     summary text not null,
     reason text not null,
     asked_by uuid not null references staff,
+    -- The asker's login and its link holders, as they stood then.
+    asked_hands uuid[] not null,
     asked_at timestamptz not null,
     status approval_status not null default 'waiting',
     decided_by uuid references staff,
