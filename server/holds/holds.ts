@@ -6,6 +6,7 @@ import { type Order } from "../../contract/orders";
 import { formatShortDay } from "../../rules/format";
 import { describeOrder } from "../../rules/orders/describe";
 import { DISPUTE_REASON } from "../../rules/orders/holds";
+import { type Refusal } from "../../rules/refusal";
 import { closeUnfundedAccounts } from "../accounts/lifecycle";
 import { priceReleasedOrder } from "../close/priceReleased";
 import { type CorrectionSummary } from "../corrections/summary";
@@ -50,6 +51,18 @@ async function recordDecision(
     ]);
 }
 
+export function obstacleToRelease(hold: Hold): Refusal | undefined {
+    if (hold.isBankRemoved) {
+        const message = `${hold.ownerName} has removed this order’s bank, so it cannot be released. Reject it, and they can order again with another bank.`;
+        return { code: "bank_removed", message };
+    }
+    if (hold.isDisputed && hold.type !== "buy") {
+        const message = `${hold.ownerName} reported “This wasn’t me”. Clear that report before releasing a sale.`;
+        return { code: "disputed", message };
+    }
+    return undefined;
+}
+
 export function releaseHold(
     services: Services,
     orderNo: string,
@@ -57,10 +70,8 @@ export function releaseHold(
 ): Promise<Release> {
     return inTransaction(services, async (tx) => {
         const hold = await lockHold(tx, orderNo);
-        if (hold.isDisputed && hold.type !== "buy") {
-            const message = `${hold.ownerName} reported “This wasn’t me”. Clear that report before releasing a sale.`;
-            refuse({ code: "disputed", message }, 409);
-        }
+        const obstacle = obstacleToRelease(hold);
+        if (obstacle) refuse(obstacle, 409);
 
         await tx.db
             .updateTable("orders")

@@ -18,8 +18,9 @@ interface RecentMovement extends Movement {
 async function recentMovements(
     services: Services,
     userIds: readonly string[],
+    asOf: Day,
 ): Promise<RecentMovement[]> {
-    const clearedIfSentBy = addDays(today(services.clock), -DAYS_TO_CLEAR);
+    const clearedIfSentBy = addDays(asOf, -DAYS_TO_CLEAR);
     const { rows } = await sql<RecentMovement>`
         with debits as (
             select payments.user_id, order_id, min(trade_date) as date,
@@ -46,8 +47,9 @@ export async function clearingDays(
     services: Services,
     userIds: readonly string[],
     intended: readonly Movement[] = [],
+    asOf: Day = today(services.clock),
 ): Promise<Map<string, Day | null>> {
-    const movements = await recentMovements(services, userIds);
+    const movements = await recentMovements(services, userIds, asOf);
     const sentOn = new Map(
         movements
             .filter((each) => each.isUncleared)
@@ -77,6 +79,8 @@ export interface IntendedSale {
     fundId: string;
     shares: Shares;
     tradeDate: Day;
+    /** Today, unless it was placed earlier. */
+    placedOn?: Day;
 }
 
 export interface ProceedsDate {
@@ -85,12 +89,13 @@ export interface ProceedsDate {
     awaitsDebit: boolean;
 }
 
-/** When a sale not yet placed would reach the bank. */
+/** When a sale not yet priced would reach the bank. */
 export async function proceedsDate(services: Services, sale: IntendedSale): Promise<ProceedsDate> {
     const orderId = "intended";
     const holding = `${sale.accountId} ${sale.fundId}`;
     const movement: Movement = { holding, orderId, kind: "redemption", shares: `-${sale.shares}` };
-    const clearsOn = (await clearingDays(services, [sale.userId], [movement])).get(orderId);
+    const clearingDayOf = await clearingDays(services, [sale.userId], [movement], sale.placedOn);
+    const clearsOn = clearingDayOf.get(orderId);
     if (clearsOn === null) return { paymentDate: null, awaitsDebit: true };
     const sentOn = laterOf(sale.tradeDate, clearsOn ?? sale.tradeDate);
     return { paymentDate: nextBankDay(sentOn), awaitsDebit: sentOn > sale.tradeDate };

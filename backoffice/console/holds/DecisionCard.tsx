@@ -1,6 +1,7 @@
 import { type ReactElement } from "react";
 import { formatDollars } from "../../../rules/format";
 import { type Hold } from "../../../server/holds/findHolds";
+import { obstacleToRelease } from "../../../server/holds/holds";
 import { type Approval } from "../../../server/staff/approvals";
 import Banner from "../components/Banner";
 import Button from "../components/Button";
@@ -15,19 +16,22 @@ interface DecisionCardProps {
 }
 
 function obstacleTo({ hold, asked }: DecisionCardProps): ReactElement | undefined {
-    if (asked) {
+    const refusal = obstacleToRelease(hold);
+    if (refusal) {
         return (
-            <Banner tone="indigo">
-                {asked.askerName} asked to release it. That waits under{" "}
-                <a href="/approvals">Approvals</a>.
+            <Banner tone="amber">
+                {refusal.message}{" "}
+                {refusal.code === "disputed" && (
+                    <a href={`/shareholders/${hold.userId}`}>Open their page</a>
+                )}
             </Banner>
         );
     }
-    if (!hold.isDisputed || hold.type === "buy") return undefined;
+    if (!asked) return undefined;
     return (
-        <Banner tone="amber">
-            It cannot be released until the owner’s “This wasn’t me” report is{" "}
-            <a href={`/shareholders/${hold.userId}`}>cleared</a>.
+        <Banner tone="indigo">
+            {asked.askerName} asked to release it. That waits under{" "}
+            <a href="/approvals">Approvals</a>.
         </Banner>
     );
 }
@@ -40,6 +44,7 @@ export default function DecisionCard(props: DecisionCardProps): ReactElement {
             title="Your decision"
             note={
                 isLarge &&
+                !obstacle &&
                 `With ${formatDollars(amountAtStake)} at stake, a second person approves the release.`
             }
         >

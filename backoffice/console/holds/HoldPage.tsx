@@ -6,7 +6,6 @@ import { type Hold } from "../../../server/holds/findHolds";
 import { type Release } from "../../../server/holds/holds";
 import { type Approval } from "../../../server/staff/approvals";
 import { capitalised, describeHoldReason } from "../../wording";
-import Banner from "../components/Banner";
 import Card from "../components/Card";
 import Facts from "../components/Facts";
 import Page from "../components/Page";
@@ -72,11 +71,6 @@ export default function HoldPage({
                             `${bank?.bankName ?? "Removed"}\n${masked(hold.bankLast4)}`,
                     }}
                 />
-                {hold.bankLinkId && !bank && (
-                    <Banner tone="amber">
-                        The owner has removed this order’s bank since it was placed.
-                    </Banner>
-                )}
             </Card>
             {release && release.corrected.positions > 0 && (
                 <Card

@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 import { inTransaction } from "../../../server/db/transaction";
 import { listHolds } from "../../../server/holds/findHolds";
 import { holdOpenSales, rejectHold, releaseHold } from "../../../server/holds/holds";
+import { sendBankFile } from "../../support/bank";
 import { closeDay } from "../../support/trading";
 import { STAFF } from "../../support/world";
 import { expectRefusal, givenInvestor, givenNewInvestor } from "../orders/investor";
@@ -65,10 +66,10 @@ test.each([
     expect(await statusOf(sell({ amount: "100" }))).toBe("submitted");
 });
 
-test("staff see that a held sale's bank has since been removed", async () => {
+test("a held sale whose bank has since been removed can only be rejected", async () => {
     const { world, sell } = await givenInvestor();
     await stamp(world, "bankChangedAt");
-    await sell({ amount: "100" });
+    const { body: held } = await sell({ amount: "100" });
     expect(await listHolds(world.services)).toMatchObject([{ isBankRemoved: false }]);
 
     await world.db
@@ -79,6 +80,25 @@ test("staff see that a held sale's bank has since been removed", async () => {
     expect(await listHolds(world.services)).toMatchObject([
         { bankLast4: "0042", isBankRemoved: true },
     ]);
+    await expect(releaseHold(world.services, held.orderNo, STAFF)).rejects.toThrow(
+        "removed this order’s bank",
+    );
+    await rejectHold(world.services, held.orderNo, STAFF);
+    expect(await listHolds(world.services)).toEqual([]);
+});
+
+test("a sale that waits for a debit is not due before the day that its owner was shown", async () => {
+    const { world, sell, review } = await givenInvestor();
+    await sendBankFile(world.services);
+    await stamp(world, "addressChangedAt");
+    const { paymentDate } = (await review({ type: "sell", amount: "100" })).body;
+    await sell({ amount: "100" });
+
+    expect(paymentDate).toBe("2027-01-13");
+    for (const day of ["2027-01-05", "2027-01-13"]) {
+        world.at(day, 12);
+        expect(await listHolds(world.services)).toMatchObject([{ deadline: paymentDate }]);
+    }
 });
 
 test("a released order is priced at once at its own day's NAV, and only once", async () => {
