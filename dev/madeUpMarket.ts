@@ -5,15 +5,10 @@ import Big from "big.js";
 import { nextBusinessDay } from "../rules/calendar";
 import { type Day } from "../rules/days";
 import { type Nav, sum } from "../rules/money";
-import { loadClosures } from "../server/calendar/calendar";
-import { lastCutoffDay } from "../server/calendar/cutoff";
-import { closeThrough } from "../server/close/closeDays";
 import { listDistributions } from "../server/funds/distributions";
 import { listFunds } from "../server/funds/funds";
-import { loadNavs, type NavEntry } from "../server/funds/navs";
+import { type NavEntry } from "../server/funds/navs";
 import { type StaffAction } from "../server/messages/staffActions";
-import { markCollected } from "../server/payments/bankFiles";
-import { writeBankFile } from "../server/payments/writeBankFile";
 import { type Services } from "../server/services";
 import { SAMPLE_FUNDS } from "./sample/funds";
 
@@ -40,7 +35,7 @@ function nextNav(ticker: string, day: Day, before: Nav, paidOut: Big): Nav {
         .toFixed(4);
 }
 
-async function makeUpNavs(
+export async function makeUpNavs(
     services: Services,
     through: Day,
     closures: ReadonlySet<Day>,
@@ -61,15 +56,4 @@ async function makeUpNavs(
         }
     }
     return entries;
-}
-
-/** A clerk's evening for every day whose cutoff has passed: NAVs, the close and the bank file. */
-export async function closeWithMadeUpNavs(services: Services): Promise<void> {
-    const closures = await loadClosures(services);
-    const through = lastCutoffDay(services.clock.now(), closures);
-    const entries = await makeUpNavs(services, through, closures);
-    await loadNavs(services, { entries, acceptMoves: true }, DEV_STAFF);
-    await closeThrough(services, through, DEV_STAFF);
-    const file = await writeBankFile(services, DEV_STAFF);
-    if (file) await markCollected(services, file, DEV_STAFF);
 }

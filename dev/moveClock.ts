@@ -1,16 +1,16 @@
 import { sql } from "kysely";
 import { isBusinessDay } from "../rules/calendar";
-import { addDays, MINUTE_MS, weekdayOf } from "../rules/days";
+import { addDays, DAY_MS, weekdayOf } from "../rules/days";
 import { loadClosures } from "../server/calendar/calendar";
 import { cutoffOn, tradeDateAt } from "../server/calendar/cutoff";
 import { easternInstant, formatEastern, today } from "../server/clock";
-import { issueDueDocuments } from "../server/documents/issue";
 import { lastClosedDay } from "../server/ledger/closedDays";
 import { refuse } from "../server/refusals";
-import { closeWithMadeUpNavs } from "./madeUpMarket";
+import { catchUp, closeEachEvening, closingTime } from "./evenings";
 import { type DevServices } from "./services";
 
 const TUESDAY = 2;
+const MOST_DAYS_LIVED = 731;
 
 export async function moveClock(
     services: DevServices,
@@ -35,14 +35,17 @@ export async function moveClock(
 
 /** Moves to `to`, keeping people signed in, and closes every day on the way. */
 export async function liveUntil(services: DevServices, to: Date): Promise<void> {
+    if (to.getTime() - services.clock.now().getTime() > MOST_DAYS_LIVED * DAY_MS) {
+        refuse({ code: "too_far", message: `Go at most ${MOST_DAYS_LIVED} days at a time.` });
+    }
+    await closeEachEvening(services, to);
     await moveClock(services, to, true);
-    await closeWithMadeUpNavs(services);
-    await issueDueDocuments(services, today(services.clock));
+    await catchUp(services);
 }
 
 export async function closeTheDay(services: DevServices): Promise<void> {
     const day = tradeDateAt(services.clock.now(), await loadClosures(services));
-    await liveUntil(services, new Date(cutoffOn(day).getTime() + 5 * MINUTE_MS));
+    await liveUntil(services, closingTime(day));
 }
 
 /** The next Tuesday that is followed by a trading Wednesday, just after its cutoff. */

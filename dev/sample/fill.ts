@@ -4,7 +4,6 @@ import { businessDayFrom, previousBusinessDay } from "../../rules/calendar";
 import { addMonths, type Day, yearOf } from "../../rules/days";
 import { loadClosures } from "../../server/calendar/calendar";
 import { easternInstant, today } from "../../server/clock";
-import { issueDueDocuments } from "../../server/documents/issue";
 import { loadDistributions } from "../../server/funds/distributions";
 import { addFund } from "../../server/funds/funds";
 import { loadNavs } from "../../server/funds/navs";
@@ -13,7 +12,8 @@ import { runTodaysPlans } from "../../server/plans/runPlans";
 import { type Services } from "../../server/services";
 import { setStaffCredentials } from "../../server/staff/credentials";
 import { addStaff } from "../../server/staff/members";
-import { closeWithMadeUpNavs, DEV_STAFF } from "../madeUpMarket";
+import { catchUp } from "../evenings";
+import { DEV_STAFF } from "../madeUpMarket";
 import { enrollShareholder } from "../shareholders";
 import { actAs, type Actor, DAY_OF_MONTH } from "./actor";
 import { SAMPLE_FUNDS, sampleDistributions } from "./funds";
@@ -53,11 +53,6 @@ async function addPeople(services: Services): Promise<[Actor, Story][]> {
         cast.push([actor, STORIES.get(person) ?? {}]);
     }
     return cast;
-}
-
-async function catchUp(services: Services): Promise<void> {
-    await closeWithMadeUpNavs(services);
-    await issueDueDocuments(services, today(services.clock));
 }
 
 export async function fillSampleData(present: Services): Promise<void> {
