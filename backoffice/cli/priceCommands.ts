@@ -19,6 +19,7 @@ import { printCorrection } from "./printCorrection";
 interface LoadOptions extends Reasoned {
     fund?: string;
     acceptMoves?: boolean;
+    preview?: boolean;
 }
 
 interface CorrectOptions extends Reasoned {
@@ -70,13 +71,21 @@ function addDistributionCommands(distributions: Command, ops: Ops): void {
             asFile,
         )
         .option("--fund <ticker>", "the fund, when the file names none")
+        .addOption(previewOption())
         .addOption(reasonOption("Declared distributions"))
-        .action(async (file: SourceFile, options: LoadOptions) => {
-            const services = await ops.open();
-            const entries = await readDistributionFile(services, file, options.fund);
-            const loaded = await loadDistributions(services, entries, by(options), ops.progress);
-            ops.say(describeLoad(loaded, "distribution"));
-        });
+        .action((file: SourceFile, options: LoadOptions) =>
+            doOrPreview(ops, options.preview, async (services) => {
+                const entries = await readDistributionFile(services, file, options.fund);
+                const loaded = await loadDistributions(
+                    services,
+                    entries,
+                    by(options),
+                    ops.progress,
+                );
+                ops.say(describeLoad(loaded, "distribution"));
+                if (loaded.corrected.positions > 0) printCorrection(ops, loaded.corrected);
+            }),
+        );
 
     distributions
         .command("list")

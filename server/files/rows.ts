@@ -21,6 +21,7 @@ export async function* rowsOf(file: SourceFile, separator: string): AsyncGenerat
         record_delimiter: ["\r\n", "\n", "\r"],
         relax_column_count: true,
         relax_quotes: true,
+        skip_empty_lines: true,
         // An error would destroy the stream, and with it the good rows not yet taken.
         skip_records_with_error: true,
     });

@@ -8,6 +8,7 @@ import { formatCount } from "../../rules/format";
 import { sum } from "../../rules/money";
 import { loadClosures } from "../calendar/calendar";
 import { payLateDistributions } from "../corrections/lateDistributions";
+import { addSummaries, type CorrectionSummary, NOTHING_CORRECTED } from "../corrections/summary";
 import { insertMany, type Progress } from "../db/batches";
 import { takeTurn } from "../db/locks";
 import { inTransaction } from "../db/transaction";
@@ -34,6 +35,7 @@ export interface DistributionEntry extends Terms {
 
 export interface Distribution extends Terms {
     id: string;
+    fundId: string;
     fundName: string;
     paidAt: Date | null;
 }
@@ -41,6 +43,8 @@ export interface Distribution extends Terms {
 export interface LoadedDistributions {
     added: number;
     alreadyLoaded: number;
+    /** What paying those for closed days changed. */
+    corrected: CorrectionSummary;
 }
 
 const PARTS = ["income", "shortGain", "longGain"] as const;
@@ -153,10 +157,12 @@ export async function loadDistributions(
         });
         return fresh.length;
     });
-    for (const [ticker, fundId] of fundIdOf) {
-        if (tickers.has(ticker)) await payLateDistributions(services, fundId, onProgress);
+    let corrected = NOTHING_CORRECTED;
+    for (const ticker of tickers) {
+        const paid = await payLateDistributions(services, mustGet(fundIdOf, ticker), onProgress);
+        corrected = addSummaries(corrected, paid);
     }
-    return { added, alreadyLoaded: entries.length - added };
+    return { added, alreadyLoaded: entries.length - added, corrected };
 }
 
 /** Takes back one loaded by mistake, as long as nobody has been paid it. */

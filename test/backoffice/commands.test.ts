@@ -1,24 +1,12 @@
-import { mkdtemp, readdir, readFile, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { readdir, readFile } from "node:fs/promises";
 import { join } from "node:path";
-import { describe, expect, it, onTestFinished } from "vitest";
+import { describe, expect, it } from "vitest";
 import { runOps } from "../../backoffice/cli/runOps";
 import { entriesIn, returnsFile } from "../support/bank";
 import { givenFund } from "../support/fixtures";
 import { openAccountFor, sendOrder } from "../support/trading";
+import { newFolder, saved } from "./files";
 import { officeWithHolding, startOffice } from "./office";
-
-async function newFolder() {
-    const folder = await mkdtemp(join(tmpdir(), "fourbell-"));
-    onTestFinished(() => rm(folder, { recursive: true }));
-    return folder;
-}
-
-async function saved(name, content) {
-    const path = join(await newFolder(), name);
-    await writeFile(path, content);
-    return path;
-}
 
 const says = (words) => ({ code: 0, out: expect.stringContaining(words) });
 const refuses = (words) => ({ code: 1, err: expect.stringContaining(words) });

@@ -58,6 +58,12 @@ function openBrowser(server, cookies = {}) {
             while (page.headers.refresh);
             return { ...page, url: reply.headers.location };
         },
+        /** Sends the form that ends a preview. */
+        confirm(url, { html }) {
+            const hidden = [...html.matchAll(/type="hidden" name="(\w+)" value="([^"]*)"/g)];
+            const fields = Object.fromEntries(hidden.map(([, name, value]) => [name, value]));
+            return browser.submit(url, { ...fields, choice: "confirm" });
+        },
     };
     return browser;
 }

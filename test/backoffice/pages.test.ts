@@ -1,11 +1,13 @@
 import { text } from "node:stream/consumers";
 import { sql } from "kysely";
 import { describe, expect, it } from "vitest";
+import { LIMITS } from "../../rules/limits";
 import { inTransaction } from "../../server/db/transaction";
 import { lockAllBooks } from "../../server/ledger/locks";
 import { startRun } from "../../server/staff/runs";
 import { entriesIn, returnsFile, sendBankFile } from "../support/bank";
 import { closeDay, sendOrder } from "../support/trading";
+import { saved } from "./files";
 import { officeWithHolding, startOffice } from "./office";
 
 async function withSaleOn(day) {
@@ -50,7 +52,7 @@ describe("the daily close", () => {
 
     it("runs one at a time, and knows a run whose server has died", async () => {
         const { clerk, services, db } = await withSaleOn("2027-01-05");
-        const by = { staffId: clerk.id, actor: "kim", reason: "Daily close" };
+        const by = { staffId: clerk.id, hands: [clerk.id], actor: "kim", reason: "Daily close" };
         const quiet = { ...services, log: services.log.child({}, { level: "silent" }) };
 
         const run = await inTransaction(services, async (blocker) => {
@@ -97,14 +99,11 @@ it("writes a bank file, gives it again, and pays a returned credit once more", a
         [await text(returnsFile([[entriesIn(content)[0], "R02"]]).open())],
         "returns.ach",
     );
-    const previewed = await clerk.post("/bank-files", {
-        action: "upload",
-        choice: "preview",
-        file,
-    });
+    const previewed = await clerk.post("/bank-files", { action: "upload", file });
     expect(previewed.text).toMatch(/Nothing has been changed yet.*Returned payment/);
-    expect((await clerk.post("/bank-files", { action: "upload", file })).text).toContain(
-        "Returned payment",
+    expect((await clerk.get("/bank-files")).text).toContain("Nothing to follow up");
+    expect((await clerk.confirm("/bank-files", previewed)).text).toContain(
+        "0 purchases reversed, and 1 item to follow up",
     );
     expect((await clerk.post("/bank-files", { action: "upload", file })).text).toContain(
         "Already read",
@@ -118,6 +117,44 @@ it("writes a bank file, gives it again, and pays a returned credit once more", a
         reason: "Account reopened",
     });
     expect(paid.text).toMatch(/Due now .* Credits, money out \$250.00 .* Nothing to follow up/);
+});
+
+describe("a distribution for a closed day", () => {
+    async function afterTwoCloses() {
+        const office = await officeWithHolding();
+        await closeDay(office.world, "2027-01-05", { GROW: "25.00" });
+        return { ...office, clerk: await office.signedIn("kim") };
+    }
+    // Longer than an ordinary form may be.
+    const longFile = `ex date,income\n2027-01-05,0.625${"\n".repeat(LIMITS.requestBytes)}`;
+
+    it.each([
+        ["typed", { action: "declare", exDate: "2027-01-05", income: "0.625" }],
+        ["uploaded", { action: "upload", file: new File([longFile], "late.csv") }],
+    ])("is paid only once its preview is confirmed, when %s", async (_how, form) => {
+        const { clerk, shares } = await afterTwoCloses();
+
+        const previewed = await clerk.post("/distributions/new", { ticker: "GROW", ...form });
+        expect(previewed.text).toMatch(
+            /2.50% of NAV.*\$25.00 will be paid at once.*41.0000 from 40.0000/,
+        );
+        expect(await shares()).toBe("40.0000");
+
+        expect((await clerk.confirm("/distributions/new", previewed)).text).toContain(
+            "1 holding was paid.",
+        );
+        expect(await shares()).toBe("41.0000");
+    });
+
+    it("can be previewed by command", async () => {
+        const { ops, shares } = await afterTwoCloses();
+        const path = await saved("late.csv", "ticker,ex date,income\nGROW,2027-01-05,0.625");
+
+        expect((await ops("distributions load --preview", path)).out).toContain("41.0000");
+        expect(await shares()).toBe("40.0000");
+        await ops("distributions load", path);
+        expect(await shares()).toBe("41.0000");
+    });
 });
 
 describe("a shareholder's page", () => {
@@ -221,6 +258,7 @@ it("keeps funds, distributions and the calendar", async () => {
         exDate: "2027-01-06",
         payDate: "",
         income: "$.45",
+        choice: "confirm",
     });
     await clerk.post("/calendar", { action: "declare", date: "2027-01-06", reason: "Blizzard" });
     expect((await clerk.get("/distributions")).text).toContain("Jan 7, 2027 Jan 7, 2027 $0.4500");

@@ -53,8 +53,7 @@ export default function BankPage({
                     <FileForm
                         label="File from the bank"
                         hint="Reading a file twice changes nothing."
-                        button="Read returns"
-                        offersPreview
+                        button="Preview returns"
                     />
                 </Card>
             )}

@@ -5,12 +5,14 @@ import { type ReadNotice, totalCorrection } from "../../../server/payments/retur
 import { NOTICE_OUTCOMES } from "../../wording";
 import Button from "../components/Button";
 import Card from "../components/Card";
+import Confirmation from "../components/Confirmation";
 import Empty from "../components/Empty";
 import Page from "../components/Page";
 import Pill from "../components/Pill";
 import Table from "../components/Table";
 import { type Tone } from "../components/tones";
 import CorrectionEffects from "../funds/CorrectionEffects";
+import { type Input } from "../http/visit";
 
 const TONES: Partial<Record<ReadNotice["outcome"], Tone>> = {
     reversed: "indigo",
@@ -20,29 +22,18 @@ const TONES: Partial<Record<ReadNotice["outcome"], Tone>> = {
 interface ReturnsPageProps {
     fileName: string;
     notices: ReadNotice[];
-    isPreview: boolean;
+    /** They carry the file to its confirmation. */
+    fields: Input;
 }
 
-export default function ReturnsPage({
-    fileName,
-    notices,
-    isPreview,
-}: ReturnsPageProps): ReactElement {
+export default function ReturnsPage({ fileName, notices, fields }: ReturnsPageProps): ReactElement {
     const correction = totalCorrection(notices);
 
     return (
-        <Page
-            section="Bank files"
-            backTo="/bank-files"
-            title={isPreview ? "Returns preview" : "Returns read"}
-        >
+        <Page section="Bank files" backTo="/bank-files" title="Check the returns">
             <Card
                 title={formatCount(notices.length, "notice")}
-                note={
-                    isPreview
-                        ? `Nothing has been changed yet. Read ${fileName} to go ahead.`
-                        : fileName
-                }
+                note={`From ${fileName}. Nothing has been changed yet.`}
             >
                 <Table
                     items={notices}
@@ -71,9 +62,17 @@ export default function ReturnsPage({
                     ]}
                 />
                 {correction && <CorrectionEffects effects={correction} />}
-                <div className="buttons">
-                    <Button href="/bank-files">{isPreview ? "Back to bank files" : "Done"}</Button>
-                </div>
+                {notices.some(({ outcome }) => outcome !== "already_read") ? (
+                    <Confirmation
+                        fields={fields}
+                        button="Read the returns"
+                        cancelTo="/bank-files"
+                    />
+                ) : (
+                    <div className="buttons">
+                        <Button href="/bank-files">Back to bank files</Button>
+                    </div>
+                )}
             </Card>
         </Page>
     );

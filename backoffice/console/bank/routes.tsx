@@ -1,7 +1,8 @@
 import { Readable } from "node:stream";
 import { z } from "zod";
+import { formatCount } from "../../../rules/format";
 import { DISPUTE_ITEM } from "../../../server/alerts/dispute";
-import { inTransaction, preview } from "../../../server/db/transaction";
+import { preview } from "../../../server/db/transaction";
 import {
     type BankFile,
     bankFileText,
@@ -9,7 +10,7 @@ import {
     listBankFiles,
     markCollected,
 } from "../../../server/payments/bankFiles";
-import { readReturns } from "../../../server/payments/returns";
+import { type ReadNotice, readReturns } from "../../../server/payments/returns";
 import {
     listStaffItems,
     payStaffItem,
@@ -20,7 +21,7 @@ import { writeBankFile } from "../../../server/payments/writeBankFile";
 import { notFound } from "../../../server/refusals";
 import { type Services } from "../../../server/services";
 import { paymentQueue } from "../../../server/staff/paymentQueue";
-import { readFields, readId } from "../http/forms";
+import { carried, readFields, readId } from "../http/forms";
 import { pageAfter } from "../http/pageAfter";
 import { type Call, type ConsoleRoute } from "../http/route";
 import { loadOwner } from "../shareholders/owner";
@@ -46,6 +47,12 @@ async function findItem({ services, input }: Call): Promise<StaffItem> {
 async function* handOver({ services, by }: Call, file: BankFile): AsyncGenerator<string> {
     yield* bankFileText(services, file);
     await markCollected(services, file, by(file.collectedAt ? "Another copy" : "Daily bank file"));
+}
+
+function describeReading(notices: readonly ReadNotice[]): string {
+    const fresh = notices.filter(({ outcome }) => outcome !== "already_read");
+    const reversed = fresh.filter(({ outcome }) => outcome === "reversed").length;
+    return `The returns are read: ${formatCount(reversed, "purchase")} reversed, and ${formatCount(fresh.length - reversed, "item")} to follow up.`;
 }
 
 const filesRoute: ConsoleRoute = {
@@ -81,11 +88,18 @@ const filesRoute: ConsoleRoute = {
             };
         },
         async upload({ services, input, upload, by }) {
-            const isPreview = input.choice === "preview";
-            const notices = await (isPreview ? preview : inTransaction)(services, (tx) =>
-                readReturns(tx, upload(), by("Returns from the bank")),
+            const file = upload();
+            const read = (books: Services): Promise<ReadNotice[]> =>
+                readReturns(books, file, by("Returns from the bank"));
+            if (input.choice === "confirm")
+                return { notice: describeReading(await read(services)) };
+            return (
+                <ReturnsPage
+                    fileName={file.name}
+                    notices={await preview(services, read)}
+                    fields={await carried(file)}
+                />
             );
-            return <ReturnsPage fileName={upload().name} notices={notices} isPreview={isPreview} />;
         },
     },
 };

@@ -12,25 +12,14 @@ interface FileFormProps {
     button: string;
     /** Offers these for a file that names no fund. */
     funds?: Fund[];
-    offersPreview?: boolean;
 }
 
-export default function FileForm({
-    label,
-    hint,
-    button,
-    funds,
-    offersPreview,
-}: FileFormProps): ReactElement {
+export default function FileForm({ label, hint, button, funds }: FileFormProps): ReactElement {
     return (
         <Form action="upload" hasFile>
             <Field name="file" type="file" label={label} hint={hint} />
             {funds && <FundField funds={funds} blank="As the file says" />}
-            {offersPreview && (
-                <Button look="outline" choice="preview">
-                    Preview
-                </Button>
-            )}
+
             <Button icon={Upload}>{button}</Button>
         </Form>
     );

@@ -1,6 +1,5 @@
 import { type ReactElement } from "react";
 import { type Fund } from "../../../contract/funds";
-import Banner from "../components/Banner";
 import Button from "../components/Button";
 import Card from "../components/Card";
 import Field from "../components/Field";
@@ -19,7 +18,7 @@ export default function DeclarePage({ funds }: DeclarePageProps): ReactElement {
             <FileForm
                 label="Distribution file"
                 hint="Columns: ticker, ex date and income; pay date, short gain and long gain if there are any."
-                button="Load distributions"
+                button="Preview the file"
                 funds={funds}
             />
         </Card>
@@ -49,12 +48,9 @@ export default function DeclarePage({ funds }: DeclarePageProps): ReactElement {
                         <Field name="shortGain" label="Short-term gain" inputMode="decimal" />
                         <Field name="longGain" label="Long-term gain" inputMode="decimal" />
                     </div>
-                    <Banner tone="amber">
-                        If its ex-date is already closed, it is paid at once and cannot be
-                        withdrawn.
-                    </Banner>
+
                     <div className="buttons">
-                        <Button>Declare</Button>
+                        <Button>Preview</Button>
                     </div>
                 </Form>
             </Card>

@@ -3,18 +3,18 @@ import { type ReactElement } from "react";
 import { type List } from "../../../contract/common";
 import { formatDay } from "../../../rules/format";
 import { type Distribution } from "../../../server/funds/distributions";
-import { capitalised, formatPerShare } from "../../wording";
+import { capitalised } from "../../wording";
 import Button from "../components/Button";
 import Card from "../components/Card";
 import Empty from "../components/Empty";
 import Field from "../components/Field";
-import Lines from "../components/Lines";
 import Page from "../components/Page";
 import Pager from "../components/Pager";
 import ReasonField from "../components/ReasonField";
 import Table from "../components/Table";
 import Task from "../components/Task";
 import { useMayAct } from "../http/visit";
+import { TERM_COLUMNS } from "./termColumns";
 
 export const SHOWINGS = ["declared", "paid"] as const;
 
@@ -63,32 +63,7 @@ export default function DistributionsPage({
                             note="Declare one by hand, or load them from a file."
                         />
                     }
-                    columns={[
-                        {
-                            title: "Fund",
-                            kind: "prose",
-                            cell: ({ fundName, ticker }) => (
-                                <Lines first={fundName} second={ticker} />
-                            ),
-                        },
-                        { title: "Ex-date", cell: ({ exDate }) => formatDay(exDate) },
-                        { title: "Pay date", cell: ({ payDate }) => formatDay(payDate) },
-                        {
-                            title: "Income",
-                            kind: "figure",
-                            cell: ({ income }) => formatPerShare(income),
-                        },
-                        {
-                            title: "Short gain",
-                            kind: "figure",
-                            cell: ({ shortGain }) => formatPerShare(shortGain),
-                        },
-                        {
-                            title: "Long gain",
-                            kind: "figure",
-                            cell: ({ longGain }) => formatPerShare(longGain),
-                        },
-                    ]}
+                    columns={TERM_COLUMNS}
                 />
                 <Pager next={page.next} keep={{ show }} />
             </Card>

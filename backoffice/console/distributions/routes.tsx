@@ -1,5 +1,7 @@
+import { type ReactElement } from "react";
 import { z } from "zod";
 import { typedDay, typedLine } from "../../../contract/common";
+import { formatCount } from "../../../rules/format";
 import { readDistributionFile } from "../../../server/funds/distributionFile";
 import {
     type DistributionEntry,
@@ -9,12 +11,15 @@ import {
 } from "../../../server/funds/distributions";
 import { listFunds } from "../../../server/funds/funds";
 import { notFound } from "../../../server/refusals";
+import { previewDistributions } from "../../../server/staff/distributionPreview";
 import { describeLoad } from "../../wording";
-import { readFields } from "../http/forms";
+import { carried, readFields } from "../http/forms";
 import { pageAfter } from "../http/pageAfter";
 import { type Call, type ConsoleRoute, type Done } from "../http/route";
+import { type Input } from "../http/visit";
 import DeclarePage from "./DeclarePage";
 import DistributionsPage, { SHOWINGS } from "./DistributionsPage";
+import PreviewPage from "./PreviewPage";
 
 const PAGE_SIZE = 20;
 
@@ -34,9 +39,25 @@ const TERMS = {
     longGain: perShare,
 };
 
-async function load({ services, by }: Call, entries: DistributionEntry[]): Promise<Done> {
-    const loaded = await loadDistributions(services, entries, by("Declared distributions"));
-    return { notice: describeLoad(loaded, "distribution"), goTo: "/distributions" };
+/** Shows what the entries come to, and loads them once that is confirmed with the same `fields`. */
+async function previewOrLoad(
+    { services, input, by }: Call,
+    entries: DistributionEntry[],
+    fields: Input,
+): Promise<Done | ReactElement> {
+    const action = by("Declared distributions");
+    if (input.choice !== "confirm") {
+        const previewed = await previewDistributions(services, entries, action);
+        return <PreviewPage previewed={previewed} fields={fields} />;
+    }
+    const loaded = await loadDistributions(services, entries, action);
+    const { positions } = loaded.corrected;
+    const paid =
+        positions > 0 ? ` ${formatCount(positions, "holding was", "holdings were")} paid.` : "";
+    return {
+        notice: describeLoad(loaded, "distribution") + paid,
+        goTo: positions > 0 ? "/distributions?show=paid" : "/distributions",
+    };
 }
 
 const listRoute: ConsoleRoute = {
@@ -74,12 +95,14 @@ const declareRoute: ConsoleRoute = {
     actions: {
         declare(call) {
             const terms = readFields(call.input, TERMS);
-            return load(call, [
-                { ...terms, place: terms.ticker, payDate: terms.payDate ?? terms.exDate },
-            ]);
+            const entry = { ...terms, place: terms.ticker, payDate: terms.payDate ?? terms.exDate };
+            return previewOrLoad(call, [entry], terms);
         },
-        upload: async (call) =>
-            load(call, await readDistributionFile(call.services, call.upload(), call.input.ticker)),
+        async upload(call) {
+            const { ticker } = call.input;
+            const entries = await readDistributionFile(call.services, call.upload(), ticker);
+            return previewOrLoad(call, entries, { ticker, ...(await carried(call.upload())) });
+        },
     },
 };
 

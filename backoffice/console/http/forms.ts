@@ -1,5 +1,6 @@
 // Reading what a form or an address sends.
 
+import { buffer } from "node:stream/consumers";
 import formBody from "@fastify/formbody";
 import multipart from "@fastify/multipart";
 import { type FastifyInstance, type FastifyRequest } from "fastify";
@@ -18,6 +19,8 @@ declare module "fastify" {
 }
 
 const MOST_FIELDS_WITH_A_FILE = 10;
+/** Base 64 makes a carried file a third longer. */
+export const CARRYING_FORM_BYTES = Math.ceil((LIMITS.uploadBytes * 4) / 3) + LIMITS.requestBytes;
 
 export function acceptForms(server: FastifyInstance): void {
     server.removeAllContentTypeParsers();
@@ -52,9 +55,20 @@ export function inputOf({ query, body, params }: FastifyRequest): Input {
     return Object.fromEntries(entries.filter(isText));
 }
 
+/** The file just chosen, or the one that a preview carried to its confirmation. */
 export function uploadOf(request: FastifyRequest): SourceFile {
     const { file } = request.body as { file?: SourceFile };
-    return file?.name ? file : refuse(fieldRefusal("invalid_input", "file", "Choose a file."), 400);
+    if (file?.name) return file;
+    const { carriedName, carriedContent } = inputOf(request);
+    if (carriedName && carriedContent)
+        return fileOf(carriedName, Buffer.from(carriedContent, "base64url"));
+    return refuse(fieldRefusal("invalid_input", "file", "Choose a file."), 400);
+}
+
+/** The fields that send a previewed file again, since a browser cannot choose it a second time. */
+export async function carried(file: SourceFile): Promise<Input> {
+    const content = await buffer(file.open());
+    return { carriedName: file.name, carriedContent: content.toString("base64url") };
 }
 
 /** The clean values, or a refusal with every fault beside its field. A blank counts as not sent. */

@@ -11,7 +11,7 @@ import { checkReason } from "../../../server/staff/reasons";
 import { type StaffMember, type StaffRole } from "../../../server/staff/roles";
 import { countWorkload } from "../../../server/staff/workload";
 import { leaveNotice } from "./cookies";
-import { inputOf, uploadOf } from "./forms";
+import { CARRYING_FORM_BYTES, inputOf, uploadOf } from "./forms";
 import { actOrShow, show } from "./show";
 import { type Input } from "./visit";
 
@@ -74,7 +74,8 @@ async function answer({ services, reply }: Call, outcome: Outcome): Promise<Fast
 }
 
 export function mountRoute(server: FastifyInstance, services: Services, route: ConsoleRoute): void {
-    const options = { config: route.config };
+    const bodyLimit = route.config?.takesFiles ? CARRYING_FORM_BYTES : undefined;
+    const options = { config: route.config, bodyLimit };
     server.get(route.path, options, async (_request, reply) =>
         show(reply, await route.draw(callOf(services, reply))),
     );

@@ -49,9 +49,9 @@ async function tourBankFiles(page, look) {
         "returns.ach",
         await text(returnsFile([[credit, "R02"]]).open()),
     );
-    await press(page, "Read returns");
-    await look("returns read");
-    await follow(page, "Done");
+    await press(page, "Preview returns");
+    await look("a preview of returns");
+    await press(page, "Read the returns");
     await look("bank files");
     await follow(page, "Returned payment");
     await look("an item to follow up");
