@@ -1,7 +1,6 @@
 import cookies from "@fastify/cookie";
-import helmet from "@fastify/helmet";
 import { type FastifyInstance } from "fastify";
-import { baseServer } from "../../server/http/baseServer";
+import { baseServer, type ContentPolicy } from "../../server/http/baseServer";
 import { limitRequests } from "../../server/http/limitRequests";
 import { type Services } from "../../server/services";
 import { type Settings } from "../../server/settings";
@@ -14,22 +13,14 @@ import { mountRoute } from "./http/route";
 import { ROUTES } from "./routes";
 
 /** The pages carry no script and no inline style, so the policy allows neither. */
-const CONTENT_POLICY = {
-    defaultSrc: ["'none'"],
+const CONTENT_POLICY: ContentPolicy = {
     styleSrc: ["'self'"],
-    fontSrc: ["'self'"],
     imgSrc: ["'self'"],
-    baseUri: ["'none'"],
-    formAction: ["'self'"],
-    frameAncestors: ["'none'"],
 };
 
 /** The staff's server, not yet listening. */
 export function buildConsole(services: Services, settings: Settings): FastifyInstance {
-    const server = baseServer(services, settings);
-    server.register(helmet, {
-        contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
-    });
+    const server = baseServer(services, settings, CONTENT_POLICY);
     server.register(cookies);
     serveAssets(server);
 

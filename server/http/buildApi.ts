@@ -1,29 +1,23 @@
 import { type FastifyInstance } from "fastify";
 import { type ZodTypeProvider } from "fastify-type-provider-zod";
-import helmet from "helmet";
 import { type Services } from "../services";
 import { type Settings } from "../settings";
-import { baseServer } from "./baseServer";
+import { baseServer, type ContentPolicy } from "./baseServer";
 import { NO_SUCH_ADDRESS, replyWithError } from "./errors";
 import { speakJson } from "./json";
 import { limitRequests } from "./limitRequests";
 import { requireSignIn } from "./requireSignIn";
 import { mountRoutes } from "./routes";
 
-const CONTENT_POLICY = {
-    defaultSrc: ["'none'"],
+const CONTENT_POLICY: ContentPolicy = {
     scriptSrc: ["'self'"],
     connectSrc: ["'self'"],
-    fontSrc: ["'self'"],
     imgSrc: ["'self'", "data:"],
     // react-native-web and the font loader write their style sheets at run time.
     styleSrc: ["'self'", "'unsafe-inline'"],
     // A PDF opens from a blob, which inherits this policy.
     objectSrc: ["blob:"],
     frameSrc: ["blob:"],
-    baseUri: ["'none'"],
-    formAction: ["'self'"],
-    frameAncestors: ["'none'"],
 };
 
 /** The shareholder's server, not yet listening. `prepare` adds plugins that must see every route. */
@@ -32,16 +26,9 @@ export function buildApi(
     settings: Settings,
     prepare?: (server: FastifyInstance) => void,
 ): FastifyInstance {
-    const server = baseServer(services, settings);
+    const server = baseServer(services, settings, CONTENT_POLICY);
     prepare?.(server);
     server.setErrorHandler(replyWithError);
-    // Fastify's own plugin would work the policy out again for every request.
-    const secure = helmet({
-        contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
-    });
-    server.addHook("onRequest", (request, reply, done) =>
-        secure(request.raw, reply.raw, () => done()),
-    );
 
     server.register(
         async (scope) => {
