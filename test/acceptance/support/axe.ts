@@ -1,10 +1,36 @@
-import { AxeBuilder } from "@axe-core/playwright";
+import { expect } from "@playwright/test";
+import axe from "axe-core";
 
-/** Each fault that axe finds on the page as it stands, with WCAG 2.2's target size switched on. */
-export async function axeFaults(page) {
-    const { violations } = await new AxeBuilder({ page })
-        .setLegacyMode()
-        .options({ resultTypes: ["violations"], rules: { "target-size": { enabled: true } } })
-        .analyze();
+// WCAG 2.2's one rule, target size, is off unless asked for.
+const EVERY_RULE = { rules: { "target-size": { enabled: true } } };
+const COLOR_RULES = { runOnly: ["color-contrast", "link-in-text-block"] };
+
+async function runAxe(options) {
+    const { violations } = await window.axe.run({ resultTypes: ["violations"], ...options });
     return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+const pageColors = () =>
+    [document.documentElement, document.body]
+        .map((element) => getComputedStyle(element).backgroundColor)
+        .join();
+
+async function switchTheme(page) {
+    const before = await page.evaluate(pageColors);
+    const isDark = await page.evaluate(() => matchMedia("(prefers-color-scheme: dark)").matches);
+    await page.emulateMedia({ colorScheme: isDark ? "light" : "dark" });
+    await expect.poll(() => page.evaluate(pageColors), { intervals: [10] }).not.toBe(before);
+    return isDark ? "light" : "dark";
+}
+
+/**
+ * Each fault that axe finds on the page as it stands, in both themes. A theme changes only colors,
+ * so the second runs only the rules about color. The page is left in that second theme.
+ */
+export async function axeFaults(page) {
+    if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
+    const faults = await page.evaluate(runAxe, EVERY_RULE);
+    const theme = await switchTheme(page);
+    const colorFaults = await page.evaluate(runAxe, COLOR_RULES);
+    return [...faults, ...colorFaults.map((fault) => `${theme}, ${fault}`)];
 }
