@@ -24,7 +24,8 @@ export function drawWithdrawalForm(pdf: Pdf, { date, figures }: Printable<"1099-
     }
     drawIncomeNotes(pdf, [
         "Report this income on your federal tax return. If box 4 shows tax withheld, attach this " +
-            "copy. Less may be taxable if you made contributions that you did not deduct.",
+            "copy. For an IRA, box 2a repeats box 1 and box 2b says that the taxable amount is not " +
+            "determined: less may be taxable if you made contributions that you did not deduct.",
     ]);
 }
 

@@ -6,9 +6,14 @@ import {
     formatShares,
     formatShortDay,
 } from "../../../rules/format";
+import { ZERO } from "../../../rules/money";
 import { byFundName } from "../../holdings/fundLookup";
 import { requiredAfter } from "../figures/iraForms";
-import { type StatementFigures, previousQuarterEnd } from "../figures/statement";
+import {
+    type StatementFigures,
+    type StatementLine,
+    previousQuarterEnd,
+} from "../figures/statement";
 import { type Printable } from "../printable";
 import { drawHeading, drawNotes, drawNotice, drawTiles } from "./blocks";
 import { type Pdf } from "./paper";
@@ -72,15 +77,24 @@ function drawHoldings(pdf: Pdf, { date, figures, fundOf }: Statement): void {
     ]);
 }
 
+/** Blank, like its price, for a dividend paid in cash. */
+function sharesMoved({ shares }: StatementLine): string {
+    return ZERO.eq(shares) ? "" : formatShares(shares);
+}
+
+function pricePaid({ shares, price }: StatementLine): string {
+    return ZERO.eq(shares) ? "" : formatNav(price);
+}
+
 function drawActivity(pdf: Pdf, { figures, fundOf }: Statement): void {
     drawHeading(pdf, "Activity");
     if (figures.activity.length === 0) return drawNotes(pdf, ["No transactions this quarter."]);
     drawTable(pdf, figures.activity, [
         { heading: "Date", width: 42, cell: (row) => formatShortDay(row.date) },
-        { heading: "Transaction", width: 112, cell: (row) => row.title },
+        { heading: "Transaction", width: 150, cell: (row) => row.title },
         { heading: "Fund", cell: (row) => fundOf(row.fundId).name },
-        { heading: "Shares", width: 72, isFigure: true, cell: (row) => formatShares(row.shares) },
-        { heading: "NAV", width: 56, isFigure: true, cell: (row) => formatNav(row.price) },
+        { heading: "Shares", width: 72, isFigure: true, cell: sharesMoved },
+        { heading: "NAV", width: 56, isFigure: true, cell: pricePaid },
         { heading: "Amount", width: 78, isFigure: true, cell: (row) => formatDollars(row.amount) },
     ]);
 }
