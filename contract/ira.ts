@@ -22,7 +22,9 @@ export const iraStanding = z.object({
         .object({
             year: z.number(),
             deadline: day,
+            lastTradeDate: day.describe("The last business day by the deadline"),
             due: dollars,
+            missedLastYear: dollars.describe("Still owed on top of `due`"),
             taken: dollars,
             scheduled: dollars,
             remaining: dollars,

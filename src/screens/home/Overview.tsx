@@ -6,6 +6,7 @@ import FundMix from "../accounts/FundMix";
 import GrowthCard from "../accounts/GrowthCard";
 import PendingOrders from "../trade/PendingOrders";
 import AccountList from "./AccountList";
+import DistributionReminder from "./DistributionReminder";
 import FirstSteps from "./FirstSteps";
 import QuickLinks from "./QuickLinks";
 import TotalCard from "./TotalCard";
@@ -24,6 +25,7 @@ export default function Overview({ portfolio }: OverviewProps): ReactElement {
         <>
             <TotalCard portfolio={portfolio} />
             <QuickLinks />
+            <DistributionReminder accounts={portfolio.items} />
         </>
     );
     const accounts = <AccountList accounts={portfolio.items} />;

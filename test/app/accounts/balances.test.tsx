@@ -15,6 +15,17 @@ const PURCHASE = {
     amount: "500",
 };
 
+const REQUIRED = {
+    year: 2027,
+    deadline: "2027-12-31",
+    lastTradeDate: "2027-12-31",
+    due: "12000.00",
+    missedLastYear: "0.00",
+    taken: "0.00",
+    scheduled: "9600.00",
+    remaining: "2400.00",
+};
+
 async function expectTexts(...texts) {
     for (const text of texts) await expectText(text);
 }
@@ -58,6 +69,22 @@ describe("Home", () => {
         expect(screen.queryByText("Buy $500.00")).toBeNull();
     });
 
+    test("it tells of a required distribution only as its deadline nears", async () => {
+        const api = createFakeApi();
+        api.state.iraStanding.requiredDistribution = REQUIRED;
+        await renderApp({ api });
+        await expectTexts("$184,721.07");
+        expect(screen.queryByText(/left to take/)).toBeNull();
+
+        const soon = { deadline: "2027-02-28", lastTradeDate: "2027-02-26" };
+        api.state.iraStanding.requiredDistribution = { ...REQUIRED, ...soon };
+        await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+        await expectTexts("$2,400 left to take by Feb 26, 2027.");
+
+        await press("Sell from your IRA");
+        await expectTexts("Federal tax to withhold");
+    });
+
     test("a timeout offers another try", async () => {
         const api = createFakeApi();
         api.switches.timeout = true;
@@ -85,14 +112,7 @@ describe("an account", () => {
 
     test("an IRA shows its meter and required distribution, and asks for a beneficiary", async () => {
         const api = createFakeApi();
-        api.state.iraStanding.requiredDistribution = {
-            year: 2027,
-            deadline: "2027-12-31",
-            due: "12000.00",
-            taken: "0.00",
-            scheduled: "9600.00",
-            remaining: "2400.00",
-        };
+        api.state.iraStanding.requiredDistribution = REQUIRED;
         await renderApp({ api, path: "/accounts/ira" });
 
         await expectTexts(
@@ -102,6 +122,14 @@ describe("an account", () => {
             "No transactions yet.",
         );
         expect(screen.queryByText("Realized gains")).toBeNull();
+    });
+
+    test("an IRA says what was missed last year", async () => {
+        const api = createFakeApi();
+        api.state.iraStanding.requiredDistribution = { ...REQUIRED, missedLastYear: "500.00" };
+        await renderApp({ api, path: "/accounts/ira" });
+
+        await expectTexts(/\$12,000, plus \$500 not taken for 2026: .* make it up soon/);
     });
 
     test("a holding's choices are saved, and one that fails springs back", async () => {

@@ -62,6 +62,8 @@ test("a retiree is told what an $800 monthly plan leaves of a $12,000 required d
             requiredDistribution: {
                 year: 2027,
                 deadline: "2027-12-31",
+                lastTradeDate: "2027-12-31",
+                missedLastYear: "0.00",
                 due: "12000.00",
                 taken: "800.00",
                 scheduled: "8800.00",

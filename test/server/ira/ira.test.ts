@@ -115,7 +115,13 @@ test("at 74 with $306,000, $12,000 is required, and $800 a month leaves $2,400 t
     await closeDay(world, "2027-12-31", { GROW: "25.50" });
     world.at("2028-01-04");
     await plan({ kind: "swp", amount: "800", startDate: "2028-01-05" });
-    const year = { year: 2028, deadline: "2028-12-31", due: "12000.00" };
+    const year = {
+        year: 2028,
+        deadline: "2028-12-31",
+        lastTradeDate: "2028-12-29",
+        due: "12000.00",
+        missedLastYear: "0.00",
+    };
 
     expect(await required()).toEqual({
         ...year,
@@ -138,4 +144,21 @@ test("at 74 with $306,000, $12,000 is required, and $800 a month leaves $2,400 t
 
     await sell({ amount: "3000" });
     expect(await required()).toMatchObject({ scheduled: "11800.00", remaining: "0.00" });
+});
+
+test("a required distribution that was missed is added to the next year's", async () => {
+    const { world, owner } = await givenInvestor({
+        amount: "300000",
+        opening: ROLLOVER,
+        person: { birthDate: "1954-06-01" },
+    });
+    await closeDay(world, "2027-12-31", { GROW: "25.50" });
+    world.at("2029-01-02");
+
+    expect((await standing(owner)).requiredDistribution).toMatchObject({
+        year: 2029,
+        due: "12439.02",
+        missedLastYear: "12000.00",
+        remaining: "24439.02",
+    });
 });
