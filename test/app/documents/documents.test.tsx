@@ -34,7 +34,7 @@ test("filters narrow the list, and one that matches nothing can be cleared", asy
     await screen.findByText(/Form 1099-DIV/);
     expect(screen.queryByText(/fourth quarter/)).toBeNull();
 
-    await choose("Account", "Traditional IRA •••• 7730");
+    await choose("Account", "Traditional IRA ••••\u00A07730");
     await press("Show all documents");
     expect(await screen.findByText(/fourth quarter/)).toBeOnTheScreen();
 });

@@ -81,7 +81,7 @@ test("an IRA plan shows when this year's runs would pass the limit", async () =>
 
 test("an IRA withdrawal warns a young owner, and sends the withholding chosen", async () => {
     const { api } = await renderApp({ path: FORM });
-    await choose("Account", "Traditional IRA •••• 7730");
+    await choose("Account", "Traditional IRA ••••\u00A07730");
     await press("Withdraw", "radio");
     await fill("Amount", "800");
     await fill("Federal tax to withhold", "15");
