@@ -5,12 +5,13 @@ import { businessDayFrom, type Closures } from "../../rules/calendar";
 import { type Day, dayOf } from "../../rules/days";
 import { distributionDeadline } from "../../rules/ira";
 import { type Dollars, sum, toDollars } from "../../rules/money";
-import { scheduleOf, upcomingDates } from "../../rules/plans";
+import { forecastRuns } from "../../rules/planForecast";
 import {
     type DistributionFacts,
     type Withdrawal,
     YEARS_LOOKED_BACK,
 } from "../../rules/requiredDistribution";
+import { today } from "../clock";
 import { IS_UNPRICED, ORDER_VALUE } from "../orders/openOrders";
 import { holdingsOn, MONEY_IN } from "../performance/valuation";
 import { listPlans } from "../plans/findPlans";
@@ -21,6 +22,11 @@ interface IraOwner {
     birthDate: Day;
     iraIds: string[];
     onBooksSince: Day;
+}
+
+interface Holding {
+    accountId: string;
+    fundId: string;
 }
 
 async function openingValues(
@@ -50,28 +56,34 @@ async function takenSince(
     return rows;
 }
 
-/** Open sales, and the runs of active withdrawal plans, each on the day that it will trade. */
+/** Open sales, and the plan runs that what is left can pay for, each on the day it will trade. */
 async function scheduledThrough(
     services: Services,
     { id, iraIds }: IraOwner,
     through: Day,
     closures: Closures,
 ): Promise<Withdrawal[]> {
-    const { rows: sales } = await sql<Withdrawal>`
-        select trade_date as date, ${ORDER_VALUE} as amount from orders
+    const { rows: sales } = await sql<Withdrawal & Holding>`
+        select account_id, fund_id, trade_date as date, ${ORDER_VALUE} as amount from orders
         where account_id = any(${iraIds}) and type = 'sell' and ${IS_UNPRICED}
     `.execute(services.db);
-    const runs = (await listPlans(services, id))
-        .filter(
-            ({ kind, status, accountId }) =>
-                kind === "swp" && status === "active" && iraIds.includes(accountId),
-        )
-        .flatMap((plan) =>
-            upcomingDates(scheduleOf(plan), through).map((date) => ({
-                date: businessDayFrom(date, closures),
-                amount: plan.amount,
-            })),
-        );
+    const holdings = await holdingsOn(services, iraIds, today(services.clock));
+    const plans = (await listPlans(services, id)).filter(
+        ({ kind, status, accountId }) =>
+            kind === "swp" && status === "active" && iraIds.includes(accountId),
+    );
+
+    function holdingValue({ accountId, fundId }: Holding): Dollars {
+        const isSame = (row: Holding): boolean =>
+            row.accountId === accountId && row.fundId === fundId;
+        const held = sum(holdings.filter(isSame).map(({ value }) => value));
+        return toDollars(held.minus(sum(sales.filter(isSame).map(({ amount }) => amount))));
+    }
+
+    const runs = forecastRuns(plans, through, { holdingValue }).runs.map(({ plan, date }) => ({
+        date: businessDayFrom(date, closures),
+        amount: plan.amount,
+    }));
     return [...sales, ...runs];
 }
 

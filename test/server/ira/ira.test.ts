@@ -144,6 +144,10 @@ test("at 74 with $306,000, $12,000 is required, and $800 a month leaves $2,400 t
 
     await sell({ amount: "3000" });
     expect(await required()).toMatchObject({ scheduled: "11800.00", remaining: "0.00" });
+
+    // That leaves $1,200 in the fund, which pays for one more run.
+    await sell({ amount: "307000" });
+    expect(await required()).toMatchObject({ scheduled: "310800.00" });
 });
 
 test("a required distribution that was missed is added to the next year's", async () => {
