@@ -1,16 +1,7 @@
 import { INVESTOR, SPARE } from "../../dev/sample/logins";
+import { fill, press } from "./support/controls";
 import { enterCode, enterPassword, openTab, signIn } from "./support/signIn";
 import { expect, test } from "./support/test";
-
-function press(page, name) {
-    return page.getByRole("button", { name }).click();
-}
-
-async function fill(page, fields) {
-    for (const [name, text] of Object.entries(fields)) {
-        await page.getByRole("textbox", { name, exact: true }).fill(text);
-    }
-}
 
 async function confirmByCode(page, server, sentTo, label) {
     await press(page, "Send code");

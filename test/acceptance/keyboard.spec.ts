@@ -75,7 +75,7 @@ test("a new investor does everything by keyboard alone, and never loses the focu
         await press(link("Plans"));
         await press(button("Set up a plan"));
         await type(field("Amount"), "150");
-        await press(page.getByRole("radio", { name: "Quarterly" }), "Space");
+        await type(page.getByRole("combobox", { name: "Frequency" }), "Quarterly");
         await type(page.getByLabel("Start date"), "04012027");
         await press(button("Save plan"));
         await expect(heading("Plans")).toBeFocused();

@@ -1,4 +1,5 @@
 import { INVESTOR } from "../../dev/sample/logins";
+import { choose } from "./support/controls";
 import { signIn } from "./support/signIn";
 import { expect, test } from "./support/test";
 
@@ -9,7 +10,7 @@ test("a monthly plan of $100 starting tomorrow is listed as active with its next
     await signIn(page, server, INVESTOR, "/plans");
     await page.getByRole("button", { name: "Add a plan" }).click();
     await page.getByRole("textbox", { name: "Amount" }).fill("100");
-    await page.getByRole("radio", { name: "Monthly" }).click();
+    await choose(page, "Frequency", "Monthly");
     await page.getByLabel("Start date").fill("2027-03-11");
     await page.getByRole("button", { name: "Save plan" }).click();
 

@@ -1,20 +1,10 @@
 import { readFile } from "node:fs/promises";
 import { INVESTOR } from "../../dev/sample/logins";
+import { button, choose } from "./support/controls";
 import { openTab, signIn } from "./support/signIn";
 import { expect, test } from "./support/test";
 
 const TUESDAY_AT_4_05_PM = "2027-03-16T16:05:00-04:00";
-
-function button(page, name) {
-    return page.getByRole("button", { name, exact: true });
-}
-
-async function choose(page, label, optionText) {
-    const menu = page.getByRole("combobox", { name: label, exact: true });
-    await menu.selectOption(
-        await menu.locator("option", { hasText: optionText }).getAttribute("value"),
-    );
-}
 
 async function reviewPurchase(page, amount) {
     await button(page, "Buy").click();
