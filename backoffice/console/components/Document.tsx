@@ -1,6 +1,9 @@
 import { type ReactElement, type ReactNode } from "react";
 import { useVisit } from "../http/visit";
 
+/** A later sheet overrides an earlier. */
+const STYLE_SHEETS = ["theme", "text", "buttons", "frame", "cards", "tables", "forms"];
+
 interface DocumentProps {
     title: string;
     children: ReactNode;
@@ -15,7 +18,9 @@ export default function Document({ title, children }: DocumentProps): ReactEleme
                 <meta name="viewport" content="width=device-width, initial-scale=1" />
                 <title>{`${refusal ? "Error: " : ""}${title} · Fourbell Operations`}</title>
                 <link rel="icon" href="/assets/mark.svg" />
-                <link rel="stylesheet" href="/assets/console.css" />
+                {STYLE_SHEETS.map((name) => (
+                    <link key={name} rel="stylesheet" href={`/assets/styles/${name}.css`} />
+                ))}
             </head>
             <body>{children}</body>
         </html>
