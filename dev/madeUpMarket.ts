@@ -19,6 +19,7 @@ const CASH_RETURN_A_DAY = 0.00014;
 const MARKET_RETURN_A_DAY = 0.00034;
 const MARKET_SWING = 0.007;
 const FUND_SWING = 0.003;
+const HALF_A_CENT = 0.005;
 
 /** Between −1 and 1, and always the same for the same seed. */
 function noise(seed: string): number {
@@ -29,10 +30,13 @@ function nextNav(ticker: string, day: Day, before: Nav, paidOut: Big): Nav {
     const marketShare =
         SAMPLE_FUNDS.find(({ details }) => details.ticker === ticker)?.marketShare ?? 1;
     const move = MARKET_RETURN_A_DAY + MARKET_SWING * noise(day) + FUND_SWING * noise(ticker + day);
+    // Plain rounding to the cent would swallow a steady fund's small daily gain.
+    const rounding = HALF_A_CENT * noise(day + ticker);
     return new Big(before)
         .times(1 + CASH_RETURN_A_DAY + marketShare * move)
         .minus(paidOut)
-        .toFixed(4);
+        .plus(rounding)
+        .toFixed(2);
 }
 
 export async function makeUpNavs(
@@ -52,7 +56,7 @@ export async function makeUpNavs(
         let day = navDate ? nextBusinessDay(navDate, closures) : through;
         for (; day <= through; day = nextBusinessDay(day, closures)) {
             nav = nextNav(ticker, day, nav, sum(payouts.get(ticker + day) ?? []));
-            entries.push({ place: ticker, ticker, day, nav: new Big(nav).toFixed(2) });
+            entries.push({ place: ticker, ticker, day, nav });
         }
     }
     return entries;

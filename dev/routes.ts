@@ -55,7 +55,7 @@ async function awaitDeliveries(services: DevServices): Promise<void> {
 export function mountDevRoutes(
     server: FastifyInstance,
     services: DevServices,
-    reset: () => Promise<void>,
+    { reset, consolePort }: { reset: () => Promise<void>; consolePort: number },
 ): void {
     const buttons: Record<string, (body: unknown) => Promise<void>> = {
         "close-day": () => closeTheDay(services),
@@ -77,7 +77,7 @@ export function mountDevRoutes(
                 return reply
                     .type("text/html; charset=utf-8")
                     .header("cache-control", "no-store")
-                    .send(await renderDevPage(services));
+                    .send(await renderDevPage(services, consolePort));
             });
             dev.get("/messages", async (request) => {
                 await awaitDeliveries(services);

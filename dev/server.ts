@@ -83,7 +83,7 @@ export async function startDevServer({
             maxAge: 3600,
         });
     });
-    mountDevRoutes(api, services, reset);
+    mountDevRoutes(api, services, { reset, consolePort: settings.CONSOLE_PORT });
     if (webRoot) serveWebApp(api, webRoot);
     const staffConsole = buildConsole(services, settings);
     const servers = await listen(api, staffConsole, settings);

@@ -14,6 +14,7 @@ export interface Deposits {
 
 interface DevPageProps {
     appUrl: string;
+    consoleUrl: string;
     now: string;
     lastClosed: Day | undefined;
     staff: (SampleStaff & { code: string })[];
@@ -23,6 +24,7 @@ interface DevPageProps {
 
 export default function DevPage({
     appUrl,
+    consoleUrl,
     now,
     lastClosed,
     staff,
@@ -46,7 +48,8 @@ export default function DevPage({
                             {lastClosed
                                 ? `Closed through ${formatDay(lastClosed)}.`
                                 : "No day is closed yet."}{" "}
-                            <a href={appUrl}>Open the app</a>
+                            Open <a href={appUrl}>the app</a> or{" "}
+                            <a href={consoleUrl}>the staff console</a>.
                         </p>
                         <form method="post">
                             <button formAction="/dev/close-day">Close the day</button>
@@ -78,14 +81,14 @@ export default function DevPage({
                             ])}
                         />
                         <Table
-                            headings={["Console user ID", "Role", "Authenticator code"]}
+                            headings={["Console login", "Role", "Authenticator code"]}
                             rows={staff.map(({ loginId, role, code }) => [loginId, role, code])}
                         />
                     </section>
                     <section>
                         <h2>Small deposits, as the bank would show them</h2>
                         <Table
-                            headings={["Owner", "Bank", "ACCTVERIFY"]}
+                            headings={["Owner", "Bank", "Deposits"]}
                             rows={deposits.map(({ owner, bankName, last4, amounts }) => [
                                 owner,
                                 `${bankName} ${masked(last4)}`,
@@ -113,11 +116,11 @@ export default function DevPage({
 }
 
 const STYLES = `
-    :root { color-scheme: light dark; font: 15px/1.5 system-ui, sans-serif }
+    :root { color-scheme: light dark; font: 0.9375rem/1.5 system-ui, sans-serif }
     body { margin: 0; background: light-dark(#F9FAFB, #0F172A); color: light-dark(#111827, #F8FAFC) }
-    main { max-width: 860px; margin: auto; padding: 20px }
-    section { margin: 12px 0; padding: 16px; border-radius: 16px; background: light-dark(#FFF, #1E293B); overflow-x: auto }
-    h2 { margin: 0; font-size: 18px }
+    main { overflow-wrap: anywhere; max-width: 54rem; margin: auto; padding: 20px }
+    section { margin: 12px 0; padding: 16px; border-radius: 16px; background: light-dark(#FFF, #1E293B) }
+    h2 { margin: 0; font-size: 1.125rem }
     a { color: light-dark(#4A4DEF, #9A9CF6) }
     form { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; margin-top: 12px }
     button, input { min-height: 44px; padding: 0 16px; border-radius: 12px; font: inherit }
@@ -126,5 +129,14 @@ const STYLES = `
     .caution { background: #F59E0B; color: #111827 }
     table { width: 100%; margin-top: 12px; border-collapse: collapse }
     th, td { padding: 8px 16px 8px 0; text-align: left; vertical-align: top; white-space: pre-wrap }
-    td { border-top: 1px solid light-dark(#E5E7EB, #334155) }
+    th, td:first-child { min-width: 7em }
+
+tbody tr { border-top: 1px solid light-dark(#E5E7EB, #334155) }
+label, input { max-width: 100%; box-sizing: border-box }
+@media (width < 36rem) {
+    thead { display: none }
+    tr { display: block; padding: 6px 0 }
+    td { display: block; padding: 2px 0 }
+    td::before { content: attr(data-heading) ": "; font-weight: 600 }
+}
 `;

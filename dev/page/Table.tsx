@@ -20,7 +20,9 @@ export default function Table({ headings, rows }: TableProps): ReactElement {
                 {rows.map((cells, row) => (
                     <tr key={row}>
                         {cells.map((cell, column) => (
-                            <td key={column}>{cell}</td>
+                            <td key={column} data-heading={headings[column]}>
+                                {cell}
+                            </td>
                         ))}
                     </tr>
                 ))}

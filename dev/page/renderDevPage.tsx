@@ -22,11 +22,12 @@ async function pendingDeposits(services: Services): Promise<Deposits[]> {
     return rows;
 }
 
-export async function renderDevPage(services: Services): Promise<string> {
+export async function renderDevPage(services: Services, consolePort: number): Promise<string> {
     const now = services.clock.now();
     const page = (
         <DevPage
             appUrl={services.company.appUrl}
+            consoleUrl={`http://localhost:${consolePort}`}
             now={formatEastern(now, "EEEE, MMM d, yyyy, h:mm aaa 'ET'")}
             lastClosed={await lastClosedDay(services)}
             staff={SAMPLE_STAFF.map((member) => ({

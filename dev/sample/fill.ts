@@ -1,10 +1,11 @@
 // Lives the sample stories through three years, on a clock of its own, up to the present.
 
 import { businessDayFrom, previousBusinessDay } from "../../rules/calendar";
+import { unique } from "../../rules/collections";
 import { addMonths, type Day, yearOf } from "../../rules/days";
 import { loadClosures } from "../../server/calendar/calendar";
 import { easternInstant, today } from "../../server/clock";
-import { loadDistributions } from "../../server/funds/distributions";
+import { listDistributions, loadDistributions } from "../../server/funds/distributions";
 import { addFund } from "../../server/funds/funds";
 import { loadNavs } from "../../server/funds/navs";
 import { deliverWaiting } from "../../server/messages/deliver";
@@ -12,7 +13,7 @@ import { runTodaysPlans } from "../../server/plans/runPlans";
 import { type Services } from "../../server/services";
 import { setStaffCredentials } from "../../server/staff/credentials";
 import { addStaff } from "../../server/staff/members";
-import { catchUp } from "../evenings";
+import { catchUp, closeEachEvening, closingTime } from "../evenings";
 import { DEV_STAFF } from "../madeUpMarket";
 import { enrollShareholder } from "../shareholders";
 import { actAs, type Actor, DAY_OF_MONTH } from "./actor";
@@ -68,7 +69,16 @@ export async function fillSampleData(present: Services): Promise<void> {
 
     await addFunds(past, dayIn(0), yearOf(lastDay) + 1);
     const cast = await addPeople(past);
+    const exDates = unique((await listDistributions(past)).map(({ exDate }) => exDate));
+
     for (let month = 0; month < STORY_MONTHS; month++) {
+        // Closing every evening of three years would be slow, and most have nothing to book.
+        for (const exDate of exDates.filter(
+            (day) => dayIn(month - 1) < day && day < dayIn(month),
+        )) {
+            now = closingTime(exDate);
+            await catchUp(past);
+        }
         now = easternInstant(dayIn(month), MORNING);
         await catchUp(past);
         for (const [actor, story] of cast) await story[month]?.(actor);
@@ -76,6 +86,7 @@ export async function fillSampleData(present: Services): Promise<void> {
         now = easternInstant(dayIn(month), EVENING);
         await catchUp(past);
     }
+    await closeEachEvening(past, present.clock.now());
     now = present.clock.now();
     await catchUp(past);
     await deliverWaiting(past);
