@@ -34,6 +34,11 @@ export function businessDayFrom(day: Day, closures: Closures): Day {
     return isBusinessDay(day, closures) ? day : nextBusinessDay(day, closures);
 }
 
+/** `day` itself if the exchange is open then, or else the business day before. */
+export function businessDayThrough(day: Day, closures: Closures): Day {
+    return isBusinessDay(day, closures) ? day : previousBusinessDay(day, closures);
+}
+
 /** The hour, Eastern time, at which the exchange closes: 16, or 13 on an early close. */
 export function cutoffHour(day: Day): number {
     return earlyCloses(yearOf(day)).has(day) ? EARLY_CUTOFF_HOUR : USUAL_CUTOFF_HOUR;

@@ -3,12 +3,12 @@
 
 import { sql } from "kysely";
 import {
-    type Closures,
     businessDayFrom,
+    businessDayThrough,
+    type Closures,
     formatCutoff,
-    previousBusinessDay,
 } from "../../rules/calendar";
-import { type Day, addDays } from "../../rules/days";
+import { addDays, type Day } from "../../rules/days";
 import { formatDay } from "../../rules/format";
 import { fieldRefusal } from "../../rules/refusal";
 import { loadClosures } from "../calendar/calendar";
@@ -16,12 +16,12 @@ import { cutoffOn } from "../calendar/cutoff";
 import { type Progress } from "../db/batches";
 import { lastClosedDay } from "../ledger/closedDays";
 import { lockAllBooksIfInTransaction } from "../ledger/locks";
-import { type StaffAction, recordStaffAction } from "../messages/staffActions";
+import { recordStaffAction, type StaffAction } from "../messages/staffActions";
 import { reverseUnfundedPurchases } from "../payments/unfunded";
 import { runDuePlans } from "../plans/runPlans";
 import { refuse } from "../refusals";
 import { type Services } from "../services";
-import { type DaySummary, bookDay } from "./bookDay";
+import { bookDay, type DaySummary } from "./bookDay";
 import { type MissingNav, missingNavs } from "./closeStatus";
 import { markClosed } from "./markClosed";
 
@@ -59,7 +59,7 @@ async function nextDayWithWork(
 }
 
 function lastDayToClose(services: Services, through: Day, closures: Closures): Day {
-    const day = previousBusinessDay(addDays(through, 1), closures);
+    const day = businessDayThrough(through, closures);
     if (services.clock.now() < cutoffOn(day)) {
         const message = `${formatDay(day)} cannot be closed before its cutoff, ${formatCutoff(day)}.`;
         refuse(fieldRefusal("before_cutoff", "through", message));
@@ -78,7 +78,7 @@ export async function closeThrough(
     const closures = await loadClosures(services);
     const lastDay = lastDayToClose(services, through, closures);
     await lockAllBooksIfInTransaction(services);
-    await recordStaffAction(services, by, { detail: `Ran the close through ${lastDay}` });
+    await recordStaffAction(services, by, { detail: `Ran the close through ${lastDay}.` });
 
     const days: DaySummary[] = [];
     let day = await nextDayWithWork(services, closures);

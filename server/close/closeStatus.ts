@@ -1,11 +1,12 @@
 // Where the close stands, and what it is waiting for.
 
 import { type RawBuilder, sql } from "kysely";
-import { nextBusinessDay, previousBusinessDay } from "../../rules/calendar";
+import { nextBusinessDay } from "../../rules/calendar";
 import { type Day } from "../../rules/days";
 import { type OrderStatus } from "../../rules/terms";
 import { loadClosures } from "../calendar/calendar";
-import { tradeDateAt } from "../calendar/cutoff";
+import { lastCutoffDay } from "../calendar/cutoff";
+import { countOf } from "../db/countOf";
 import { lastClosedDay } from "../ledger/closedDays";
 import { type Services } from "../services";
 
@@ -58,17 +59,15 @@ export async function missingNavs(services: Services, through: Day): Promise<Mis
 }
 
 function countWorkDue(services: Services, through: Day): Promise<WorkDue> {
-    const count = (rows: RawBuilder<unknown>): RawBuilder<number> =>
-        sql`(select count(*)::integer from ${rows})`;
     const countOrders = (status: OrderStatus): RawBuilder<number> =>
-        count(sql`orders where status = ${sql.lit(status)} and trade_date <= ${through}`);
+        countOf(sql`orders where status = ${sql.lit(status)} and trade_date <= ${through}`);
     return services.db
         .selectNoFrom([
             countOrders("submitted").as("submitted"),
             countOrders("held").as("held"),
             countOrders("priced").as("priced"),
-            count(sql`plans where status = 'active' and next_date <= ${through}`).as("plansDue"),
-            count(sql`distributions where paid_at is null and ex_date <= ${through}`).as(
+            countOf(sql`plans where status = 'active' and next_date <= ${through}`).as("plansDue"),
+            countOf(sql`distributions where paid_at is null and ex_date <= ${through}`).as(
                 "distributionsDue",
             ),
         ])
@@ -77,10 +76,7 @@ function countWorkDue(services: Services, through: Day): Promise<WorkDue> {
 
 export async function closeStatus(services: Services): Promise<CloseStatus> {
     const closures = await loadClosures(services);
-    const closableThrough = previousBusinessDay(
-        tradeDateAt(services.clock.now(), closures),
-        closures,
-    );
+    const closableThrough = lastCutoffDay(services.clock.now(), closures);
     const lastClosed = await lastClosedDay(services);
     return {
         lastClosed,

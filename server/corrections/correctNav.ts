@@ -68,7 +68,7 @@ async function storeNav(
         .execute();
     await refreshLatestNavs(tx, [fund.id]);
     await recordStaffAction(tx, by, {
-        detail: `Corrected the NAV of ${fund.ticker} for ${day} from ${wrongNav} to ${nav}`,
+        detail: `Corrected the NAV of ${fund.ticker} for ${day} from ${wrongNav} to ${nav}.`,
     });
 }
 

@@ -89,7 +89,7 @@ export async function postFee(
         await recordEvents(tx, [{ userId, category: "transaction", detail }]);
         await recordStaffAction(tx, by, {
             userId,
-            detail: `Charged account ${accountNo} a ${fee} in ${fundName}`,
+            detail: `Charged account ${accountNo} a ${fee} in ${fundName}.`,
         });
         return restate(tx, { from: date, holdings: [position], reason: by.reason });
     });

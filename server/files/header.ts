@@ -10,6 +10,8 @@ export interface Column {
     /** Headings that mean it, best first, matched in lower case with only letters and digits kept. */
     headings: readonly RegExp[];
     optional?: boolean;
+    /** What to do about a file that lacks it. */
+    remedy?: string;
 }
 
 export interface Header<Key extends string> {
@@ -69,12 +71,11 @@ export async function findHeader<Key extends string>(
     const headings = header.cells.map(plainHeading);
     const faults: string[] = [];
     for (const key in columns) {
-        const { name, optional } = columns[key];
+        const { name, optional, remedy } = columns[key];
         const place = header.places[key];
         if (place === undefined && !optional) {
-            faults.push(
-                `There is no ${name} column among: ${header.cells.join(", ").slice(0, 300)}.`,
-            );
+            const found = header.cells.join(", ").slice(0, 300);
+            faults.push(`There is no ${name} column among: ${found}.${remedy ? ` ${remedy}` : ""}`);
         } else if (place !== undefined && headings.lastIndexOf(headings[place] ?? "") !== place) {
             faults.push(`Two columns are headed “${header.cells[place]}”. Keep one.`);
         }

@@ -3,6 +3,7 @@ import { type Updateable } from "kysely";
 import { z } from "zod";
 import { typed, typedLine } from "../../contract/common";
 import { type Fund } from "../../contract/funds";
+import { formatPercent } from "../../rules/format";
 import { type Checked, fieldRefusal, invalid, valid } from "../../rules/refusal";
 import { checkDollars } from "../../rules/typedAmounts";
 import { type Funds } from "../db/tables";
@@ -53,6 +54,18 @@ export type NewFund = z.input<typeof newFund>;
 
 const fundChange = newFund.omit({ ticker: true }).partial();
 export type FundChange = z.input<typeof fundChange>;
+
+const TERM_NAMES: Record<string, string> = {
+    minInitial: "smallest first purchase",
+    minSubsequent: "smallest later purchase",
+    expenseRatio: "expense ratio",
+    prospectusUrl: "prospectus link",
+};
+
+function describeChange([term, value]: [string, string | null | undefined]): string {
+    const shown = value && term === "expenseRatio" ? formatPercent(value, 2) : value;
+    return `${TERM_NAMES[term] ?? term} to ${shown ?? "none"}`;
+}
 
 export function listFunds(services: Services): Promise<Fund[]> {
     return services.db.selectFrom("funds").selectAll().orderBy("name").execute();
@@ -108,7 +121,7 @@ export async function updateFund(
         if (changed.length === 0) return fund;
 
         const changes: Updateable<Funds> = Object.fromEntries(changed);
-        const summary = changed.map(([key, value]) => `${key} to ${value ?? "none"}`).join("; ");
+        const summary = changed.map(describeChange).join("; ");
         await recordStaffAction(tx, by, { detail: `Changed the fund ${fund.ticker}: ${summary}.` });
         return tx.db
             .updateTable("funds")

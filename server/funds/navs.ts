@@ -96,7 +96,7 @@ function faultIn(
     if (!known || known.nav === nav) return undefined;
     return known.entry
         ? `${ticker} has two NAVs for ${day}: ${nav} here and ${known.nav} at ${known.entry.place}.`
-        : `${ticker} already has the NAV ${known.nav} for ${day}. Change it with a NAV correction (navs correct).`;
+        : `${ticker} already has the NAV ${known.nav} for ${day}. Change it with a NAV correction (navs correct on the command line).`;
 }
 
 function largeMovesIn(series: Series): LargeMove[] {

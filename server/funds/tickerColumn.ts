@@ -4,7 +4,8 @@ import { type Row } from "../files/table";
 /** A file names its funds, or staff name the one fund that it is for. */
 export function tickerColumn(namedTicker: string | undefined): Column {
     return {
-        name: namedTicker ? "ticker" : "ticker (or name the fund, with --fund)",
+        name: "ticker",
+        remedy: "Say which fund the file is for (--fund on the command line).",
         headings: [/^(fund)?(ticker|symbol|tickersymbol)$/, /^fund$/],
         optional: Boolean(namedTicker),
     };

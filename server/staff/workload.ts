@@ -1,5 +1,6 @@
-import { type RawBuilder, sql } from "kysely";
+import { sql } from "kysely";
 import { DISPUTE_ITEM } from "../alerts/dispute";
+import { countOf } from "../db/countOf";
 import { type Services } from "../services";
 
 /** How much waits for a person. */
@@ -11,19 +12,15 @@ export interface Workload {
     unsent: number;
 }
 
-function count(rows: RawBuilder<unknown>): RawBuilder<number> {
-    return sql`(select count(*)::int from ${rows})`;
-}
-
 export function countWorkload(services: Services): Promise<Workload> {
     const openItems = sql`staff_items where resolved_at is null`;
     return services.db
         .selectNoFrom([
-            count(sql`orders where status = 'held'`).as("holds"),
-            count(sql`approvals where status = 'waiting'`).as("approvals"),
-            count(sql`${openItems} and kind <> ${DISPUTE_ITEM}`).as("bankItems"),
-            count(sql`${openItems} and kind = ${DISPUTE_ITEM}`).as("disputes"),
-            count(sql`outbox where attempts > 0`).as("unsent"),
+            countOf(sql`orders where status = 'held'`).as("holds"),
+            countOf(sql`approvals where status = 'waiting'`).as("approvals"),
+            countOf(sql`${openItems} and kind <> ${DISPUTE_ITEM}`).as("bankItems"),
+            countOf(sql`${openItems} and kind = ${DISPUTE_ITEM}`).as("disputes"),
+            countOf(sql`outbox where attempts > 0`).as("unsent"),
         ])
         .executeTakeFirstOrThrow();
 }

@@ -50,6 +50,19 @@ describe("the daily close", () => {
         );
     });
 
+    it("settles an order released after its day, without waiting for the next evening", async () => {
+        const { world, signedIn, ops, order } = await officeWithHolding({ amount: "60000.00" });
+        world.at("2027-01-05", 9);
+        const clerk = await signedIn("kim");
+        await ops(`holds release ${order.orderNo} --reason Called`);
+        expect((await clerk.get("/close")).text).toContain("1 order was released after the close");
+
+        await clerk.submit("/close", { action: "settle" });
+        const { text: page } = await clerk.get("/close");
+        expect(page).toContain("1 payment to send");
+        expect(page).not.toContain("released after the close");
+    });
+
     it("runs one at a time, and knows a run whose server has died", async () => {
         const { clerk, services, db } = await withSaleOn("2027-01-05");
         const by = { staffId: clerk.id, hands: [clerk.id], actor: "kim", reason: "Daily close" };

@@ -30,7 +30,7 @@ function downloadAgain({ fileNo }: BankFile): ReactElement {
     return (
         <Form action="download" subject={String(fileNo)}>
             <Button look="link" icon={Download}>
-                <span className="unseen">Download file {fileNo}</span> Again
+                Download<span className="unseen"> another copy of file {fileNo}</span>
             </Button>
         </Form>
     );
@@ -84,7 +84,10 @@ export default function BankPage({
     return (
         <Page section="Moving the money" title="Bank files" side={side}>
             <QueueCard queue={queue} uncollected={uncollected} />
-            <Card title="Earlier files">
+            <Card
+                title="Earlier files"
+                note="A copy is the same byte for byte, so the bank must get each file only once."
+            >
                 <Table
                     items={files.items}
                     whenEmpty={

@@ -13,7 +13,7 @@ import ReasonField from "../components/ReasonField";
 import { useMayAct } from "../http/visit";
 import { type Owner } from "../shareholders/owner";
 import ProfileCards from "../shareholders/ProfileCards";
-import { itemTitle } from "./itemKinds";
+import { ITEM_ADVICE, itemTitle } from "./itemKinds";
 
 interface ItemPageProps {
     item: StaffItem;
@@ -47,12 +47,13 @@ export default function ItemPage({ item, owner }: ItemPageProps): ReactElement {
                 )}
             </Card>
             {mayAct && (
-                <Card title="Follow it up">
+                <Card title="Follow it up" note={ITEM_ADVICE[item.kind]}>
                     <Form action="settle" needsChoice>
                         {canPay && (
                             <Field
                                 name="bankLinkId"
                                 label="Pay to"
+                                blank="Choose a bank"
                                 choices={banks.map(({ id, bankName, last4 }) => [
                                     id,
                                     `${bankName} ${masked(last4)}`,

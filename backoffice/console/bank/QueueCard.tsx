@@ -54,6 +54,9 @@ export default function QueueCard({ queue, uncollected }: QueueCardProps): React
                 {mayAct && (
                     <Form action="download" subject={String(uncollected.fileNo)}>
                         <div className="buttons">
+                            <Button look="outline" href="/close">
+                                Back to the day
+                            </Button>
                             <Button icon={Download}>Download file {uncollected.fileNo}</Button>
                         </div>
                     </Form>

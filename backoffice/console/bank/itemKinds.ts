@@ -10,3 +10,12 @@ const TITLES: Record<string, string> = {
 export function itemTitle({ kind }: StaffItem): string {
     return TITLES[kind] ?? capitalised(kind.replaceAll("_", " "));
 }
+
+export const ITEM_ADVICE: Record<string, string> = {
+    returned_payment: "Ask the shareholder which bank account to use.",
+    bank_change:
+        "Ask the shareholder to add the account again with its new details, and to remove the old one.",
+    unmatched: "Fourbell sent nothing like it, so no books changed. Ask the bank what it is for.",
+    unpaid: "Ask the shareholder which bank account to use.",
+    overpaid: "Fourbell never debits it. Ask the shareholder to return it, or write it off.",
+};

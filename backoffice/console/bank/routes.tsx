@@ -120,11 +120,8 @@ const itemRoute: ConsoleRoute = {
             const { services, input, by } = call;
             const { id } = await findItem(call);
             if (input.choice === "pay") {
-                await payStaffItem(
-                    services,
-                    { id, bankLinkId: readId(input.bankLinkId, "bank") },
-                    by(),
-                );
+                const { bankLinkId } = readFields(input, { bankLinkId: z.uuid("Choose a bank.") });
+                await payStaffItem(services, { id, bankLinkId }, by());
                 return {
                     notice: "The payment will go in the next bank file.",
                     goTo: "/bank-files",

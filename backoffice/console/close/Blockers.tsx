@@ -35,6 +35,15 @@ export default function Blockers({ closeDay }: BlockersProps): ReactElement {
                     This close takes them all, in order.
                 </Banner>
             )}
+            {status.nextDay <= day && day < status.closableThrough && (
+                <Banner tone="indigo">
+                    <strong>
+                        The days through {formatShortDay(status.closableThrough)} are open too.
+                    </strong>{" "}
+                    Close them one at a time, or load a file of their NAVs and{" "}
+                    <a href={`/close?day=${status.closableThrough}`}>close them together</a>.
+                </Banner>
+            )}
             {moved.map(({ ticker, name, unsettled }) => (
                 <Banner key={ticker} tone="amber">
                     <strong>{name} moved more than 5%.</strong> Correct it, or have a second person{" "}

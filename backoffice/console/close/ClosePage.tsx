@@ -10,6 +10,7 @@ import Page from "../components/Page";
 import Row from "../components/Row";
 import HoldCard from "../holds/HoldCard";
 import { type CloseDay } from "./closeDay";
+import LateOrders from "./LateOrders";
 import NavCard from "./NavCard";
 import RecentRuns from "./RecentRuns";
 import Steps from "./Steps";
@@ -67,6 +68,7 @@ export default function ClosePage({
             }
             side={side}
         >
+            <LateOrders count={closeDay.lateOrders} />
             <NavCard closeDay={closeDay} paymentsToSend={paymentsToSend} />
             <nav className="chips spread" aria-label="Other days">
                 <a href={`/close?day=${previousDay}`}>

@@ -68,7 +68,11 @@ export default function CloseResult({
                 {mayAct && (
                     <Form action="close">
                         <div className="buttons">
-                            <Button look="outline" href={`/close?day=${through}`}>
+                            <Button
+                                look="outline"
+                                href={isPreview ? `/close?day=${through}` : "/close"}
+                            >
+                                {" "}
                                 Back to the day
                             </Button>
                             {isPreview ? (

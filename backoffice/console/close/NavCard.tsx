@@ -67,7 +67,7 @@ export default function NavCard({ closeDay, paymentsToSend }: NavCardProps): Rea
                                 : "the close"}
                         </Button>
                     )}
-                    {mayAct && isClosed && paymentsToSend > 0 && (
+                    {mayAct && !mayPreview && paymentsToSend > 0 && (
                         <Button href="/bank-files">Go to the bank file</Button>
                     )}
                 </div>

@@ -8,6 +8,7 @@ import Button from "../components/Button";
 import Card from "../components/Card";
 import Empty from "../components/Empty";
 import Page from "../components/Page";
+import { addressOf } from "../http/addressOf";
 import CloseResult from "./CloseResult";
 import { runTitle } from "./runWording";
 
@@ -56,6 +57,11 @@ function contentOf({ kind, through, progress, outcome }: Run): ReactElement {
     return (
         <Card title={title}>
             <Banner tone="loss">{lines.join("\n")}</Banner>
+            <div className="buttons">
+                <Button href={addressOf("/close", { day: through ?? undefined })}>
+                    Back to the day
+                </Button>
+            </div>
         </Card>
     );
 }

@@ -9,6 +9,8 @@ interface Step {
     title: string;
     note: string;
     isDone: boolean;
+    /** It has work now, whatever the steps before it. */
+    hasWork?: boolean;
 }
 
 interface StepsProps {
@@ -17,7 +19,7 @@ interface StepsProps {
     proofFaults: number;
 }
 
-function bookingSteps({ day, funds, isPastCutoff, isClosed }: CloseDay): Step[] {
+function pricingSteps({ day, funds, isPastCutoff, isClosed }: CloseDay): Step[] {
     const orders = formatCount(countOrders(funds, "orders"), "order");
     const navCount = funds.filter(({ nav }) => nav).length;
     const whenUnpriced = navCount > 0 ? "Preview ready" : "After the NAVs";
@@ -29,24 +31,37 @@ function bookingSteps({ day, funds, isPastCutoff, isClosed }: CloseDay): Step[] 
             isDone: isPastCutoff && navCount === funds.length,
         },
         { title: "Price", note: isClosed ? "All priced" : whenUnpriced, isDone: isClosed },
-        { title: "Settle", note: isClosed ? "All settled" : "After pricing", isDone: isClosed },
     ];
 }
 
-function bankStep({ closeDay, paymentsToSend }: StepsProps): Step {
+function settleStep({ isClosed, lateOrders }: CloseDay): Step {
+    const title = "Settle";
+    if (lateOrders > 0)
+        return {
+            title,
+            note: `${formatCount(lateOrders, "order")} to settle`,
+            isDone: false,
+            hasWork: true,
+        };
+    return { title, note: isClosed ? "All settled" : "After pricing", isDone: isClosed };
+}
+
+function bankStep({ closeDay: { isClosed }, paymentsToSend }: StepsProps): Step {
     const title = "Bank file";
-    if (!closeDay.isClosed) return { title, note: "After settlement", isDone: false };
-    const isDone = paymentsToSend === 0;
-    return {
-        title,
-        note: isDone ? "Nothing to send" : `${formatCount(paymentsToSend, "payment")} to send`,
-        isDone,
-    };
+    if (paymentsToSend > 0)
+        return {
+            title,
+            note: `${formatCount(paymentsToSend, "payment")} to send`,
+            isDone: false,
+            hasWork: true,
+        };
+    return { title, note: isClosed ? "Nothing to send" : "After settlement", isDone: isClosed };
 }
 
 function proofStep({ closeDay: { status, isClosed }, proofFaults }: StepsProps): Step {
     const title = "Proof";
-    if (proofFaults > 0) return { title, note: formatCount(proofFaults, "fault"), isDone: false };
+    if (proofFaults > 0)
+        return { title, note: formatCount(proofFaults, "fault"), isDone: false, hasWork: true };
     const note = status.lastClosed
         ? `${formatShortDay(status.lastClosed)} balanced`
         : "With the close";
@@ -54,18 +69,22 @@ function proofStep({ closeDay: { status, isClosed }, proofFaults }: StepsProps):
 }
 
 export default function Steps(props: StepsProps): ReactElement {
-    const steps = [...bookingSteps(props.closeDay), bankStep(props), proofStep(props)];
-    const undone = steps.filter(({ isDone }) => !isDone);
-    const [current] = undone;
-    // Once the day is closed, no step waits for another.
-    const pressing = props.closeDay.isClosed ? undone : [current];
+    const steps = [
+        ...pricingSteps(props.closeDay),
+        settleStep(props.closeDay),
+        bankStep(props),
+        proofStep(props),
+    ];
+    const current = steps.find(({ isDone }) => !isDone);
 
     return (
         <Card>
             <ol className="steps" aria-label="The day’s steps">
                 {steps.map((step, place) => (
                     <li key={step.title} aria-current={step === current ? "step" : undefined}>
-                        <span className={`tile ${pressing.includes(step) ? "amber" : "plain"}`}>
+                        <span
+                            className={`tile ${step === current || step.hasWork ? "amber" : "plain"}`}
+                        >
                             {step.isDone ? <Check role="img" aria-label="Done" /> : place + 1}
                         </span>
                         <span>

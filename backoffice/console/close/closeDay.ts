@@ -1,7 +1,12 @@
 // Everything that the daily close's page shows about one business day.
 
-import { type Closures, nextBusinessDay, previousBusinessDay } from "../../../rules/calendar";
-import { addDays, type Day } from "../../../rules/days";
+import {
+    businessDayThrough,
+    type Closures,
+    nextBusinessDay,
+    previousBusinessDay,
+} from "../../../rules/calendar";
+import { type Day } from "../../../rules/days";
 import { type Nav, toNav } from "../../../rules/money";
 import { loadClosures } from "../../../server/calendar/calendar";
 import { today } from "../../../server/clock";
@@ -22,6 +27,8 @@ export interface CloseDay {
     nextDay?: Day;
     isPastCutoff: boolean;
     isClosed: boolean;
+    /** Orders released after the last close, when no open day is left to take them along. */
+    lateOrders: number;
     status: CloseStatus;
     funds: PricedFund[];
 }
@@ -53,23 +60,22 @@ async function withAskedNavs(
 export async function loadCloseDay(services: Services, wanted?: Day): Promise<CloseDay> {
     const [status, closures] = await Promise.all([closeStatus(services), loadClosures(services)]);
     const day = wanted
-        ? previousBusinessDay(addDays(wanted, 1), closures)
+        ? businessDayThrough(wanted, closures)
         : dayNeedingStaff(services, status, closures);
     const isPastCutoff = day <= status.closableThrough;
+    const isUpToDate = status.nextDay > status.closableThrough && status.waiting.length === 0;
     return {
         day,
         previousDay: previousBusinessDay(day, closures),
         nextDay: isPastCutoff ? nextBusinessDay(day, closures) : undefined,
         isPastCutoff,
         isClosed: status.lastClosed !== undefined && day <= status.lastClosed,
+        lateOrders: isUpToDate ? status.submitted + status.priced : 0,
         status,
         funds: await withAskedNavs(services, day, await listFundDays(services, day)),
     };
 }
 
-export function countOrders(
-    funds: readonly FundDay[],
-    which: "orders" | "unsettled" | "ready",
-): number {
+export function countOrders(funds: readonly FundDay[], which: "orders" | "ready"): number {
     return funds.reduce((count, fund) => count + fund[which], 0);
 }

@@ -1,6 +1,7 @@
 import { setTimeout } from "node:timers/promises";
 import { typed, typedDay } from "../../../contract/common";
 import { today } from "../../../server/clock";
+import { closeStatus } from "../../../server/close/closeStatus";
 import { checkNav } from "../../../server/corrections/correctNav";
 import { listFunds } from "../../../server/funds/funds";
 import { readNavFile } from "../../../server/funds/navFile";
@@ -88,6 +89,10 @@ const dayRoute: ConsoleRoute = {
             if (call.input.choice === "preview")
                 return launch(call, { kind: "preview", through: day });
             return { notice: describeEntry(entered), goTo: `/close?day=${day}` };
+        },
+        async settle(call) {
+            const { closableThrough } = await closeStatus(call.services);
+            return launch(call, { kind: "close", through: closableThrough });
         },
         prove: (call) => launch(call, { kind: "proof" }),
     },

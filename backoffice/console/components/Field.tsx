@@ -10,6 +10,8 @@ interface FieldProps extends InputHTMLAttributes<HTMLInputElement> {
     hint?: string;
     /** Makes it a list to pick from: labels by value. */
     choices?: [value: string, label: string][];
+    /** The first choice, which picks nothing. */
+    blank?: string;
     /** Makes it a box of this many lines. */
     lines?: number;
 }
@@ -21,6 +23,7 @@ export default function Field({
     initial,
     hint,
     choices,
+    blank,
     lines,
     ...input
 }: FieldProps): ReactElement {
@@ -32,6 +35,7 @@ export default function Field({
         if (!choices) return <input autoComplete="off" {...attributes} {...input} />;
         return (
             <select {...attributes}>
+                {blank && <option value="">{blank}</option>}
                 {choices.map(([value, text]) => (
                     <option key={value} value={value}>
                         {text}

@@ -1,8 +1,14 @@
 import { type ReactElement } from "react";
 import { type Tone } from "./tones";
 
+export interface Figure {
+    label: string;
+    value: string | number;
+    tone?: Tone;
+}
+
 interface FiguresProps {
-    figures: { label: string; value: string | number; tone?: Tone }[];
+    figures: Figure[];
 }
 
 export default function Figures({ figures }: FiguresProps): ReactElement {

@@ -3,7 +3,7 @@ import Field from "./Field";
 
 interface FundFieldProps {
     funds: { ticker: string; name: string }[];
-    /** The first choice, which picks no fund. */
+
     blank?: string;
 }
 
@@ -15,5 +15,5 @@ export default function FundField({
         ticker,
         `${name} (${ticker})`,
     ]);
-    return <Field name="ticker" label="Fund" choices={[["", blank], ...choices]} />;
+    return <Field name="ticker" label="Fund" blank={blank} choices={choices} />;
 }

@@ -77,6 +77,7 @@ export default function DistributionsPage({
                     <Field
                         name="id"
                         label="Distribution"
+                        blank="Choose a distribution"
                         choices={unpaid.map(({ id, fundName, exDate }) => [
                             id,
                             `${fundName}, ${formatDay(exDate)}`,

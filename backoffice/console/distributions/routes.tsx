@@ -81,7 +81,8 @@ const listRoute: ConsoleRoute = {
     },
     actions: {
         async withdraw({ services, input, by }) {
-            const chosen = (await listDistributions(services)).find(({ id }) => id === input.id);
+            const { id } = readFields(input, { id: z.uuid("Choose a distribution.") });
+            const chosen = (await listDistributions(services)).find((each) => each.id === id);
             await withdrawDistribution(services, chosen ?? notFound("distribution"), by());
             return { notice: "The distribution is withdrawn." };
         },

@@ -1,16 +1,28 @@
+import Big from "big.js";
 import { type ReactElement } from "react";
 import { formatDollars, formatShares } from "../../../rules/format";
+import { type Dollars } from "../../../rules/money";
 import { type CorrectionSummary } from "../../../server/corrections/summary";
-import Figures from "../components/Figures";
+import Figures, { type Figure } from "../components/Figures";
 import Lines from "../components/Lines";
 import Table from "../components/Table";
+import { type Tone } from "../components/tones";
 
 interface CorrectionEffectsProps {
     effects: CorrectionSummary;
 }
 
 function becoming(before: string, after: string): ReactElement {
-    return <Lines first={<strong>{after}</strong>} second={`from ${before}`} />;
+    return (
+        <Lines
+            first={<strong>{after}</strong>}
+            second={before === after ? "unchanged" : `from ${before}`}
+        />
+    );
+}
+
+function cashFigure(label: string, amount: Dollars, tone: Tone): Figure[] {
+    return new Big(amount).eq(0) ? [] : [{ label, value: formatDollars(amount), tone }];
 }
 
 export default function CorrectionEffects({ effects }: CorrectionEffectsProps): ReactElement {
@@ -18,18 +30,10 @@ export default function CorrectionEffects({ effects }: CorrectionEffectsProps): 
         <>
             <Figures
                 figures={[
-                    { label: "Holdings", value: effects.positions },
-                    { label: "Documents", value: effects.documents },
-                    {
-                        label: "Cash to pay",
-                        value: formatDollars(effects.cashOwed),
-                        tone: "indigo",
-                    },
-                    {
-                        label: "Cash overpaid",
-                        value: formatDollars(effects.cashOverpaid),
-                        tone: "amber",
-                    },
+                    { label: "Holdings changed", value: effects.positions },
+                    { label: "Documents reissued", value: effects.documents },
+                    ...cashFigure("Paid short, to pay", effects.cashOwed, "indigo"),
+                    ...cashFigure("Overpaid", effects.cashOverpaid, "amber"),
                 ]}
             />
             <Table

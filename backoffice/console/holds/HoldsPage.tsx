@@ -24,7 +24,7 @@ export default function HoldsPage({ holds, today }: HoldsPageProps): ReactElemen
                 title={
                     holds.length > 0 ? `${formatCount(holds.length, "order")} to review` : undefined
                 }
-                note="The nearest deadline is first. A sale must be paid within seven days."
+                note="The nearest deadline is first. A sale must be paid within seven days, unless it waits for a debit to clear."
             >
                 <Table
                     items={holds.slice(0, LIMITS.rowsPerPage)}
@@ -50,7 +50,12 @@ export default function HoldsPage({ holds, today }: HoldsPageProps): ReactElemen
                         {
                             title: "Why it is held",
                             kind: "prose",
-                            cell: (hold) => describeHoldReason(hold.holdReason),
+                            cell: (hold) => (
+                                <Lines
+                                    first={describeHoldReason(hold.holdReason)}
+                                    second={hold.isBankRemoved && "Its bank has been removed"}
+                                />
+                            ),
                         },
                         { title: "Trade date", cell: (hold) => formatShortDay(hold.tradeDate) },
                         {

@@ -60,7 +60,7 @@ const holdRoute: ConsoleRoute = {
             const outcome = await releaseOrAsk(services, orderNo, by());
             const notice =
                 outcome === "released"
-                    ? `Order ${orderNo} is released.`
+                    ? `Order ${orderNo} is released. Its money moves once it is settled, under Daily close.`
                     : `The release of order ${orderNo} waits for a second person.`;
             return { notice, goTo: "/holds" };
         },

@@ -34,7 +34,8 @@ export default function NewShareholderPage(): ReactElement {
                         <Field
                             name="address.state"
                             label="State"
-                            choices={[["", "Choose a state"], ...Object.entries(STATE_NAMES)]}
+                            blank="Choose a state"
+                            choices={Object.entries(STATE_NAMES)}
                         />
                         <Field name="address.zip" label="ZIP code" inputMode="numeric" />
                     </div>

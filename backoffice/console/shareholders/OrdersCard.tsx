@@ -40,7 +40,9 @@ export default function OrdersCard({ orders }: OrdersCardProps): ReactElement {
                     {
                         title: "Status",
                         kind: "control",
-                        cell: ({ status }) => <Pill tone={TONES[status]}>{status}</Pill>,
+                        cell: ({ status, isReversed }) => (
+                            <Pill tone={TONES[status]}>{isReversed ? "reversed" : status}</Pill>
+                        ),
                     },
                 ]}
             />

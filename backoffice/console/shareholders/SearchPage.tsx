@@ -63,7 +63,8 @@ export default function SearchPage({ words, found, reports }: SearchPageProps): 
                 corner={
                     mayAct && (
                         <Button look="outline" icon={UserPlus} href="/shareholders/new">
-                            Add one
+                            {" "}
+                            Add someone{" "}
                         </Button>
                     )
                 }

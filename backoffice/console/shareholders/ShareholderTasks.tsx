@@ -79,7 +79,12 @@ export default function ShareholderTasks({ owner, accounts }: ShareholderTasksPr
                     title="Post a fee"
                     note="At the last closed NAV"
                 >
-                    <Field name="holding" label="Holding" choices={holdings} />
+                    <Field
+                        name="holding"
+                        label="Holding"
+                        blank="Choose a holding"
+                        choices={holdings}
+                    />
                     <Field name="amount" label="Amount ($)" inputMode="decimal" />
                     <ReasonField hint="The shareholder sees this beside the fee." />
                     <Button look="caution">Post the fee</Button>

@@ -1,3 +1,4 @@
+import { z } from "zod";
 import { loadPortfolio } from "../../../server/accounts/portfolio";
 import { DISPUTE_ITEM } from "../../../server/alerts/dispute";
 import { postFee } from "../../../server/corrections/fees";
@@ -11,7 +12,7 @@ import { clearDispute, unlockShareholder } from "../../../server/shareholders/re
 import { findShareholders } from "../../../server/shareholders/search";
 import { onlyOnce } from "../../../server/staff/onlyOnce";
 import { askPhoneRecovery } from "../../../server/staff/secondPerson";
-import { readId } from "../http/forms";
+import { readFields, readId } from "../http/forms";
 import { type ConsoleRoute } from "../http/route";
 import { type Input } from "../http/visit";
 import NewShareholderPage from "./NewShareholderPage";
@@ -125,7 +126,8 @@ const shareholderRoute: ConsoleRoute = {
             return { notice: "The report is cleared. Sales already held still need a decision." };
         },
         async postFee({ services, input, by }) {
-            const [accountNo = "", ticker = ""] = input.holding?.split(" ") ?? [];
+            const { holding } = readFields(input, { holding: z.string("Choose a holding.") });
+            const [accountNo = "", ticker = ""] = holding.split(" ");
             const fee = { accountNo, ticker, amount: input.amount ?? "" };
             await onlyOnce(services, JSON.stringify([input.formId, fee]), (tx) =>
                 postFee(tx, fee, by()),

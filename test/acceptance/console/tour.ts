@@ -76,6 +76,11 @@ async function tourFunds(page, look) {
     await look("distributions");
     await follow(page, "Declare");
     await look("declaring a distribution");
+    await page.getByLabel("Fund").first().selectOption("FBCBX");
+    await page.getByLabel("Ex-date").fill("2027-03-03");
+    await page.getByLabel("Income").fill("0.09");
+    await press(page, "Preview");
+    await look("a late distribution's preview");
 }
 
 async function tourPeople(page, look) {
@@ -85,7 +90,7 @@ async function tourPeople(page, look) {
     await look("a held order");
     await openSection(page, "Shareholders");
     await look("shareholders");
-    await follow(page, "Add one");
+    await follow(page, "Add someone");
     await look("adding a shareholder");
     await follow(page, "Cancel");
     await follow(page, RETIREE.name);
