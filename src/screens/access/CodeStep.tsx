@@ -5,14 +5,11 @@ import { checkCode, CODE_DIGITS } from "../../../rules/signIn";
 import type { Api } from "../../api/api";
 import { ApiError } from "../../api/apiError";
 import { useWrite } from "../../api/useWrite";
-import Button from "../../components/buttons/Button";
 import CodeField from "../../components/fields/CodeField";
 import { enterSubmits } from "../../components/fields/enterKey";
 import { useField } from "../../components/fields/useField";
-import Stack from "../../components/layout/Stack";
-import WriteError from "../../components/status/WriteError";
 import AppText from "../../components/text/AppText";
-import { withUnbrokenMasks } from "../../utils/maskedText";
+import FormActions from "./FormActions";
 import ResendCode from "./ResendCode";
 
 /** A code that has been sent, and what it is for. */
@@ -52,16 +49,14 @@ export default function CodeStep<Result>({
     return (
         <>
             <AppText>
-                We sent a {CODE_DIGITS}-digit code{sentTo && ` to ${withUnbrokenMasks(sentTo)}`}.
-                Never share it, even with us.
+                We sent a {CODE_DIGITS}-digit code{sentTo && ` to ${sentTo}`}. Never share it, even
+                with us.
             </AppText>
             <CodeField label="Code" autoFocus {...code} {...enterSubmits(submit)} />
             {children}
-            <WriteError write={confirm} />
-            <Stack gap="s">
-                <Button label={confirmLabel} busy={confirm.isBusy} onPress={submit} />
+            <FormActions write={confirm} label={confirmLabel} onPress={submit}>
                 <ResendCode challengeId={challengeId} />
-            </Stack>
+            </FormActions>
         </>
     );
 }

@@ -5,14 +5,13 @@ import type { Challenge, EnrollRequest } from "../../../contract/access";
 import { checkTaxIdLast4 } from "../../../rules/contact";
 import { checkLoginId, checkPassword } from "../../../rules/passwords";
 import { useWrite } from "../../api/useWrite";
-import Button from "../../components/buttons/Button";
 import { enterMovesTo, enterSubmits } from "../../components/fields/enterKey";
 import TextField from "../../components/fields/TextField";
 import { required, useField } from "../../components/fields/useField";
-import WriteError from "../../components/status/WriteError";
 import { deviceLabel } from "../../device/deviceLabel";
 import type { AccessScreenProps } from "../../navigation/routes";
 import AccessPage from "./AccessPage";
+import FormActions from "./FormActions";
 import LoginIdField from "./LoginIdField";
 import MobileField from "./MobileField";
 import NewPasswordField from "./NewPasswordField";
@@ -95,8 +94,7 @@ export default function EnrollScreen({
                 {...password}
                 {...enterSubmits(submit)}
             />
-            <WriteError write={enroll} />
-            <Button label="Send code" busy={enroll.isBusy} onPress={submit} />
+            <FormActions write={enroll} label="Send code" onPress={submit} />
         </AccessPage>
     );
 }

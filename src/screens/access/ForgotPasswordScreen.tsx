@@ -3,14 +3,13 @@ import { useForm } from "react-hook-form";
 import type { Challenge, ForgotRequest } from "../../../contract/access";
 import { checkTaxIdLast4 } from "../../../rules/contact";
 import { useWrite } from "../../api/useWrite";
-import Button from "../../components/buttons/Button";
 import Segments from "../../components/choices/Segments";
 import { enterMovesTo, enterSubmits } from "../../components/fields/enterKey";
 import Field from "../../components/fields/Field";
 import { required, useField } from "../../components/fields/useField";
-import WriteError from "../../components/status/WriteError";
 import type { AccessScreenProps } from "../../navigation/routes";
 import AccessPage from "./AccessPage";
+import FormActions from "./FormActions";
 import LoginIdField from "./LoginIdField";
 import ResetPasswordPage from "./ResetPasswordPage";
 import SupportLine from "./SupportLine";
@@ -65,8 +64,7 @@ export default function ForgotPasswordScreen({
                     onChange={channel.onChange}
                 />
             </Field>
-            <WriteError write={ask} />
-            <Button label="Send code" busy={ask.isBusy} onPress={submit} />
+            <FormActions write={ask} label="Send code" onPress={submit} />
         </AccessPage>
     );
 }

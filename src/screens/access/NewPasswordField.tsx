@@ -10,7 +10,7 @@ import AppText from "../../components/text/AppText";
 import { themedStyles } from "../../styles/themedStyles";
 import { useTheme } from "../../theme/themeContext";
 
-interface NewPasswordFieldProps extends TypedInputProps {
+export interface NewPasswordFieldProps extends TypedInputProps {
     loginId: string;
 }
 

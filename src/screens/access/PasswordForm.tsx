@@ -9,12 +9,11 @@ import Notice from "../../components/feedback/Notice";
 import { enterMovesTo, enterSubmits } from "../../components/fields/enterKey";
 import PasswordField from "../../components/fields/PasswordField";
 import { required, useField } from "../../components/fields/useField";
-import Stack from "../../components/layout/Stack";
-import WriteError from "../../components/status/WriteError";
 import { deviceLabel } from "../../device/deviceLabel";
 import { savedDeviceToken } from "../../session/deviceTrust";
 import { useSession, useSessionStore } from "../../session/sessionContext";
 import type { Ending } from "../../types";
+import FormActions from "./FormActions";
 import LoginIdField from "./LoginIdField";
 import PhoneUnlock from "./PhoneUnlock";
 
@@ -65,12 +64,10 @@ export default function PasswordForm({ onChallenge, onForgot }: PasswordFormProp
             {ending && <Notice>{ENDINGS[ending]}</Notice>}
             <LoginIdField {...loginId} {...enterMovesTo(form, "password")} />
             <PasswordField label="Password" {...password} {...enterSubmits(submit)} />
-            <WriteError write={login} />
-            <Stack>
-                <Button label="Sign in" busy={login.isBusy} onPress={submit} />
+            <FormActions write={login} label="Sign in" onPress={submit}>
                 <PhoneUnlock />
                 <Button kind="link" label="Forgot password" onPress={handleForgot} />
-            </Stack>
+            </FormActions>
         </>
     );
 }

@@ -6,7 +6,6 @@ import IconTile from "../../components/rows/IconTile";
 import AppText from "../../components/text/AppText";
 import { themedStyles } from "../../styles/themedStyles";
 import { formatTime } from "../../utils/instants";
-import { withUnbrokenMasks } from "../../utils/maskedText";
 import { EVENT_LOOKS } from "./eventLook";
 
 interface EventRowProps {
@@ -22,7 +21,7 @@ export default function EventRow({ event, onPress }: EventRowProps): ReactElemen
         <Tappable onPress={onPress} style={styles.row}>
             <IconTile icon={icon} tone={tone} />
             <View style={styles.words}>
-                <AppText>{withUnbrokenMasks(event.detail)}</AppText>
+                <AppText>{event.detail}</AppText>
                 <AppText variant="caption" color="muted">
                     {formatTime(event.createdAt)} · {name}
                     {event.smsSent && " · Texted"}

@@ -10,7 +10,6 @@ import WriteError from "../../components/status/WriteError";
 import AppText from "../../components/text/AppText";
 import { dropRevokedUnlock } from "../../session/savedSession";
 import { formatTime, localDay } from "../../utils/instants";
-import { withUnbrokenMasks } from "../../utils/maskedText";
 import { EVENT_LOOKS } from "./eventLook";
 
 interface EventSheetProps {
@@ -39,7 +38,7 @@ export default function EventSheet({ event, onClose }: EventSheetProps): ReactEl
 
     return (
         <Sheet visible title={EVENT_LOOKS[event.category].name} footer={footer} onClose={onClose}>
-            <AppText variant="item">{withUnbrokenMasks(event.detail)}</AppText>
+            <AppText variant="item">{event.detail}</AppText>
             <ReceiptPanel
                 lines={[
                     {
