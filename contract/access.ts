@@ -45,7 +45,13 @@ export const loginRequest = z.object({
 });
 export type LoginRequest = z.input<typeof loginRequest>;
 
-export const loginReply = z.union([signedIn, challenge.extend({ mfaRequired: z.literal(true) })]);
+const signInChallenge = challenge.extend({
+    mfaRequired: z.literal(true),
+    remembered: z.boolean().describe("The device is trusted, but this sign-in looks risky"),
+});
+export type SignInChallenge = z.infer<typeof signInChallenge>;
+
+export const loginReply = z.union([signedIn, signInChallenge]);
 export type LoginReply = z.infer<typeof loginReply>;
 
 /** POST /auth/verify-code gives `signedIn`. */

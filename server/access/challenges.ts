@@ -5,7 +5,7 @@ import { randomInt, randomUUID } from "node:crypto";
 import { type Selectable } from "kysely";
 import { type Challenge } from "../../contract/access";
 import { maskedContact } from "../../rules/contact";
-import { HOUR_MS, MINUTE_MS } from "../../rules/days";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../../rules/days";
 import { formatCount } from "../../rules/format";
 import { fieldRefusal } from "../../rules/refusal";
 import {
@@ -145,7 +145,7 @@ function requireResendable(challenge: ChallengeRow, now: Date): void {
     if (now.getTime() - challenge.createdAt.getTime() >= RESENDABLE_FOR_MS) refuse(ENDED);
     const waitMs = challenge.sentAt.getTime() + RESEND_WAIT_MS - now.getTime();
     if (waitMs > 0) {
-        const wait = formatCount(Math.ceil(waitMs / 1000), "second");
+        const wait = formatCount(Math.ceil(waitMs / SECOND_MS), "second");
         refuse(
             { code: "resend_too_soon", message: `You can ask for another code in ${wait}.` },
             429,

@@ -76,7 +76,7 @@ export async function setCredentials(
 
 function refuseLocked(until: Date): never {
     const time = formatEastern(until, "h:mm aaa 'ET'");
-    const message = `Too many wrong passwords. Your account is locked until ${time}.`;
+    const message = `Too many wrong passwords. Your account is locked until ${time}, unless you reset your password.`;
     refuse({ code: "locked", message, locked_until: until.toISOString() }, 423);
 }
 

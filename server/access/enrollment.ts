@@ -39,12 +39,12 @@ export async function beginEnrollment(
 export async function completeEnrollment(
     tx: Services,
     userId: string,
-    credentials: NewCredentials,
+    { credentials, deviceLabel }: PendingEnrollment,
 ): Promise<void> {
     await spendInvitation(tx, userId);
     await setCredentials(tx, userId, credentials);
     await voidChallenges(tx, userId);
-    const detail = `Online access was set up, with the mobile number ${masked(credentials.mobile)}.`;
+    const detail = `Online access was set up from ${deviceLabel}, with the mobile number ${masked(credentials.mobile)}.`;
     await recordEvents(tx, [
         { userId, category: "security", detail, mailSubject: "Your online access is ready" },
     ]);

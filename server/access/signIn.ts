@@ -80,7 +80,8 @@ export async function signIn(services: Services, request: PasswordSignIn): Promi
         const device = await findTrustedDevice(tx, userId, request.deviceToken);
         if (device && !device.wasLongAway && !attempt.needsCode) return admitDevice(tx, device);
         const pending = { deviceId: device?.id, deviceLabel: request.deviceLabel };
-        return { mfaRequired: true, ...(await askForCode(tx, userId, pending)) };
+        const challenge = await askForCode(tx, userId, pending);
+        return { mfaRequired: true, remembered: device !== undefined, ...challenge };
     });
 }
 
@@ -92,14 +93,17 @@ export function verifySignInCode(
         services,
         { ...entered, purpose: "sign_in" },
         async (tx, userId, pending: PendingSignIn) => {
-            if (pending.credentials) await completeEnrollment(tx, userId, pending.credentials);
+            const { credentials, deviceLabel } = pending;
+            if (credentials) await completeEnrollment(tx, userId, { credentials, deviceLabel });
             const { loginId } = await holdLogin(tx, userId);
             await requireUnlocked(tx, loginId);
             await setNeedsCode(tx, lockoutName(loginId), false);
 
-            const device = { id: pending.deviceId, label: pending.deviceLabel, trusted: remember };
+            const device = { id: pending.deviceId, label: deviceLabel, trusted: remember };
             const { deviceId, deviceToken } = await saveDevice(tx, userId, device);
-            await recordEvents(tx, [signInEvent(userId, device.label, device.id === undefined)]);
+            // An enrollment's own e-mail names the device.
+            const isNewDevice = device.id === undefined && !credentials;
+            await recordEvents(tx, [signInEvent(userId, deviceLabel, isNewDevice)]);
             return { token: await startSession(tx, userId, deviceId), userId, deviceToken };
         },
     );

@@ -34,8 +34,7 @@ function described({ email, mobile, address }: Edits): { what: string; to: strin
     const parts = [];
     if (email) parts.push({ what: "e-mail address", to: maskedContact(email) });
     if (mobile) parts.push({ what: "mobile number", to: maskedContact(mobile) });
-    if (address)
-        parts.push({ what: "mailing address", to: `one in ${address.state} ${address.zip}` });
+    if (address) parts.push({ what: "mailing address", to: `one with ZIP code ${address.zip}` });
     return parts;
 }
 

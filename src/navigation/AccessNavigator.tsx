@@ -1,9 +1,10 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import EnrollScreen from "../screens/access/EnrollScreen";
 import ForgotPasswordScreen from "../screens/access/ForgotPasswordScreen";
 import SignInScreen from "../screens/access/SignInScreen";
+import { TypedLoginIdContext } from "../screens/access/typedLoginId";
 import { navigationTheme } from "../theme/navigationTheme";
 import { useTheme } from "../theme/themeContext";
 import { accessLinks, documentTitle } from "./links";
@@ -20,6 +21,7 @@ interface AccessNavigatorProps {
 
 export default function AccessNavigator({ hasJustEnded }: AccessNavigatorProps): ReactElement {
     const theme = useTheme();
+    const typedLoginId = useState("");
 
     return (
         <NavigationContainer
@@ -28,23 +30,25 @@ export default function AccessNavigator({ hasJustEnded }: AccessNavigatorProps):
             documentTitle={documentTitle}
             initialState={hasJustEnded ? AT_SIGN_IN : undefined}
         >
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
-                <Stack.Screen
-                    name="SignIn"
-                    component={SignInScreen}
-                    options={{ title: "Sign in" }}
-                />
-                <Stack.Screen
-                    name="ForgotPassword"
-                    component={ForgotPasswordScreen}
-                    options={{ title: "Forgot password" }}
-                />
-                <Stack.Screen
-                    name="Enroll"
-                    component={EnrollScreen}
-                    options={{ title: "Set up online access" }}
-                />
-            </Stack.Navigator>
+            <TypedLoginIdContext value={typedLoginId}>
+                <Stack.Navigator screenOptions={{ headerShown: false }}>
+                    <Stack.Screen
+                        name="SignIn"
+                        component={SignInScreen}
+                        options={{ title: "Sign in" }}
+                    />
+                    <Stack.Screen
+                        name="ForgotPassword"
+                        component={ForgotPasswordScreen}
+                        options={{ title: "Forgot password" }}
+                    />
+                    <Stack.Screen
+                        name="Enroll"
+                        component={EnrollScreen}
+                        options={{ title: "Set up online access" }}
+                    />
+                </Stack.Navigator>
+            </TypedLoginIdContext>
         </NavigationContainer>
     );
 }

@@ -24,7 +24,7 @@ export type ScreenParams = {
     Documents: { accountId?: string; kind?: string; year?: string } | undefined;
     Settings: undefined;
     Profile: undefined;
-    Banks: undefined;
+    Banks: { verify?: string } | undefined;
     Alerts: undefined;
     Devices: undefined;
     ChangePassword: undefined;

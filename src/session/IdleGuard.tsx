@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useCallback, useEffect, useState } from "react";
 import { AppState } from "react-native";
+import { SECOND_MS } from "../../rules/days";
 import { formatCount } from "../../rules/format";
 import { IDLE_LIMIT_MS, IDLE_WARNING_MS } from "../../rules/signIn";
 import Button from "../components/buttons/Button";
@@ -7,8 +8,6 @@ import UrgentSheet from "../components/status/UrgentSheet";
 import AppText from "../components/text/AppText";
 import InputWatcher from "../device/InputWatcher";
 import { useSessionStore } from "./sessionContext";
-
-const SECOND_MS = 1_000;
 
 interface IdleGuardProps {
     children: ReactNode;

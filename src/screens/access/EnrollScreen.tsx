@@ -52,7 +52,7 @@ export default function EnrollScreen({
         return (
             <SignInCodePage
                 title="Verify your mobile"
-                subtitle="Codes and alerts will go to this number"
+                subtitle="Your sign-in codes will go to this number"
                 challenge={challenge}
                 loginId={loginId.value}
                 onBack={() => setChallenge(undefined)}

@@ -14,6 +14,7 @@ import LoginIdField from "./LoginIdField";
 import ResetPasswordPage from "./ResetPasswordPage";
 import SupportLine from "./SupportLine";
 import TaxDigitsField from "./TaxDigitsField";
+import { useTypedLoginId } from "./typedLoginId";
 
 const CHANNELS = [
     { value: "sms", label: "Text message" },
@@ -24,8 +25,9 @@ export default function ForgotPasswordScreen({
     navigation,
 }: AccessScreenProps<"ForgotPassword">): ReactElement {
     const [challenge, setChallenge] = useState<Challenge>();
+    const [typedLoginId, keepLoginId] = useTypedLoginId();
     const form = useForm<ForgotRequest>({
-        defaultValues: { loginId: "", taxIdLast4: "", channel: "sms" },
+        defaultValues: { loginId: typedLoginId, taxIdLast4: "", channel: "sms" },
     });
     const loginId = useField(form.control, "loginId", required("Enter your user ID."));
     const taxIdLast4 = useField(form.control, "taxIdLast4", checkTaxIdLast4);
@@ -36,13 +38,18 @@ export default function ForgotPasswordScreen({
     });
     const submit = form.handleSubmit(ask.run);
 
+    function handleReset(): void {
+        keepLoginId(loginId.value);
+        navigation.popTo("SignIn");
+    }
+
     if (challenge) {
         return (
             <ResetPasswordPage
                 request={form.getValues()}
                 challengeId={challenge.challengeId}
                 onBack={() => setChallenge(undefined)}
-                onReset={() => navigation.popTo("SignIn")}
+                onReset={handleReset}
             />
         );
     }

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
-import type { Challenge } from "../../../contract/access";
+import type { SignInChallenge } from "../../../contract/access";
 import { MINUTE_MS } from "../../../rules/days";
 import { IDLE_LIMIT_MS } from "../../../rules/signIn";
 import { useWrite } from "../../api/useWrite";
@@ -16,6 +16,7 @@ import type { Ending } from "../../types";
 import FormActions from "./FormActions";
 import LoginIdField from "./LoginIdField";
 import PhoneUnlock from "./PhoneUnlock";
+import { useTypedLoginId } from "./typedLoginId";
 
 const ENDINGS: Record<Ending, string> = {
     signedOut: "You’re signed out.",
@@ -24,21 +25,21 @@ const ENDINGS: Record<Ending, string> = {
     reconnected: "You’re back online. Sign in to see today’s values.",
 };
 
-const BLANK = { loginId: "", password: "" };
-
 interface PasswordFormProps {
-    onChallenge: (challenge: Challenge, loginId: string) => void;
+    onChallenge: (challenge: SignInChallenge) => void;
     onForgot: () => void;
 }
 
 export default function PasswordForm({ onChallenge, onForgot }: PasswordFormProps): ReactElement {
     const session = useSession();
     const { signIn } = useSessionStore();
-    const form = useForm({ defaultValues: BLANK });
+    const [typedLoginId, keepLoginId] = useTypedLoginId();
+    const values = { loginId: typedLoginId, password: "" };
+    const form = useForm({ values });
     const loginId = useField(form.control, "loginId", required("Enter your user ID."));
     const password = useField(form.control, "password", required("Enter your password."));
     const login = useWrite(
-        async (api, typed: typeof BLANK) =>
+        async (api, typed: typeof values) =>
             api.login({
                 ...typed,
                 deviceToken: await savedDeviceToken(typed.loginId),
@@ -46,8 +47,11 @@ export default function PasswordForm({ onChallenge, onForgot }: PasswordFormProp
             }),
         {
             form,
-            onSuccess: (reply, typed) =>
-                "token" in reply ? signIn(reply) : onChallenge(reply, typed.loginId),
+            onSuccess: (reply, typed) => {
+                if ("token" in reply) return signIn(reply);
+                keepLoginId(typed.loginId);
+                return onChallenge(reply);
+            },
         },
     );
     const submit = form.handleSubmit(login.run);
@@ -56,6 +60,7 @@ export default function PasswordForm({ onChallenge, onForgot }: PasswordFormProp
     function handleForgot(): void {
         login.reset();
         form.resetField("password");
+        keepLoginId(loginId.value);
         onForgot();
     }
 

@@ -1,11 +1,10 @@
 import { type ReactElement, useEffect, useState } from "react";
+import { SECOND_MS } from "../../../rules/days";
 import { RESEND_WAIT_MS } from "../../../rules/signIn";
 import { useWrite } from "../../api/useWrite";
 import Button from "../../components/buttons/Button";
 import Notice from "../../components/feedback/Notice";
 import WriteError from "../../components/status/WriteError";
-
-const SECOND_MS = 1_000;
 
 interface ResendCodeProps {
     challengeId: string;

@@ -14,18 +14,20 @@ interface SignInCodePageProps {
     subtitle: string;
     challenge: Challenge;
     loginId: string;
+    wasRemembered?: boolean;
     onBack: () => void;
 }
 
 export default function SignInCodePage({
     challenge,
     loginId,
+    wasRemembered = false,
     ...page
 }: SignInCodePageProps): ReactElement {
     const { signIn } = useSessionStore();
     const isBrowser = Platform.OS === "web";
-    // A phone is its owner's own. A browser may be a library's, so it has to be asked for.
-    const [remember, setRemember] = useState(!isBrowser);
+    // A phone is its owner's own. A browser may be a library's, so it has to be asked for, once.
+    const [remember, setRemember] = useState(!isBrowser || wasRemembered);
     useAndroidBack(page.onBack);
 
     async function finish(signedIn: SignedIn): Promise<void> {

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
-import type { Challenge } from "../../../contract/access";
+import type { SignInChallenge } from "../../../contract/access";
 import Button from "../../components/buttons/Button";
 import AppText from "../../components/text/AppText";
 import type { AccessScreenProps } from "../../navigation/routes";
@@ -8,18 +8,22 @@ import { themedStyles } from "../../styles/themedStyles";
 import AccessPage from "./AccessPage";
 import PasswordForm from "./PasswordForm";
 import SignInCodePage from "./SignInCodePage";
+import { useTypedLoginId } from "./typedLoginId";
 
 export default function SignInScreen({ navigation }: AccessScreenProps<"SignIn">): ReactElement {
     const styles = useStyles();
-    const [awaited, setAwaited] = useState<{ challenge: Challenge; loginId: string }>();
+    const [loginId] = useTypedLoginId();
+    const [challenge, setChallenge] = useState<SignInChallenge>();
 
-    if (awaited) {
+    if (challenge) {
         return (
             <SignInCodePage
                 title="Confirm it’s you"
                 subtitle="One more step keeps your accounts safe"
-                {...awaited}
-                onBack={() => setAwaited(undefined)}
+                challenge={challenge}
+                loginId={loginId}
+                wasRemembered={challenge.remembered}
+                onBack={() => setChallenge(undefined)}
             />
         );
     }
@@ -40,7 +44,7 @@ export default function SignInScreen({ navigation }: AccessScreenProps<"SignIn">
             }
         >
             <PasswordForm
-                onChallenge={(challenge, loginId) => setAwaited({ challenge, loginId })}
+                onChallenge={setChallenge}
                 onForgot={() => navigation.navigate("ForgotPassword")}
             />
         </AccessPage>

@@ -38,7 +38,7 @@ export default function AlertsScreen(): ReactElement {
     const query = allOf({ profile: useProfile(), preferences: usePreferences() });
 
     return (
-        <InnerPage title="Alerts" subtitle="Hear of activity as it happens">
+        <InnerPage title="Alerts" subtitle="Texts about your activity">
             <StaleBanner query={query} />
             <QueryState query={query}>
                 {({ profile, preferences }) => (

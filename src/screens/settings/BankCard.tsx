@@ -14,12 +14,15 @@ import VerifyBankSheet from "./VerifyBankSheet";
 interface BankCardProps {
     bank: BankLink;
     banks: BankLink[];
+    startsVerifying: boolean;
 }
 
-export default function BankCard({ bank, banks }: BankCardProps): ReactElement {
-    const [sheet, setSheet] = useState<"verify" | "remove">();
-    const close = (): void => setSheet(undefined);
+export default function BankCard({ bank, banks, startsVerifying }: BankCardProps): ReactElement {
     const canVerify = awaitsDeposits(bank);
+    const [sheet, setSheet] = useState<"verify" | "remove" | undefined>(
+        startsVerifying && canVerify ? "verify" : undefined,
+    );
+    const close = (): void => setSheet(undefined);
 
     return (
         <CardRow

@@ -9,10 +9,11 @@ import InnerPage from "../../components/layout/InnerPage";
 import Stack from "../../components/layout/Stack";
 import QueryState from "../../components/status/QueryState";
 import StaleBanner from "../../components/status/StaleBanner";
+import type { ScreenProps } from "../../navigation/routes";
 import AddBankSheet from "./AddBankSheet";
 import BankCard from "./BankCard";
 
-export default function BanksScreen(): ReactElement {
+export default function BanksScreen({ route }: ScreenProps<"Banks">): ReactElement {
     const query = useBankLinks();
     const refresh = useRefreshAll();
     const [isAdding, setIsAdding] = useState(false);
@@ -38,7 +39,12 @@ export default function BanksScreen(): ReactElement {
                     ) : (
                         <Stack>
                             {banks.map((bank) => (
-                                <BankCard key={bank.id} bank={bank} banks={banks} />
+                                <BankCard
+                                    key={bank.id}
+                                    bank={bank}
+                                    banks={banks}
+                                    startsVerifying={bank.id === route.params?.verify}
+                                />
                             ))}
                         </Stack>
                     )

@@ -20,7 +20,7 @@ export default function BiometricSwitch(): ReactElement | null {
             <SwitchRow
                 icon={biometrics.icon}
                 title={`Unlock with ${biometrics.name}`}
-                subtitle="Anyone enrolled on this phone can sign in"
+                subtitle="Any face or fingerprint saved on this phone can sign in"
                 value={save.input ?? biometrics.isUnlockOn}
                 onChange={save.run}
             />

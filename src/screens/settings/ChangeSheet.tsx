@@ -39,7 +39,15 @@ export default function ChangeSheet<Result>({
 
     return (
         <Sheet {...sheet} footer={footer} onClose={close}>
-            {awaitedCode ? <CodeStep {...awaitedCode} confirmLabel={confirmLabel} /> : children}
+            {awaitedCode ? (
+                <CodeStep
+                    key={awaitedCode.challenge.challengeId}
+                    {...awaitedCode}
+                    confirmLabel={confirmLabel}
+                />
+            ) : (
+                children
+            )}
         </Sheet>
     );
 }

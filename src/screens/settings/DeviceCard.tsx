@@ -13,7 +13,7 @@ import { dropRevokedUnlock } from "../../session/savedSession";
 import { useSessionStore } from "../../session/sessionContext";
 import { formatInstant } from "../../utils/instants";
 
-const COMPUTER = / on (Windows|Mac|Linux)$/;
+const COMPUTER = / on (Windows|Mac|ChromeOS|Linux)$/;
 
 interface DeviceCardProps {
     device: Device;
@@ -47,7 +47,7 @@ export default function DeviceCard({
         <CardRow
             icon={COMPUTER.test(label) ? Monitor : Smartphone}
             title={label}
-            subtitle={`Last seen ${formatInstant(lastSeen)}`}
+            subtitle={`Last signed in ${formatInstant(lastSeen)}`}
             trailing={
                 <Button
                     kind="link"

@@ -27,22 +27,24 @@ export default function MobileSheet({ step, onStep }: MobileSheetProps): ReactEl
     const form = useForm({ defaultValues: BLANK });
     const mobile = useField(form.control, "mobile", checkMobile);
     const close = (): void => onStep(undefined);
-    const change = useSensitiveChange(
-        (api, proof, typed: typeof BLANK) => api.changeProfile({ ...typed, ...proof }),
-        {
-            form,
-            onDone: ({ mobileVerified }) => {
-                form.reset();
-                onStep(mobileVerified ? undefined : "verifyMobile");
-            },
-        },
-    );
     const verification = useSensitiveChange((api, proof) => api.verifyMobile(proof), {
         onDone: () => {
             toast("Mobile number verified.");
             close();
         },
     });
+    const change = useSensitiveChange(
+        (api, proof, typed: typeof BLANK) => api.changeProfile({ ...typed, ...proof }),
+        {
+            form,
+            onDone: ({ mobileVerified }) => {
+                form.reset();
+                if (mobileVerified) return close();
+                onStep("verifyMobile");
+                verification.askForCode();
+            },
+        },
+    );
     const submit = form.handleSubmit(change.askForCode);
 
     if (step === "verifyMobile") {
@@ -56,8 +58,8 @@ export default function MobileSheet({ step, onStep }: MobileSheetProps): ReactEl
                 onClose={close}
             >
                 <AppText color="muted">
-                    Your new number is saved. We’ll start sending codes and alerts to it once you
-                    enter the code that we text to it.
+                    Your new number is saved. Codes and alerts will go to it once you enter the code
+                    that we text to it.
                 </AppText>
             </ChangeSheet>
         );

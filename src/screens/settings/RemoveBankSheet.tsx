@@ -5,7 +5,7 @@ import Notice from "../../components/feedback/Notice";
 import Field from "../../components/fields/Field";
 import { useToast } from "../../components/overlays/toastContext";
 import AppText from "../../components/text/AppText";
-import { bankAccountLine } from "./bankWords";
+import { awaitsDeposits, bankAccountLine } from "./bankWords";
 import ChangeSheet from "./ChangeSheet";
 import SaleReviewNotice from "./SaleReviewNotice";
 import { useSensitiveChange } from "./useSensitiveChange";
@@ -31,8 +31,10 @@ export default function RemoveBankSheet({
 }: RemoveBankSheetProps): ReactElement {
     const toast = useToast();
     const [chosen, setChosen] = useState<string>();
-    const moves = banks
-        .filter((other) => bank.planCount > 0 && other.verified && other.id !== bank.id)
+    const others = banks.filter(({ id }) => id !== bank.id);
+    const awaited = others.find(awaitsDeposits);
+    const moves = others
+        .filter((other) => bank.planCount > 0 && other.verified)
         .map((other) => ({
             value: other.id,
             label: `Move to ${other.bankName}`,
@@ -78,6 +80,7 @@ export default function RemoveBankSheet({
             {bank.planCount > 0 && moves.length === 0 && (
                 <Notice tone="amber">
                     {itsPlans} will pause, since you have no other verified bank.
+                    {awaited && ` To avoid that, verify ${awaited.bankName} first.`}
                 </Notice>
             )}
             <SaleReviewNotice />

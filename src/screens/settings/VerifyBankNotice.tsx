@@ -17,7 +17,10 @@ export default function VerifyBankNotice(): ReactElement | null {
             tone="amber"
             icon={Landmark}
             title={`Look for our two small deposits at ${bank.bankName}.`}
-            action={{ label: "Verify this bank", onPress: () => navigation.navigate("Banks") }}
+            action={{
+                label: "Verify this bank",
+                onPress: () => navigation.navigate("Banks", { verify: bank.id }),
+            }}
         >
             Any purchase from it is reversed unless you verify it within {DAYS_TO_VERIFY} days of
             the order.

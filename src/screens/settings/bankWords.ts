@@ -17,8 +17,8 @@ export function bankAccountLine(bank: BankLink): string {
 export function bankStatus({ verified, triesLeft }: BankLink): { label: string; tone: Tone } {
     if (verified) return { label: "Verified", tone: "gain" };
     return triesLeft > 0
-        ? { label: "To verify", tone: "amber" }
-        : { label: "Failed", tone: "loss" };
+        ? { label: "Not verified", tone: "amber" }
+        : { label: "Verification failed", tone: "loss" };
 }
 
 export function awaitsDeposits({ verified, triesLeft }: BankLink): boolean {

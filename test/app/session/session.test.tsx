@@ -79,6 +79,20 @@ describe("signing in", () => {
         await expectText(/locked until 2:27 pm ET/);
     });
 
+    test("the user ID is typed once, and the password is not kept", async () => {
+        await launchApp();
+        await enterPassword();
+        await press("Back");
+        expect(screen.getByLabelText("User ID")).toHaveDisplayValue(LOGIN_ID);
+        expect(screen.getByLabelText("Password")).toHaveDisplayValue("");
+
+        await fill("User ID", "another");
+        await press("Forgot password");
+
+        await expectText("Last 4 digits of your tax ID");
+        expect(screen.getByLabelText("User ID")).toHaveDisplayValue("another");
+    });
+
     test("a code can be sent again only after 30 seconds", async () => {
         await launchApp();
         await enterPassword();
@@ -107,6 +121,7 @@ describe("signing in", () => {
 
         await expectToast("Password changed. Sign in with your new one.");
         expect(screen.getByRole("button", { name: "Sign in" })).toBeOnTheScreen();
+        expect(screen.getByLabelText("User ID")).toHaveDisplayValue(LOGIN_ID);
         expect(api.state.password).toBe("1 digit in here");
     });
 

@@ -47,6 +47,7 @@ test("no alert can be turned on until a new mobile number is verified", async ()
     await fill("New mobile number", "608.555.0199");
     await confirmByCode("Save number");
     await expectText("Verify your new number");
+    expect(await screen.findByLabelText("Code")).toBeOnTheScreen();
     await press("Close");
     await expectText("(608) 555-0199 · not verified");
     await flip("Account maintenance", true);
@@ -88,6 +89,29 @@ describe("banks", () => {
         await press("Verify bank");
 
         await expectText("Verified");
+    });
+
+    test("Home’s reminder opens the form for the deposits", async () => {
+        const api = createFakeApi();
+        api.state.bankLinks[0].verified = false;
+        await renderApp({ api });
+
+        await press("Verify this bank");
+
+        expect(await screen.findByLabelText("First deposit")).toBeOnTheScreen();
+    });
+
+    test("removing a plan’s bank says to verify the new one first", async () => {
+        const api = createFakeApi();
+        api.state.bankLinks[0].planCount = 1;
+        api.state.bankLinks.push(
+            bankLink({ id: "new", bankName: "Lakeshore", last4: "0099", verified: false }),
+        );
+        await renderApp({ api, path: "/settings/banks" });
+
+        await press("Remove Prairie Credit Union");
+
+        await expectText(/will pause.*verify Lakeshore first/);
     });
 
     test.each([

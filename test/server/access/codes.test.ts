@@ -34,6 +34,7 @@ test("a new device gets no token, only a text that names the action", async () =
     const owner = await givenShareholder(world, { mobile: "+12025550123" });
     expect((await logIn(world, owner)).body).toEqual({
         mfaRequired: true,
+        remembered: false,
         challengeId: expect.any(String),
         sentTo: "••••\u00A00123",
     });

@@ -55,6 +55,8 @@ test.each([
     await risk(owner);
     expect(await repeat(2, () => needsCode(owner, deviceToken))).toEqual([true, true]);
 
+    expect((await logIn(world, owner, { deviceToken })).body.remembered).toBe(true);
+
     const renewed = await signInWithCode(world, owner, { deviceToken });
     expect(await needsCode(owner, renewed.deviceToken)).toBe(false);
     expect((await world.call("GET", "/devices", renewed)).body.items).toHaveLength(1);

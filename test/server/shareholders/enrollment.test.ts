@@ -51,6 +51,20 @@ async function begun(form) {
     return () => verifyCode(world, { challengeId, code });
 }
 
+test("enrolling sends one e-mail, which names the device", async () => {
+    const { email, form } = await invited();
+    const finish = await begun({ ...form, deviceLabel: "Łucja’s phone" });
+    await finish();
+
+    expect(await world.messages(email)).toMatchObject([
+        {
+            subject: "Your online access is ready",
+            body: expect.stringContaining("from Łucja’s phone"),
+        },
+        { subject: "Set up your online access" },
+    ]);
+});
+
 test("an invitation, the tax digits and a code lead to a login with a verified mobile", async () => {
     const { id, form } = await invited();
     const finish = await begun(form);

@@ -40,7 +40,9 @@ export function openCalls(state) {
                 );
             state.failedLogins = 0;
             const isTrusted = deviceToken && deviceToken === state.deviceToken;
-            return isTrusted ? startSession(state) : { mfaRequired: true, ...CHALLENGE };
+            return isTrusted
+                ? startSession(state)
+                : { mfaRequired: true, remembered: false, ...CHALLENGE };
         },
         verifyCode(request) {
             requireCode(request);
