@@ -7,6 +7,7 @@ import { hasStatus } from "../api/apiError";
 import { discardUnlockSecret, keepUnlockSecret, releaseUnlockSecret } from "../device/biometrics";
 import { DeviceError } from "../device/deviceError";
 import { readSecret, removeSecret, writeSecret } from "../device/secrets";
+import { ignoreFailure } from "../utils/ignoreFailure";
 
 /** Who has turned it on here. Unlike the secret, this is read with no prompt. */
 export function unlockOwner(): Promise<string | null> {
@@ -19,7 +20,13 @@ export async function forgetUnlock(): Promise<void> {
 
 export async function turnUnlockOn(api: Api, userId: string): Promise<void> {
     const { unlockSecret } = await api.issueUnlockSecret();
-    await keepUnlockSecret(unlockSecret);
+    try {
+        await keepUnlockSecret(unlockSecret);
+    } catch (error) {
+        // Android asks for a fingerprint here, and the owner may say no.
+        await api.revokeUnlockSecret().catch(ignoreFailure);
+        throw error;
+    }
     await writeSecret("unlockOwner", userId);
 }
 

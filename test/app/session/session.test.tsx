@@ -6,9 +6,11 @@ import { Buffer } from "node:buffer";
 import { Platform } from "react-native";
 import { MINUTE_MS } from "../../../rules/days";
 import { readCache } from "../../../src/device/cacheStorage";
+import { watchNetwork } from "../../../src/device/network";
 import { userNote } from "../../../src/session/userNotes";
 import { createFakeApi } from "../support/fakeApi/createFakeApi";
 import { CODE, LOGIN_ID, PASSWORD } from "../support/fakeApi/fixedData";
+import { network } from "../support/nativeModules";
 import { phone, setAppState, setDeviceOnline } from "../support/phone";
 import {
     expectText,
@@ -173,6 +175,16 @@ describe("biometric unlock", () => {
         expect(screen.queryByText(UNLOCK)).toBeNull();
     });
 
+    test("stays off on the server too when the phone will not keep its secret", async () => {
+        const { api } = await renderApp({ path: "/settings" });
+        phone.isOwnerPresent = false;
+
+        await flip(UNLOCK, true);
+
+        await expectText("Your phone didn’t confirm that it’s you.");
+        expect(api.state.unlockSecret).toBeUndefined();
+    });
+
     test("lets in the phone's owner and nobody else", async () => {
         const api = await turnOnAndSignOut();
         phone.isOwnerPresent = false;
@@ -199,6 +211,21 @@ describe("biometric unlock", () => {
         expect(screen.queryByText(UNLOCK)).toBeNull();
         expect(phone.secureStore.size).toBe(0);
     });
+});
+
+test("a late answer about the network does not undo a newer event", async () => {
+    let answer;
+    const late = new Promise((resolve) => (answer = resolve));
+    jest.spyOn(network, "getNetworkStateAsync").mockReturnValueOnce(late);
+    const onChange = jest.fn();
+    const stop = watchNetwork(onChange);
+
+    await setDeviceOnline(true);
+    answer({ isConnected: false });
+    await late;
+    stop();
+
+    expect(onChange.mock.calls).toEqual([[true]]);
 });
 
 describe("the idle limit", () => {

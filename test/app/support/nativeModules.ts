@@ -18,8 +18,11 @@ export const secureStore = {
     WHEN_UNLOCKED_THIS_DEVICE_ONLY: "this device only",
     WHEN_PASSCODE_SET_THIS_DEVICE_ONLY: "this device only, with a passcode",
     canUseBiometricAuthentication: () => phone.hasBiometrics,
-    setItemAsync: async (name, value, options) =>
-        void phone.secureStore.set(name, { value, options }),
+    async setItemAsync(name, value, options) {
+        if (options.requireAuthentication && !phone.isOwnerPresent)
+            throw new Error("User canceled the authentication");
+        phone.secureStore.set(name, { value, options });
+    },
     deleteItemAsync: async (name) => void phone.secureStore.delete(name),
     async getItemAsync(name) {
         const item = phone.secureStore.get(name);
