@@ -21,7 +21,7 @@ const SHOWS = {
     Order: /100001/,
     Plans: /No plans/,
     Plan: /ended/,
-    PlanForm: "Monthly",
+    PlanForm: "Frequency",
     Documents: /1099-DIV/,
     Settings: "(800) 555-0144",
     Profile: "mvega@example.com",
