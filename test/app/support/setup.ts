@@ -42,6 +42,9 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 
+// React takes a stack for every element it makes, which at Jest's depth of 100 slows each render.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 2_000 });
 
 beforeEach(async () => {
