@@ -22,5 +22,14 @@ export const textStyles = StyleSheet.create({
 
 export type TextVariant = keyof typeof textStyles;
 
+/** As on the phones' own screens, large type grows less: to about the size of doubled body text. */
+export const LARGEST_SCALES: Partial<Record<TextVariant, number>> = {
+    figure: 1.3,
+    title: 1.3,
+    heading: 1.5,
+    section: 1.6,
+    row: 1.75,
+};
+
 /** For figures that line up in a column. Inter widens hyphens too, so prose goes without. */
 export const tabularFigures: TextStyle = { fontVariant: ["tabular-nums"] };

@@ -1,12 +1,12 @@
 import { type ReactElement, useMemo, useState } from "react";
 import { View } from "react-native";
-import Svg, { Line } from "react-native-svg";
 import type { Day } from "../../../rules/days";
 import { formatDay } from "../../../rules/format";
 import { useIsWide } from "../../styles/layout";
 import Row from "../layout/Row";
 import Stack from "../layout/Stack";
 import AppText from "../text/AppText";
+import ChartKey from "./ChartKey";
 import ChartReader from "./ChartReader";
 import { shareOf } from "./drawing";
 import PlotArea from "./PlotArea";
@@ -71,32 +71,13 @@ export default function TimeChart({ label, days, lines, format }: TimeChartProps
                         <AppText variant="caption" color="muted">
                             {formatDay(firstDay)}
                         </AppText>
-                        <AppText variant="caption" color="muted">
+                        <AppText variant="caption" color="muted" align="right">
                             {formatDay(lastDay)}
                         </AppText>
                     </Row>
                 )}
             </View>
-            <Row gap="m" wrap>
-                {figures.map(({ name, shape, color, figure }) => (
-                    <Row key={name} gap="xs">
-                        <Svg aria-hidden width={12} height={4}>
-                            <Line
-                                x2={12}
-                                y1={2}
-                                y2={2}
-                                stroke={color}
-                                strokeWidth={3}
-                                strokeDasharray={shape === "steps" ? "5,2" : undefined}
-                            />
-                        </Svg>
-                        <AppText
-                            variant="caption"
-                            color={isReading ? "ink" : "muted"}
-                        >{`${name} ${figure}`}</AppText>
-                    </Row>
-                ))}
-            </Row>
+            <ChartKey lines={figures} textColor={isReading ? "ink" : "muted"} />
         </Stack>
     );
 }

@@ -13,11 +13,16 @@ export interface TimeLine {
     values: readonly string[];
 }
 
+function unitOf([least, greatest]: Span): [dollars: number, suffix: string] {
+    const spread = greatest - least;
+    if (greatest >= 1_000_000 && spread >= 50_000) return [1_000_000, "M"];
+    return spread >= 5000 ? [1000, "k"] : [1, ""];
+}
+
 /** $180k or $10.40, with as many places as it takes to tell the chart's rules apart. */
 export function scaleLabel(dollars: number, [least, greatest]: Span): string {
     const spread = greatest - least;
-    const [unit, suffix] =
-        spread >= 500_000 ? [1_000_000, "M"] : spread >= 5000 ? [1000, "k"] : [1, ""];
+    const [unit, suffix] = unitOf([least, greatest]);
     const digits = (Math.abs(dollars) / unit).toLocaleString("en-US", {
         minimumFractionDigits: spread < 5 ? 2 : 0,
         maximumFractionDigits: spread < 0.05 ? 4 : 2,

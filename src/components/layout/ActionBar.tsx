@@ -7,18 +7,21 @@ import { useTheme } from "../../theme/themeContext";
 import EvenRow from "./EvenRow";
 
 interface ActionBarProps {
+    /** False when it scrolls with the page. */
+    isPinned: boolean;
     children: ReactNode;
 }
 
 /** A page's main buttons: pinned under the thumb on a phone, and in the header on a desktop. */
-export default function ActionBar({ children }: ActionBarProps): ReactElement {
+export default function ActionBar({ isPinned, children }: ActionBarProps): ReactElement {
     const styles = useStyles();
     const { spacing } = useTheme();
     const isWide = useIsWide();
     const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.l);
+    const onPhone = [isPinned && styles.pinned, { paddingBottom }];
 
     return (
-        <View style={isWide ? styles.inHeader : [styles.pinned, { paddingBottom }]}>
+        <View style={isWide ? styles.inHeader : onPhone}>
             <EvenRow leastWidth={84}>{children}</EvenRow>
         </View>
     );

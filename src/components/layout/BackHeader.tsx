@@ -32,7 +32,7 @@ export default function BackHeader({
                 onPress={onBack ?? (() => navigation?.goBack())}
             />
             <View style={styles.titles}>
-                <AppText variant="heading" heading={1} maxFontSizeMultiplier={1.5}>
+                <AppText variant="heading" heading={1}>
                     {title}
                 </AppText>
                 <SecondLine>{subtitle}</SecondLine>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, View } from "react-native";
+import { KeyboardAvoidingView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FORM_WIDTH, PAGE_WIDTH, useIsWide } from "../../styles/layout";
 import { themedStyles } from "../../styles/themedStyles";
@@ -9,6 +9,9 @@ import BackHeader, { type BackHeaderProps } from "./BackHeader";
 import PageBody, { type PageBodyProps } from "./PageBody";
 import RefreshButton from "./RefreshButton";
 import { usePageColumn } from "./usePageColumn";
+
+const LARGE_TEXT = 1.5;
+const LOW_WINDOW = 480;
 
 interface InnerPageProps extends BackHeaderProps, PageBodyProps {
     action?: ReactNode;
@@ -35,17 +38,28 @@ export default function InnerPage({
     const isWide = useIsWide();
     const insets = useSafeAreaInsets();
     const column = usePageColumn(wide ? PAGE_WIDTH : FORM_WIDTH);
+    const { height, fontScale } = useWindowDimensions();
+    // With very large text or in a low window, pinned bars would leave no room for the page.
+    const isTight = fontScale >= LARGE_TEXT || (Boolean(actionBar) && height < LOW_WINDOW);
+    const isPinned = isWide || !scroll || !isTight;
+    const actions = actionBar && <ActionBar isPinned={isPinned}>{actionBar}</ActionBar>;
+    const heading = (
+        <View style={[column, isWide && styles.wideHeading]}>
+            <BackHeader {...header}>
+                {onRefresh && <RefreshButton refresh={onRefresh} />}
+                {action}
+                {isWide && actions}
+            </BackHeader>
+            {!isPinned && actions}
+        </View>
+    );
 
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.page}>
-            <View style={[column, { paddingTop: insets.top + (isWide ? spacing.l : 0) }]}>
-                <BackHeader {...header}>
-                    {onRefresh && <RefreshButton refresh={onRefresh} />}
-                    {action}
-                    {isWide && actionBar && <ActionBar>{actionBar}</ActionBar>}
-                </BackHeader>
-            </View>
+            <View style={{ height: insets.top }} />
+            {isPinned && heading}
             <PageBody onRefresh={onRefresh} scroll={scroll} isSnug={isWide && Boolean(footer)}>
+                {!isPinned && heading}
                 <View
                     style={[
                         column,
@@ -67,13 +81,14 @@ export default function InnerPage({
                     {footer}
                 </View>
             )}
-            {!isWide && actionBar && <ActionBar>{actionBar}</ActionBar>}
+            {isPinned && !isWide && actions}
         </KeyboardAvoidingView>
     );
 }
 
 const useStyles = themedStyles(({ colors, spacing }) => ({
     page: { flex: 1, backgroundColor: colors.page },
+    wideHeading: { paddingTop: spacing.l },
     content: { gap: spacing.l, paddingTop: spacing.xs },
     filled: { flex: 1 },
     footer: { gap: spacing.s, paddingTop: spacing.s },

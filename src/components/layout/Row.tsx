@@ -23,7 +23,7 @@ export default function Row({ gap = "s", spread, wrap, children }: RowProps): Re
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: "row", alignItems: "center" },
+    row: { maxWidth: "100%", flexDirection: "row", alignItems: "center" },
     spread: { justifyContent: "space-between" },
     wrap: { flexWrap: "wrap" },
 });

@@ -17,7 +17,7 @@ export default function Section({ title, action, quiet, children }: SectionProps
 
     return (
         <View style={styles.section}>
-            <Row spread>
+            <Row spread wrap>
                 <AppText
                     heading={2}
                     variant={quiet ? "overline" : "section"}

@@ -9,13 +9,12 @@ import RefreshButton from "./RefreshButton";
 import { usePageColumn } from "./usePageColumn";
 import Wash from "./Wash";
 
-// Over a list the wash stays put, so it ends under the search field and its filters.
-const LIST_WASH_HEIGHT = 204;
-
 interface TabPageProps extends PageBodyProps {
     eyebrow: string;
     title: string;
     action?: ReactNode;
+    /** A list's search field and filters. The wash ends just under them. */
+    controls?: ReactNode;
 }
 
 /** The root page of a tab, under its washed header. */
@@ -23,6 +22,7 @@ export default function TabPage({
     eyebrow,
     title,
     action,
+    controls,
     onRefresh,
     scroll = true,
     children,
@@ -35,18 +35,26 @@ export default function TabPage({
         <View style={styles.page}>
             <View style={[styles.underStatusBar, { height: insets.top }]} />
             <PageBody onRefresh={onRefresh} scroll={scroll}>
-                <Wash height={scroll ? undefined : LIST_WASH_HEIGHT} />
-                <View style={[column, styles.header]}>
-                    <View style={styles.titles}>
-                        <AppText variant="overline" color="indigo" style={styles.eyebrow}>
-                            {eyebrow}
-                        </AppText>
-                        <AppText variant="title" heading={1} maxFontSizeMultiplier={1.5}>
-                            {title}
-                        </AppText>
+                <View>
+                    <Wash height={scroll ? undefined : "100%"} />
+                    <View style={[column, styles.header]}>
+                        <View style={styles.titles}>
+                            <AppText
+                                variant="overline"
+                                color="indigo"
+                                maxFontSizeMultiplier={1.5}
+                                style={styles.eyebrow}
+                            >
+                                {eyebrow}
+                            </AppText>
+                            <AppText variant="title" heading={1}>
+                                {title}
+                            </AppText>
+                        </View>
+                        {onRefresh && <RefreshButton refresh={onRefresh} raised />}
+                        {action}
                     </View>
-                    {onRefresh && <RefreshButton refresh={onRefresh} raised />}
-                    {action}
+                    {controls && <View style={[column, styles.controls]}>{controls}</View>}
                 </View>
                 <View style={[column, styles.content, !scroll && styles.filled]}>{children}</View>
             </PageBody>
@@ -64,6 +72,7 @@ const useStyles = themedStyles(({ colors, spacing }) => ({
         paddingTop: spacing.xl,
         paddingBottom: spacing.l,
     },
+    controls: { paddingBottom: spacing.m },
     titles: { flex: 1, gap: 2 },
     eyebrow: { fontSize: 13 },
     content: { gap: spacing.m, paddingBottom: spacing.xxl },

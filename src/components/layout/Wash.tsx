@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { themedStyles } from "../../styles/themedStyles";
 
 interface WashProps {
-    height?: number;
+    height?: number | "100%";
 }
 
 /** The tint behind the top of a page. */

@@ -1,6 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { useIsCramped } from "../../styles/layout";
 import { themedStyles } from "../../styles/themedStyles";
 import { fonts } from "../../theme/fonts";
 import type { Tone } from "../../theme/theme";
@@ -32,12 +33,13 @@ export default function LedgerRow({
     onPress,
 }: LedgerRowProps): ReactElement {
     const styles = useStyles();
+    const isCramped = useIsCramped();
 
     return (
         <Tappable onPress={onPress} style={styles.row}>
-            <IconTile icon={icon} tone={tone} size={48} />
+            {!isCramped && <IconTile icon={icon} tone={tone} size={48} />}
             <RowWords title={title} subtitle={subtitle}>
-                <View>
+                <View style={styles.figures}>
                     <AppText variant="row" color={amountColor} align="right" style={styles.amount}>
                         {amount}
                     </AppText>
@@ -50,5 +52,6 @@ export default function LedgerRow({
 
 const useStyles = themedStyles(({ spacing }) => ({
     row: { flexDirection: "row", alignItems: "center", gap: spacing.m, paddingVertical: spacing.s },
+    figures: { marginLeft: "auto", maxWidth: "100%" },
     amount: { fontFamily: fonts.bold },
 }));

@@ -1,14 +1,13 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
+import { useIsCramped } from "../../styles/layout";
 import { themedStyles } from "../../styles/themedStyles";
 import { fonts } from "../../theme/fonts";
-import type { Tone } from "../../theme/theme";
+import { TARGET_SIZE, type Tone } from "../../theme/theme";
 import AppText from "../text/AppText";
 import IconTile from "./IconTile";
 import RowWords from "./RowWords";
-
-const VERY_LARGE_TEXT = 1.6;
 
 export interface RowHeadProps {
     icon: LucideIcon;
@@ -17,6 +16,9 @@ export interface RowHeadProps {
     title: string;
     subtitle?: string;
     amount?: string;
+    /** A pill. Like the amount, it drops under the title when there is no room beside it. */
+    badge?: ReactNode;
+    /** A small icon, which stays at the right-hand end. */
     trailing?: ReactNode;
 }
 
@@ -27,21 +29,22 @@ export default function RowHead({
     title,
     subtitle,
     amount,
+    badge,
     trailing,
 }: RowHeadProps): ReactElement {
     const styles = useStyles();
-    // Very large text needs the room more than a decoration does.
-    const showsIcon = useWindowDimensions().fontScale < VERY_LARGE_TEXT;
+    const isCramped = useIsCramped();
 
     return (
         <View style={styles.row}>
-            {showsIcon && <IconTile icon={icon} tone={tone} plain={!tone} />}
+            {!isCramped && <IconTile icon={icon} tone={tone} plain={!tone} />}
             <RowWords title={title} subtitle={subtitle}>
                 {amount ? (
                     <AppText variant="row" align="right" style={styles.amount}>
                         {amount}
                     </AppText>
                 ) : null}
+                {badge}
             </RowWords>
             {trailing}
         </View>
@@ -49,6 +52,11 @@ export default function RowHead({
 }
 
 const useStyles = themedStyles((theme) => ({
-    row: { flexDirection: "row", alignItems: "center", gap: theme.spacing.m },
+    row: {
+        minHeight: TARGET_SIZE,
+        flexDirection: "row",
+        alignItems: "center",
+        gap: theme.spacing.m,
+    },
     amount: { fontFamily: fonts.bold },
 }));

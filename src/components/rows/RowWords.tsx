@@ -5,6 +5,13 @@ import AppText from "../text/AppText";
 import SecondLine from "../text/SecondLine";
 
 const LEAST_TITLE_WIDTH = 100;
+const CHARACTER_WIDTH = 10;
+
+/** Enough for the longest word, which may be an amount. */
+function leastWidthOf(title: string): number {
+    const longest = Math.max(...title.split(/[ -]/).map((word) => word.length));
+    return Math.max(LEAST_TITLE_WIDTH, longest * CHARACTER_WIDTH);
+}
 
 interface RowWordsProps {
     title: string;
@@ -19,7 +26,7 @@ export default function RowWords({ title, subtitle, children }: RowWordsProps): 
 
     return (
         <View style={styles.words}>
-            <View style={[styles.titles, { flexBasis: LEAST_TITLE_WIDTH * fontScale }]}>
+            <View style={[styles.titles, { flexBasis: leastWidthOf(title) * fontScale }]}>
                 <AppText variant="row">{title}</AppText>
                 <SecondLine>{subtitle}</SecondLine>
             </View>
@@ -35,7 +42,7 @@ const useStyles = themedStyles((theme) => ({
         flexWrap: "wrap",
         alignItems: "center",
         columnGap: theme.spacing.s,
-        rowGap: 2,
+        rowGap: theme.spacing.xs,
     },
     titles: { flexGrow: 1, flexShrink: 1 },
 }));

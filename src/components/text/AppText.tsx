@@ -1,6 +1,11 @@
 import type { ReactElement } from "react";
 import { Text, type TextProps } from "react-native";
-import { tabularFigures, textStyles, type TextVariant } from "../../styles/textStyles";
+import {
+    LARGEST_SCALES,
+    tabularFigures,
+    textStyles,
+    type TextVariant,
+} from "../../styles/textStyles";
 import type { Tone } from "../../theme/theme";
 import { useTheme } from "../../theme/themeContext";
 
@@ -28,6 +33,7 @@ export default function AppText({
         <Text
             role={heading && "heading"}
             aria-level={heading}
+            maxFontSizeMultiplier={LARGEST_SCALES[variant]}
             style={[
                 textStyles[variant],
                 { color: colors[color], textAlign: align, flexShrink: 1 },

@@ -53,7 +53,7 @@ export default function AccountLinks({ account }: AccountLinksProps): ReactEleme
             <SettingsRow
                 icon={FileText}
                 title="Documents"
-                subtitle="Statements, confirmations and tax forms"
+                subtitle="Statements and tax forms"
                 onPress={() => openTab("Documents", scope)}
             />
         </Section>

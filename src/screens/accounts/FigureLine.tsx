@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import AppText from "../../components/text/AppText";
+import SecondLine from "../../components/text/SecondLine";
 import { themedStyles } from "../../styles/themedStyles";
 
 interface FigureLineProps {
@@ -18,11 +19,9 @@ export default function FigureLine({ title, subtitle, children }: FigureLineProp
         <View style={styles.line}>
             <View style={styles.words}>
                 <AppText variant="item">{title}</AppText>
-                <AppText variant="caption" color="muted">
-                    {subtitle}
-                </AppText>
+                <SecondLine>{subtitle}</SecondLine>
             </View>
-            <View>{children}</View>
+            <View style={styles.figures}>{children}</View>
         </View>
     );
 }
@@ -37,5 +36,6 @@ const useStyles = themedStyles(({ colors, spacing }) => ({
         borderTopWidth: 1,
         borderTopColor: colors.rule,
     },
-    words: { flexGrow: 1, flexShrink: 1, flexBasis: "50%" },
+    words: { flexGrow: 1, flexShrink: 1, flexBasis: "55%" },
+    figures: { marginLeft: "auto" },
 }));

@@ -1,81 +1,11 @@
-// Rows of figures, as a table wherever they fit and as two-line rows elsewhere. A figure must never
-// wrap or touch its neighbor, so each column gets the room of its longest one.
-
-import type { BigSource } from "big.js";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { formatSignedDollars } from "../../../rules/format";
 import Stack from "../../components/layout/Stack";
 import Table, { type Column } from "../../components/layout/Table";
-import AppText, { type TextColor } from "../../components/text/AppText";
+import AppText from "../../components/text/AppText";
 import { useIsWide } from "../../styles/layout";
 import { fonts } from "../../theme/fonts";
-import { gainColor } from "./accountLook";
-
-const DIGIT_WIDTH = 8.5;
-const PUNCTUATION_WIDTH = 4;
-const LETTER_WIDTH = 7.2;
-const COLUMN_GAP = 12;
-const NARROWEST_TABLE = 400;
-// Words may wrap, so a long name asks for no more than this.
-const WIDEST_WORDS = 116;
-
-export interface FigureColumn<Item> {
-    title: string;
-    text: (row: Item) => string;
-    color?: (row: Item) => TextColor;
-    isWords?: boolean;
-    isStrong?: boolean;
-    /** Left out when there is no room for it. */
-    isExtra?: boolean;
-}
-
-export function gainColumn<Item>(gainOf: (row: Item) => BigSource): FigureColumn<Item> {
-    return {
-        title: "Gain",
-        text: (row) => formatSignedDollars(gainOf(row)),
-        color: (row) => gainColor(gainOf(row)),
-    };
-}
-
-function wordsWidth(words: string): number {
-    return Math.min(words.length * LETTER_WIDTH, WIDEST_WORDS);
-}
-
-function figureWidth(figure: string): number {
-    const digitCount = figure.replace(/[.,]/g, "").length;
-    return digitCount * DIGIT_WIDTH + (figure.length - digitCount) * PUNCTUATION_WIDTH;
-}
-
-function widthOf<Item>(
-    { title, text, isWords }: FigureColumn<Item>,
-    rows: readonly Item[],
-): number {
-    const measure = isWords ? wordsWidth : figureWidth;
-    return rows.reduce((widest, row) => Math.max(widest, measure(text(row))), wordsWidth(title));
-}
-
-function columnsThatFit<Item>(
-    columns: readonly FigureColumn<Item>[],
-    rows: readonly Item[],
-    room: number,
-): readonly FigureColumn<Item>[] | undefined {
-    if (room < NARROWEST_TABLE) return undefined;
-    const needed = columns.reduce(
-        (total, column) => total + widthOf(column, rows) + COLUMN_GAP,
-        -COLUMN_GAP,
-    );
-    if (needed <= room) return columns;
-    const extra = columns.find(({ isExtra }) => isExtra);
-    return (
-        extra &&
-        columnsThatFit(
-            columns.filter((column) => column !== extra),
-            rows,
-            room,
-        )
-    );
-}
+import { columnsThatFit, type FigureColumn, widthOf } from "./figureColumns";
 
 interface FigureTableProps<Item> {
     label: string;
@@ -87,6 +17,7 @@ interface FigureTableProps<Item> {
     onPressRow?: (row: Item) => void;
 }
 
+/** Rows of figures, as a table wherever they fit and as two-line rows elsewhere. */
 export default function FigureTable<Item>({
     label,
     columns,
@@ -108,7 +39,7 @@ export default function FigureTable<Item>({
                 cell: (row) => (
                     <AppText
                         variant="label"
-                        style={column.isStrong && styles.strong}
+                        style={[styles.cell, column.isStrong && styles.strong]}
                         color={column.color?.(row)}
                         align={align}
                     >
@@ -138,5 +69,6 @@ export default function FigureTable<Item>({
 }
 
 const styles = StyleSheet.create({
+    cell: { paddingVertical: 8 },
     strong: { fontFamily: fonts.bold },
 });

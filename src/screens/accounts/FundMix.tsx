@@ -1,5 +1,6 @@
+import type Big from "big.js";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { Position } from "../../../contract/accounts";
 import { groupBy } from "../../../rules/collections";
 import { formatPercent } from "../../../rules/format";
@@ -12,6 +13,12 @@ import AppText from "../../components/text/AppText";
 import type { Tone } from "../../theme/theme";
 
 const BAR_TONES: Tone[] = ["indigo", "amber", "gain", "muted"];
+
+const LEAST_SHOWN = 0.001;
+
+function shareWords(share: Big): string {
+    return share.lt(LEAST_SHOWN) ? `<${formatPercent(LEAST_SHOWN)}` : formatPercent(share);
+}
 
 interface FundMixProps {
     positions: readonly Position[];
@@ -33,11 +40,11 @@ export default function FundMix({ positions }: FundMixProps): ReactElement | nul
             </AppText>
             {funds.map(({ fundId, fundName, value }, index) => (
                 <Stack key={fundId} gap="s">
-                    <Row spread>
-                        <AppText>{fundName}</AppText>
+                    <Row spread wrap>
+                        <AppText style={styles.name}>{fundName}</AppText>
                         <View>
                             <AppText variant="strong" align="right">
-                                {formatPercent(value.div(total))}
+                                {shareWords(value.div(total))}
                             </AppText>
                         </View>
                     </Row>
@@ -51,3 +58,7 @@ export default function FundMix({ positions }: FundMixProps): ReactElement | nul
         </Card>
     );
 }
+
+const styles = StyleSheet.create({
+    name: { flexGrow: 1, flexBasis: "70%" },
+});

@@ -7,10 +7,11 @@ import { useGains } from "../../api/queries";
 import EmptyCard from "../../components/cards/EmptyCard";
 import FigureTiles from "../../components/cards/FigureTiles";
 import Chips from "../../components/choices/Chips";
+import Notice from "../../components/feedback/Notice";
 import Stack from "../../components/layout/Stack";
 import QueryState from "../../components/status/QueryState";
 import StaleBanner from "../../components/status/StaleBanner";
-import AppText from "../../components/text/AppText";
+import { useOpenTab } from "../../navigation/useAppNavigation";
 import { TERM_NAMES } from "./accountLook";
 import SaleList from "./SaleList";
 
@@ -20,8 +21,11 @@ interface GainsByYearProps {
 }
 
 export default function GainsByYear({ accountId, thisYear }: GainsByYearProps): ReactElement {
-    const [year, setYear] = useState(thisYear);
+    const openTab = useOpenTab();
+    const [chosenYear, setChosenYear] = useState<number>();
     const saleYears = useGains(accountId, thisYear).data?.years ?? [];
+    // At tax time the sales that matter are last year's.
+    const year = chosenYear ?? saleYears[0] ?? thisYear;
     const gains = useGains(accountId, year);
     const options = unique([thisYear, ...saleYears])
         .map(String)
@@ -41,15 +45,23 @@ export default function GainsByYear({ accountId, thisYear }: GainsByYearProps): 
             <Stack>
                 <FigureTiles
                     figures={[
-                        { label: TERM_NAMES.long, value: formatSignedDollars(longGain) },
-                        { label: TERM_NAMES.short, value: formatSignedDollars(shortGain) },
+                        { label: `${TERM_NAMES.long} gain`, value: formatSignedDollars(longGain) },
+                        {
+                            label: `${TERM_NAMES.short} gain`,
+                            value: formatSignedDollars(shortGain),
+                        },
                     ]}
                 />
                 <SaleList sales={items} />
-                <AppText variant="label" color="muted">
-                    Shares held more than a year are long-term. For your tax return, use Form 1099-B
-                    in Documents.
-                </AppText>
+                <Notice
+                    action={{
+                        label: "See tax forms",
+                        onPress: () => openTab("Documents", { accountId, kind: "tax_form" }),
+                    }}
+                >
+                    Shares held more than a year are long-term. For your tax return, use Form
+                    1099-B, which comes in early February.
+                </Notice>
             </Stack>
         );
     }
@@ -61,7 +73,7 @@ export default function GainsByYear({ accountId, thisYear }: GainsByYearProps): 
                 label="Year"
                 options={options}
                 value={String(year)}
-                onChange={(chosen) => setYear(Number(chosen))}
+                onChange={(chosen) => setChosenYear(Number(chosen))}
             />
             <QueryState query={gains}>{renderGains}</QueryState>
         </>

@@ -58,7 +58,7 @@ export default function GrowthCard({ accountId }: GrowthCardProps): ReactElement
                                         {formatSignedDollars(performance.earnings)}
                                     </AppText>
                                 </View>
-                                <View accessible>
+                                <View accessible style={styles.atEnd}>
                                     <AppText variant="caption" color="muted" align="right">
                                         Your return
                                     </AppText>
@@ -78,4 +78,5 @@ export default function GrowthCard({ accountId }: GrowthCardProps): ReactElement
 const styles = StyleSheet.create({
     // The last range's figures keep their room while the next one's load, but not under its name.
     outdated: { opacity: 0 },
+    atEnd: { marginLeft: "auto" },
 });

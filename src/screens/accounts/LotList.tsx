@@ -2,13 +2,20 @@ import Big from "big.js";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import type { Holding } from "../../../contract/holdings";
-import { formatCount, formatDay, formatDollars, formatShares } from "../../../rules/format";
+import {
+    formatCount,
+    formatDay,
+    formatDollars,
+    formatShares,
+    unbroken,
+} from "../../../rules/format";
 import Button from "../../components/buttons/Button";
 import Card from "../../components/cards/Card";
 import AppText from "../../components/text/AppText";
 import { TERM_NAMES } from "./accountLook";
+import { type FigureColumn, gainColumn } from "./figureColumns";
 import FigureLine from "./FigureLine";
-import FigureTable, { type FigureColumn, gainColumn } from "./FigureTable";
+import FigureTable from "./FigureTable";
 import GainText from "./GainText";
 
 type Lot = Holding["lots"][number];
@@ -34,7 +41,7 @@ function renderLine(lot: Lot, index: number): ReactElement {
         <FigureLine
             key={index}
             title={formatDay(lot.acquired)}
-            subtitle={`${formatShares(lot.shares)} shares · ${TERM_NAMES[lot.term]}\nCost basis ${formatDollars(lot.basis)}`}
+            subtitle={`${TERM_NAMES[lot.term]} · ${unbroken(`${formatShares(lot.shares)} shares`)}\nCost basis ${formatDollars(lot.basis)}`}
         >
             <AppText variant="strong" align="right">
                 {formatDollars(lot.value)}
@@ -69,11 +76,11 @@ export default function LotList({ lots }: LotListProps): ReactElement {
                 sizedFor={lots}
                 renderLine={renderLine}
             />
-            {shown.length < lots.length && (
+            {lots.length > LOTS_AT_FIRST && (
                 <Button
                     kind="link"
-                    label={`Show all ${formatCount(lots.length, "lot")}`}
-                    onPress={() => setShowsAll(true)}
+                    label={showsAll ? "Show fewer" : `Show all ${formatCount(lots.length, "lot")}`}
+                    onPress={() => setShowsAll(!showsAll)}
                 />
             )}
         </Card>

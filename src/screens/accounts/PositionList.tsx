@@ -6,8 +6,9 @@ import AppText from "../../components/text/AppText";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { accountName } from "../../utils/accountNames";
 import { sharesAtNav, unrealizedGain } from "./accountLook";
+import { type FigureColumn, gainColumn } from "./figureColumns";
 import FigureLine from "./FigureLine";
-import FigureTable, { type FigureColumn, gainColumn } from "./FigureTable";
+import FigureTable from "./FigureTable";
 
 const COLUMNS: FigureColumn<Position>[] = [
     { title: "Fund", isWords: true, text: ({ fundName }) => fundName },

@@ -6,8 +6,9 @@ import Card from "../../components/cards/Card";
 import Notice from "../../components/feedback/Notice";
 import AppText from "../../components/text/AppText";
 import { TERM_NAMES } from "./accountLook";
+import { type FigureColumn, gainColumn } from "./figureColumns";
 import FigureLine from "./FigureLine";
-import FigureTable, { type FigureColumn, gainColumn } from "./FigureTable";
+import FigureTable from "./FigureTable";
 import GainText from "./GainText";
 
 type Sale = Gains["items"][number];
@@ -29,8 +30,10 @@ function isWashed({ washDisallowed }: Sale): boolean {
 
 function saleWords(sale: Sale): string {
     const lines = [
-        `${formatShortDay(sale.date)} · ${formatShares(sale.shares)} shares`,
-        `Sold for ${formatDollars(sale.proceeds)}, cost ${formatDollars(sale.basis)}`,
+        `${formatShortDay(sale.date)} · ${TERM_NAMES[sale.term]}`,
+        `${formatShares(sale.shares)} shares`,
+        `Sold for ${formatDollars(sale.proceeds)}`,
+        `Cost basis ${formatDollars(sale.basis)}`,
     ];
     if (isWashed(sale)) lines.push(`Wash sale: ${formatDollars(sale.washDisallowed)} disallowed`);
     return lines.join("\n");
@@ -40,9 +43,6 @@ function renderLine(sale: Sale, index: number): ReactElement {
     return (
         <FigureLine key={index} title={sale.fundName} subtitle={saleWords(sale)}>
             <GainText variant="strong" gain={sale.gain} />
-            <AppText variant="caption" color="muted" align="right">
-                {TERM_NAMES[sale.term]}
-            </AppText>
         </FigureLine>
     );
 }

@@ -13,6 +13,7 @@ import {
     formatShares,
     formatShortDay,
     formatSignedPercent,
+    unbroken,
 } from "../../../rules/format";
 import { ACCOUNT_STATUSES, type Registration } from "../../../rules/terms";
 import type { TextColor } from "../../components/text/AppText";
@@ -35,18 +36,18 @@ export function inUsualOrder(newestFirst: readonly Account[]): Account[] {
 
 /** Funds are priced once a day, so a value is as of that day's cutoff. */
 export function asOfWords(navDate: Day): string {
-    return `As of ${formatShortDay(navDate)}, ${formatCutoff(navDate)}`;
+    return `As of ${formatShortDay(navDate)}, ${unbroken(formatCutoff(navDate))}`;
 }
 
 /** 812.4410 shares × $58.12 */
 export function sharesAtNav({ shares, nav }: Position): string {
-    return `${formatShares(shares)} shares × ${formatNav(nav)}`;
+    return `${formatShares(shares)} shares ${unbroken(`× ${formatNav(nav)}`)}`;
 }
 
-/** +8.4% a year, or the plain return of a period shorter than one. */
+/** +8.4% a year, or +2.20% in all for a period shorter than one. */
 export function returnWords({ annualReturn, periodReturn }: Performance): string | undefined {
     if (annualReturn !== null) return `${formatSignedPercent(annualReturn)} a year`;
-    return periodReturn === null ? undefined : formatSignedPercent(periodReturn, 2);
+    return periodReturn === null ? undefined : `${formatSignedPercent(periodReturn, 2)} in all`;
 }
 
 export function unrealizedGain({ value, costBasis }: Position): Big {

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
-import { ScrollView, useWindowDimensions } from "react-native";
 import { useFunds, useMarket } from "../../api/queries";
+import ChipRow from "../../components/choices/ChipRow";
 import type { Option } from "../../components/choices/option";
 import PickerChip from "../../components/choices/PickerChip";
 import SearchField from "../../components/fields/SearchField";
 import Stack from "../../components/layout/Stack";
-import { themedStyles } from "../../styles/themedStyles";
+import { useRoom } from "../../styles/layout";
 import { localDay } from "../../utils/instants";
 import DateRangeSheet from "./DateRangeSheet";
 import {
@@ -30,8 +30,7 @@ interface HistoryControlsProps {
 
 export default function HistoryControls({ filtering }: HistoryControlsProps): ReactElement {
     const { search, setSearch, choices, choose } = filtering;
-    const styles = useStyles();
-    const isNarrow = useWindowDimensions().width < ROOM_FOR_SEARCH_HINT;
+    const isNarrow = useRoom() < ROOM_FOR_SEARCH_HINT;
     const today = useMarket().data?.today;
     const funds = useFunds().data ?? [];
     const [isChoosingDates, setIsChoosingDates] = useState(false);
@@ -51,18 +50,12 @@ export default function HistoryControls({ filtering }: HistoryControlsProps): Re
     return (
         <Stack>
             <SearchField
-                label={isNarrow ? "Search transactions" : "Search by fund, amount or order"}
+                label={isNarrow ? "Search" : "Search by fund, amount or order"}
                 maxLength={LONGEST_SEARCH}
                 value={search}
                 onChange={setSearch}
             />
-            <ScrollView
-                horizontal
-                showsHorizontalScrollIndicator={false}
-                keyboardShouldPersistTaps="handled"
-                style={styles.edgeToEdge}
-                contentContainerStyle={styles.chips}
-            >
+            <ChipRow>
                 <PickerChip
                     label="Dates"
                     options={[...periods, CHOOSE_DATES]}
@@ -84,7 +77,7 @@ export default function HistoryControls({ filtering }: HistoryControlsProps): Re
                     value={choices.fundId}
                     onChange={(fundId) => choose({ fundId })}
                 />
-            </ScrollView>
+            </ChipRow>
             {isChoosingDates && (
                 <DateRangeSheet
                     range={choices}
@@ -95,9 +88,3 @@ export default function HistoryControls({ filtering }: HistoryControlsProps): Re
         </Stack>
     );
 }
-
-// The chips keep to one line, so that they stay on the header's wash.
-const useStyles = themedStyles(({ spacing }) => ({
-    edgeToEdge: { flexGrow: 0, marginHorizontal: -spacing.gutter },
-    chips: { gap: 6, paddingHorizontal: spacing.gutter },
-}));

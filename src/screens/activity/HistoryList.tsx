@@ -15,7 +15,7 @@ import MoreRows from "../../components/status/MoreRows";
 import QueryState from "../../components/status/QueryState";
 import StaleBanner from "../../components/status/StaleBanner";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
-import { useIsWide } from "../../styles/layout";
+import { useIsCramped, useIsWide } from "../../styles/layout";
 import { themedStyles } from "../../styles/themedStyles";
 import PendingOrders from "../trade/PendingOrders";
 import DayLabel from "./DayLabel";
@@ -32,11 +32,15 @@ interface HistoryListProps {
     filtering: HistoryFiltering;
 }
 
-/** The search field, its chips, and the transactions they find, a page at a time. */
+/**
+ * The transactions that the search and filters find, a page at a time. The page pins those controls
+ * above the list, except where it is cramped: there they head the list, and scroll away with it.
+ */
 export default function HistoryList({ accountId, filtering }: HistoryListProps): ReactElement {
     const styles = useStyles();
     const navigation = useAppNavigation();
     const isWide = useIsWide();
+    const isCramped = useIsCramped();
     const refresh = useRefresh(useRefreshAll());
     const query = useTransactions(accountId, filtering.filter);
     const accounts = usePortfolio().data?.items;
@@ -79,6 +83,8 @@ export default function HistoryList({ accountId, filtering }: HistoryListProps):
 
     const header = (
         <View style={styles.header}>
+            {isCramped && <HistoryControls filtering={filtering} />}
+            <StaleBanner query={query} />
             {!filtering.isFiltered && <PendingOrders accountId={accountId} />}
             <Section
                 title="Transactions"
@@ -95,11 +101,9 @@ export default function HistoryList({ accountId, filtering }: HistoryListProps):
 
     return (
         <>
-            <HistoryControls filtering={filtering} />
-            <StaleBanner query={query} />
             <List
                 // Another filter is another list, which starts from its top.
-                key={JSON.stringify(filtering.filter)}
+                key={isCramped ? undefined : JSON.stringify(filtering.filter)}
                 data={rows}
                 keyExtractor={(row) => (typeof row === "string" ? row : row.id)}
                 getItemType={(row) => typeof row}
@@ -123,7 +127,7 @@ export default function HistoryList({ accountId, filtering }: HistoryListProps):
 }
 
 const useStyles = themedStyles(({ spacing }) => ({
-    header: { gap: spacing.m, paddingTop: spacing.xs },
+    header: { gap: spacing.m, paddingTop: spacing.m },
     nothing: { paddingTop: spacing.m },
     content: { paddingBottom: spacing.xl },
 }));

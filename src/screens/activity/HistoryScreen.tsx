@@ -3,9 +3,11 @@ import { useAccount } from "../../api/queries";
 import { useRefreshAll } from "../../api/useRefreshAll";
 import InnerPage from "../../components/layout/InnerPage";
 import type { ScreenProps } from "../../navigation/routes";
+import { useIsCramped } from "../../styles/layout";
 import { accountName } from "../../utils/accountNames";
 import NoSuchAccount from "../accounts/NoSuchAccount";
 import ExportButton from "./ExportButton";
+import HistoryControls from "./HistoryControls";
 import HistoryList from "./HistoryList";
 import { useHistoryFilter } from "./useHistoryFilter";
 
@@ -14,6 +16,7 @@ export default function HistoryScreen({ route }: ScreenProps<"History">): ReactE
     const account = useAccount(accountId).data;
     const filtering = useHistoryFilter();
     const refreshAll = useRefreshAll();
+    const isCramped = useIsCramped();
 
     return (
         <InnerPage
@@ -27,7 +30,10 @@ export default function HistoryScreen({ route }: ScreenProps<"History">): ReactE
             {account === null ? (
                 <NoSuchAccount />
             ) : (
-                <HistoryList accountId={accountId} filtering={filtering} />
+                <>
+                    {!isCramped && <HistoryControls filtering={filtering} />}
+                    <HistoryList accountId={accountId} filtering={filtering} />
+                </>
             )}
         </InnerPage>
     );

@@ -23,13 +23,13 @@ type Shown = NonNullable<OrderQuery["state"]> | "all";
 const SHOWN_OPTIONS: Option<Shown>[] = [
     { value: "all", label: "All" },
     { value: "open", label: "Open" },
-    { value: "ended", label: "Cancelled or rejected" },
+    { value: "ended", label: "Not completed" },
 ];
 
 const EMPTY_TITLES: Record<Shown, string> = {
     all: "No orders yet",
     open: "No open orders",
-    ended: "No cancelled or rejected orders",
+    ended: "No orders were cancelled, rejected or reversed",
 };
 
 /** Every order, with the cancelled and rejected ones that never became transactions. */

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import type { Account } from "../../../contract/accounts";
+import { unique } from "../../../rules/collections";
 import ChipRow from "../../components/choices/ChipRow";
 import PickerChip from "../../components/choices/PickerChip";
 import { accountName } from "../../utils/accountNames";
@@ -18,7 +19,11 @@ export default function DocumentFilterChips({
     filters,
     onFilter,
 }: DocumentFilterChipsProps): ReactElement {
-    const yearOptions = years.map((year) => ({ value: String(year), label: String(year) }));
+    // An address may name a year that has no documents.
+    const yearOptions = unique([ALL, ...years.map(String), filters.year]).map((year) => ({
+        value: year,
+        label: year === ALL ? "All years" : year,
+    }));
     const accountOptions = accounts.map((account) => ({
         value: account.id,
         label: accountName(account),
@@ -34,7 +39,7 @@ export default function DocumentFilterChips({
             />
             <PickerChip
                 label="Year"
-                options={[{ value: ALL, label: "All years" }, ...yearOptions]}
+                options={yearOptions}
                 value={filters.year}
                 onChange={(year) => onFilter({ ...filters, year })}
             />

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import type { Account, Position } from "../../../contract/accounts";
-import { formatDollars, masked } from "../../../rules/format";
+import { formatDollars, masked, unbroken } from "../../../rules/format";
 import { ZERO } from "../../../rules/money";
 import { REGISTRATION_NAMES } from "../../../rules/terms";
 import Tappable from "../../components/buttons/Tappable";
@@ -19,7 +19,10 @@ const STATUS_PILLS = {
 };
 
 function standingWords({ accountNo, openOrderCount }: Account): string {
-    return masked(accountNo) + (openOrderCount > 0 ? ` · ${openOrderCount} pending` : "");
+    return (
+        masked(accountNo) +
+        (openOrderCount > 0 ? ` · ${unbroken(`${openOrderCount} pending`)}` : "")
+    );
 }
 
 interface AccountCardProps {
@@ -41,7 +44,7 @@ export default function AccountCard({ account, among }: AccountCardProps): React
                     amount={
                         pill && ZERO.eq(account.value) ? undefined : formatDollars(account.value)
                     }
-                    trailing={pill}
+                    badge={pill}
                 />
             </Tappable>
             {account.status !== "closed" && <PositionList account={account} among={among} />}

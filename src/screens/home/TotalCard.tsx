@@ -1,8 +1,9 @@
 import TrendingDown from "lucide-react-native/icons/trending-down";
 import TrendingUp from "lucide-react-native/icons/trending-up";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import type { Portfolio } from "../../../contract/accounts";
-import { formatDollars, formatPercent, formatSignedDollars } from "../../../rules/format";
+import { formatDollars, formatPercent, formatSignedDollars, unbroken } from "../../../rules/format";
 import { ZERO } from "../../../rules/money";
 import { usePerformance } from "../../api/queries";
 import GlassPill from "../../components/cards/GlassPill";
@@ -17,7 +18,7 @@ import { USUAL_RANGE } from "../accounts/GrowthCard";
 
 function dayChangeWords({ dayChange, dayReturn }: Portfolio): string {
     const percent = dayReturn === null ? "" : ` (${formatPercent(Math.abs(dayReturn), 2)})`;
-    return `${formatSignedDollars(dayChange)}${percent} on the day`;
+    return `${formatSignedDollars(dayChange)}${percent} ${unbroken("on the day")}`;
 }
 
 interface TotalCardProps {
@@ -42,7 +43,11 @@ export default function TotalCard({ portfolio }: TotalCardProps): ReactElement {
             </Row>
             <BigFigure color="white">{formatDollars(totalValue)}</BigFigure>
             <Row>
-                {hasValue && <Trend size={16} color={colors.white} />}
+                {hasValue && (
+                    <View>
+                        <Trend size={16} color={colors.white} />
+                    </View>
+                )}
                 <AppText variant="strong" color="white">
                     {hasValue ? dayChangeWords(portfolio) : "Purchases count once they are priced"}
                 </AppText>

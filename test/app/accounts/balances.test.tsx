@@ -144,7 +144,7 @@ describe("an account", () => {
         expect(screen.getByRole("radio", { name: "Average cost" })).toBeChecked();
     });
 
-    test("gains are shown by year, with any wash sale", async () => {
+    test("gains open on the last year with a sale, with any wash sale", async () => {
         const api = createFakeApi();
         Object.assign(api.state.sales[0], {
             basis: "1250.00",
@@ -152,12 +152,12 @@ describe("an account", () => {
             gain: "-30.00",
         });
         await renderApp({ api, path: "/accounts/individual/gains" });
-        await expectTexts("No sales in 2027");
-
-        await press("2026", "radio");
 
         await expectTexts(/Wash sale: \$20\.00 disallowed/);
         expect(screen.getAllByText("−$30.00")).toHaveLength(2);
+
+        await press("2027", "radio");
+        await expectTexts("No sales in 2027");
     });
 });
 
@@ -212,4 +212,15 @@ describe("the history", () => {
 
         await expectTexts("This entry replaces one that was reversed. The NAV was corrected.");
     });
+});
+
+test("on the smallest phone the search field heads the list, and stays while it is typed in", async () => {
+    await renderApp({ path: "/activity", width: 320 });
+    const field = await screen.findByLabelText("Search");
+
+    await fill("Search", "nothing like it");
+    await wait(300);
+
+    await expectTexts("Nothing matches");
+    expect(field).toBeOnTheScreen();
 });
