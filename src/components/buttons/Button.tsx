@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 import { themedStyles } from "../../styles/themedStyles";
 import { TARGET_SIZE } from "../../theme/theme";
 import { useTheme } from "../../theme/themeContext";
@@ -23,7 +23,6 @@ export interface Action {
 interface ButtonProps extends Action {
     kind?: keyof typeof LABEL_COLORS;
     icon?: LucideIcon;
-    /** Shows a spinner and ignores presses, but keeps the keyboard's focus. */
     busy?: boolean;
     disabled?: boolean;
     compact?: boolean;
@@ -47,20 +46,20 @@ export default function Button({
     const color = LABEL_COLORS[kind];
     const isSmall = compact || kind === "link";
 
-    function handlePress(): void {
-        if (!busy) onPress();
-    }
-
     return (
         <Tappable
             aria-label={spokenLabel}
-            aria-busy={busy}
+            busy={busy}
             disabled={disabled}
-            onPress={handlePress}
+            onPress={onPress}
             style={[styles.button, isSmall && styles.small, capitals && styles.inBar, styles[kind]]}
         >
             {busy && <ActivityIndicator aria-hidden color={colors[color]} />}
-            {!busy && Icon && <Icon size={18} color={colors[color]} />}
+            {!busy && Icon && (
+                <View>
+                    <Icon size={18} color={colors[color]} />
+                </View>
+            )}
             <AppText
                 variant={isSmall || capitals ? "strong" : "row"}
                 color={color}

@@ -25,15 +25,11 @@ export default function IconButton({
     const { colors } = useTheme();
     const color = raised ? colors.indigo : colors.ink;
 
-    function handlePress(): void {
-        if (!busy) onPress();
-    }
-
     return (
         <Tappable
             aria-label={label}
-            aria-busy={busy}
-            onPress={handlePress}
+            busy={busy}
+            onPress={onPress}
             style={[styles.button, raised && styles.raised]}
         >
             {busy ? (

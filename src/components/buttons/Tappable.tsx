@@ -5,6 +5,8 @@ import { keyProps } from "../../utils/keyProps";
 
 interface TappableProps extends Omit<PressableProps, "style" | "children" | "onPress"> {
     onPress: () => void;
+    /** Ignores presses, but keeps the keyboard's focus. */
+    busy?: boolean;
     style?: StyleProp<ViewStyle>;
     children: ReactNode;
 }
@@ -13,6 +15,7 @@ interface TappableProps extends Omit<PressableProps, "style" | "children" | "onP
 export default function Tappable({
     role = "button",
     onPress,
+    busy,
     disabled,
     style,
     ...pressableProps
@@ -26,7 +29,8 @@ export default function Tappable({
         <Pressable
             role={role}
             disabled={disabled}
-            onPress={() => onPress()}
+            aria-busy={busy}
+            onPress={() => !busy && onPress()}
             onHoverIn={() => setIsHovered(true)}
             onHoverOut={() => setIsHovered(false)}
             {...(needsSpaceBar && keyProps({ " ": onPress }))}

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { themedStyles } from "../../styles/themedStyles";
 import { useTheme } from "../../theme/themeContext";
 import Tappable from "../buttons/Tappable";
+import FirstLine from "../feedback/FirstLine";
 import FieldMessage from "../fields/FieldMessage";
 import AppText from "../text/AppText";
 
@@ -28,10 +29,14 @@ export default function Checkbox({ label, value, onChange, error }: CheckboxProp
                 onPress={() => onChange(!value)}
                 style={styles.row}
             >
-                <View style={[styles.box, value && styles.ticked]}>
-                    {value && <Check size={16} strokeWidth={3} color={colors.white} />}
-                </View>
-                <AppText style={styles.label}>{label}</AppText>
+                <FirstLine of="body">
+                    <View
+                        style={[styles.box, value && styles.ticked, Boolean(error) && styles.wrong]}
+                    >
+                        {value && <Check size={16} strokeWidth={3} color={colors.white} />}
+                    </View>
+                </FirstLine>
+                <AppText>{label}</AppText>
             </Tappable>
             <FieldMessage error={error} />
         </View>
@@ -39,7 +44,7 @@ export default function Checkbox({ label, value, onChange, error }: CheckboxProp
 }
 
 const useStyles = themedStyles(({ colors, spacing }) => ({
-    row: { flexDirection: "row", gap: spacing.m, paddingVertical: 10 },
+    row: { flexDirection: "row", gap: spacing.m, paddingVertical: spacing.m },
     box: {
         width: 24,
         height: 24,
@@ -50,5 +55,5 @@ const useStyles = themedStyles(({ colors, spacing }) => ({
         borderColor: colors.outline,
     },
     ticked: { borderColor: colors.indigoFill, backgroundColor: colors.indigoFill },
-    label: { paddingTop: 2 },
+    wrong: { borderColor: colors.loss },
 }));

@@ -3,6 +3,7 @@ import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+import { useIsTextVeryLarge } from "../../styles/textRoom";
 import { themedStyles } from "../../styles/themedStyles";
 import { useTheme } from "../../theme/themeContext";
 import Tappable from "../buttons/Tappable";
@@ -33,17 +34,20 @@ export default function ChoiceTile({
     const styles = useStyles();
     const { colors } = useTheme();
     const { label, description, icon, trailing } = option;
+    const isTextVeryLarge = useIsTextVeryLarge();
     const Tick = isChosen ? CircleCheck : Circle;
 
     return (
-        <View style={[styles.tile, isChosen && styles.chosen]}>
+        <View style={[styles.tile, isTextVeryLarge && styles.stacked, isChosen && styles.chosen]}>
             <Tappable
                 role="radio"
                 aria-checked={isChosen}
                 onPress={onPress}
                 style={[styles.choice, upright && styles.upright]}
             >
-                {icon && <IconTile icon={icon} plain={!isChosen} />}
+                {icon && (upright || !isTextVeryLarge) && (
+                    <IconTile icon={icon} plain={!isChosen} />
+                )}
                 <View style={!upright && styles.words}>
                     <AppText
                         variant={upright ? "strong" : "row"}
@@ -74,9 +78,11 @@ const useStyles = themedStyles(({ colors, graphics, spacing, radii, shadows }) =
         backgroundColor: colors.card,
         boxShadow: shadows.card,
     },
+    stacked: { flexDirection: "column", alignItems: "stretch" },
     chosen: { borderColor: graphics.indigo, boxShadow: `0 0 0 1px ${graphics.indigo}` },
     choice: {
-        flex: 1,
+        flexGrow: 1,
+        flexShrink: 1,
         flexDirection: "row",
         alignItems: "center",
         gap: spacing.m,
@@ -85,5 +91,5 @@ const useStyles = themedStyles(({ colors, graphics, spacing, radii, shadows }) =
     },
     upright: { flexDirection: "column", gap: spacing.s, paddingHorizontal: spacing.xs },
     words: { flex: 1 },
-    trailing: { paddingRight: spacing.s },
+    trailing: { alignItems: "flex-end", paddingRight: spacing.s },
 }));

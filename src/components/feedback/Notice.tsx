@@ -13,6 +13,7 @@ import { useAnnouncement } from "../../utils/useAnnouncement";
 import Button, { type Action } from "../buttons/Button";
 import { useReveal } from "../layout/useReveal";
 import AppText from "../text/AppText";
+import FirstLine from "./FirstLine";
 
 const TONE_ICONS: Record<Tone, LucideIcon> = {
     indigo: Info,
@@ -29,8 +30,9 @@ function wordsOf(children: ReactNode): string {
 }
 
 interface NoticeProps {
-    /** "loss" is for errors, which screen readers say at once. */
     tone?: Tone;
+    /** Scrolls into sight, and screen readers say it at once. An error, in "loss", always is. */
+    urgent?: boolean;
     icon?: LucideIcon;
     /** The bold words that open the sentence. */
     title?: string;
@@ -40,6 +42,7 @@ interface NoticeProps {
 
 export default function Notice({
     tone = "indigo",
+    urgent = tone === "loss",
     icon: Icon = TONE_ICONS[tone],
     title,
     action,
@@ -47,17 +50,18 @@ export default function Notice({
 }: NoticeProps): ReactElement {
     const styles = useStyles();
     const { colors, tints } = useTheme();
-    const isError = tone === "loss";
-    const notice = useReveal(isError);
-    useAnnouncement(isError ? wordsOf([title, " ", children]) : undefined);
+    const notice = useReveal(urgent);
+    useAnnouncement(urgent ? wordsOf([title, " ", children]) : undefined);
 
     return (
         <View
             ref={notice}
-            role={isError ? "alert" : "status"}
+            role={urgent ? "alert" : "status"}
             style={[styles.notice, { backgroundColor: tints[tone] }]}
         >
-            <Icon size={18} color={colors[tone]} />
+            <FirstLine of="label">
+                <Icon size={18} color={colors[tone]} />
+            </FirstLine>
             <View style={styles.words}>
                 <AppText variant="label">
                     {title ? <Text style={styles.title}>{title} </Text> : null}

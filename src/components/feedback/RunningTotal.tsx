@@ -2,6 +2,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { useIsTextVeryLarge } from "../../styles/textRoom";
 import { themedStyles } from "../../styles/themedStyles";
 import { useTheme } from "../../theme/themeContext";
 import AppText from "../text/AppText";
@@ -10,7 +11,7 @@ interface RunningTotalProps {
     label: string;
     total: string;
     isRight: boolean;
-    message?: string;
+    message: string;
 }
 
 /** A live sum on indigo, which turns amber while it is wrong. */
@@ -22,6 +23,7 @@ export default function RunningTotal({
 }: RunningTotalProps): ReactElement {
     const styles = useStyles();
     const { colors, tints } = useTheme();
+    const isTextVeryLarge = useIsTextVeryLarge();
     const tone = isRight ? "indigo" : "amber";
     const Icon = isRight ? CircleCheck : TriangleAlert;
 
@@ -30,16 +32,19 @@ export default function RunningTotal({
             accessible
             role="status"
             aria-live="polite"
-            style={[styles.panel, { backgroundColor: tints[tone] }]}
+            style={[
+                styles.panel,
+                isTextVeryLarge && styles.stacked,
+                { backgroundColor: tints[tone] },
+            ]}
         >
-            <Icon size={22} color={colors[tone]} />
-            <View style={styles.words}>
+            {!isTextVeryLarge && <Icon size={22} color={colors[tone]} />}
+            <View style={!isTextVeryLarge && styles.words}>
                 <AppText variant="strong">{label}</AppText>
-                {message ? (
-                    <AppText variant="label" color={tone}>
-                        {message}
-                    </AppText>
-                ) : null}
+
+                <AppText variant="label" color={tone}>
+                    {message}
+                </AppText>
             </View>
             <AppText variant="figure" color={tone}>
                 {total}
@@ -57,5 +62,6 @@ const useStyles = themedStyles(({ spacing, radii }) => ({
         paddingVertical: spacing.m,
         borderRadius: radii.card,
     },
+    stacked: { flexDirection: "column", alignItems: "stretch", gap: 0 },
     words: { flex: 1 },
 }));

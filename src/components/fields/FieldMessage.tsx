@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "../../theme/themeContext";
 import { useAnnouncement } from "../../utils/useAnnouncement";
+import FirstLine from "../feedback/FirstLine";
 import { useReveal } from "../layout/useReveal";
 import AppText from "../text/AppText";
 
@@ -21,9 +22,9 @@ export default function FieldMessage({ id, error, hint }: FieldMessageProps): Re
     if (error) {
         return (
             <View ref={message} id={id} role="alert" style={styles.error}>
-                <View style={styles.icon}>
+                <FirstLine of="label">
                     <CircleAlert size={14} color={colors.loss} />
-                </View>
+                </FirstLine>
                 <AppText variant="label" color="loss">
                     {error}
                 </AppText>
@@ -40,5 +41,4 @@ export default function FieldMessage({ id, error, hint }: FieldMessageProps): Re
 
 const styles = StyleSheet.create({
     error: { maxWidth: "100%", flexDirection: "row", gap: 6 },
-    icon: { paddingTop: 2 },
 });

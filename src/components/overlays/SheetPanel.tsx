@@ -3,8 +3,9 @@ import { type ReactElement, type ReactNode, useEffect } from "react";
 import { Animated, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { recoverFocus } from "../../device/pageFocus";
-import { useIsWide } from "../../styles/layout";
+import { FORM_WIDTH, useIsWide } from "../../styles/layout";
 import { useRise } from "../../styles/motion";
+import { useIsShort } from "../../styles/textRoom";
 import { themedStyles } from "../../styles/themedStyles";
 import { useTheme } from "../../theme/themeContext";
 import IconButton from "../buttons/IconButton";
@@ -14,7 +15,7 @@ import AppText from "../text/AppText";
 export interface SheetPanelProps {
     title: string;
     onClose: () => void;
-    /** Buttons that stay in view while the content scrolls. */
+    /** Buttons that stay in view while the content scrolls, where there is room for both. */
     footer?: ReactNode;
     children: ReactNode;
 }
@@ -28,6 +29,7 @@ export default function SheetPanel({
     const styles = useStyles();
     const { spacing } = useTheme();
     const isWide = useIsWide();
+    const isShort = useIsShort();
     const insets = useSafeAreaInsets();
     const translateY = useRise();
     const clearance = {
@@ -63,8 +65,9 @@ export default function SheetPanel({
                 contentContainerStyle={styles.content}
             >
                 {children}
+                {isShort && footer}
             </Scroller>
-            {footer && <View style={styles.footer}>{footer}</View>}
+            {!isShort && footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
     );
 }
@@ -74,7 +77,7 @@ const useStyles = themedStyles(({ colors, spacing, radii }) => ({
         zIndex: 1,
         flexShrink: 1,
         width: "100%",
-        maxWidth: 560,
+        maxWidth: FORM_WIDTH,
         borderTopLeftRadius: radii.sheet,
         borderTopRightRadius: radii.sheet,
         backgroundColor: colors.card,
