@@ -3,6 +3,7 @@
 
 import { Picker } from "@react-native-picker/picker";
 import { type ReactElement, type ReactNode, useState } from "react";
+import type { RefCallBack } from "react-hook-form";
 import { Keyboard, Platform, View } from "react-native";
 import { themedStyles } from "../../styles/themedStyles";
 import { fonts } from "../../theme/fonts";
@@ -13,6 +14,7 @@ import { type ChoiceProps, chosenLabel } from "./option";
 
 interface PickerMenuProps<Value extends string> extends ChoiceProps<Value> {
     placeholder: string;
+    ref?: RefCallBack;
     "aria-invalid"?: boolean;
     "aria-describedby"?: string;
     renderFace: (shownLabel: string, isFocused: boolean) => ReactNode;
@@ -25,6 +27,7 @@ export default function PickerMenu<Value extends string>({
     onChange,
     placeholder,
     renderFace,
+    ref,
     ...aria
 }: PickerMenuProps<Value>): ReactElement {
     const styles = useStyles();
@@ -46,6 +49,8 @@ export default function PickerMenu<Value extends string>({
     const picker = (
         <Picker<string>
             {...aria}
+            // A form focuses its first field at fault, which on Android would open the menu.
+            ref={Platform.OS === "web" ? ref : undefined}
             accessibilityLabel={label}
             prompt={label}
             selectedValue={chosen === undefined ? "" : value}

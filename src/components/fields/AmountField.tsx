@@ -1,5 +1,7 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { TextInput, View } from "react-native";
+import { formatDollars, formatShares } from "../../../rules/format";
+import { checkDollars, checkShares } from "../../../rules/typedAmounts";
 import { useFieldStyles } from "../../styles/fieldStyles";
 import { themedStyles } from "../../styles/themedStyles";
 import { fonts } from "../../theme/fonts";
@@ -10,12 +12,21 @@ import Field from "./Field";
 import type { TypedInputProps } from "./TextField";
 import { useFocus } from "./useFocus";
 
+type Unit = "dollars" | "shares";
+
+/** 2500 as 2,500.00, so that a stray zero shows. What cannot be read stays as typed. */
+function tidied(text: string, unit: Unit): string {
+    const checked = unit === "dollars" ? checkDollars(text) : checkShares(text);
+    if (!checked.ok) return text;
+    return unit === "dollars" ? formatDollars(checked.value).slice(1) : formatShares(checked.value);
+}
+
 interface AmountFieldProps extends TypedInputProps {
-    unit?: "dollars" | "shares";
+    unit?: Unit;
     aside?: string;
 }
 
-/** A bare, large figure over one rule. It keeps the text exactly as typed. */
+/** A bare, large figure over one rule. It never changes the text while it is being typed. */
 export default function AmountField({
     label,
     error,
@@ -30,9 +41,21 @@ export default function AmountField({
     const styles = useStyles();
     const fieldStyles = useFieldStyles();
     const { colors } = useTheme();
-    const [isFocused, focusHandlers] = useFocus(onBlur);
-    const { fontSize, onLayout } = useFittedSize(`$${value}`, 40);
-    const needsDollarSign = unit === "dollars" && !value.includes("$");
+    const [isTyping, setIsTyping] = useState(false);
+    const [isFocused, focusHandlers] = useFocus(handleBlur);
+    const shown = isTyping ? value : tidied(value, unit);
+    const { fontSize, onLayout } = useFittedSize(`$${shown}`, 40);
+    const needsDollarSign = unit === "dollars" && !shown.includes("$");
+
+    function handleTyping(text: string): void {
+        setIsTyping(true);
+        onChange(text);
+    }
+
+    function handleBlur(): void {
+        setIsTyping(false);
+        onBlur?.();
+    }
 
     return (
         <Field label={label} error={error} hint={hint} aside={aside}>
@@ -66,9 +89,9 @@ export default function AmountField({
                         placeholder={unit === "dollars" ? "0.00" : "0.0000"}
                         placeholderTextColor={colors.muted}
                         {...inputProps}
-                        value={value}
-                        onChangeText={onChange}
-                        style={[fieldStyles.input, { fontFamily: fonts.figure, fontSize }]}
+                        value={shown}
+                        onChangeText={handleTyping}
+                        style={[fieldStyles.input, styles.figure, { fontSize }]}
                     />
                 </View>
             )}
@@ -85,6 +108,7 @@ const useStyles = themedStyles(({ colors, graphics }) => ({
         borderBottomWidth: 2,
         borderBottomColor: graphics.indigo,
     },
+    figure: { paddingVertical: 0, fontFamily: fonts.figure },
     focused: { paddingBottom: 0, borderBottomWidth: 4 },
     wrong: { borderBottomColor: colors.loss },
 }));

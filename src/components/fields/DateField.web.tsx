@@ -17,6 +17,7 @@ export default function DateField({
     value,
     onChange,
     onBlur,
+    ref,
     min,
     max,
 }: DateFieldProps): ReactElement {
@@ -30,6 +31,7 @@ export default function DateField({
                     <input
                         {...aria}
                         {...focusHandlers}
+                        ref={ref}
                         type="date"
                         min={min}
                         max={max || LAST_DAY}

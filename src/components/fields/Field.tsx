@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, useId } from "react";
+import type { RefCallBack } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import Row from "../layout/Row";
 import AppText from "../text/AppText";
@@ -15,6 +16,7 @@ export interface InputProps<Value> extends FieldWords {
     value: Value;
     onChange: (value: Value) => void;
     onBlur?: () => void;
+    ref?: RefCallBack;
 }
 
 /** Ties an input to its label and message for screen readers. */
@@ -47,9 +49,13 @@ export default function Field({ label, error, hint, aside, children }: FieldProp
             </AppText>
             {typeof children === "function" ? children(aria) : children}
             {(hasMessage || Boolean(aside)) && (
-                <Row spread wrap>
+                <Row wrap>
                     <FieldMessage id={messageId} error={error} hint={hint} />
-                    <FieldMessage hint={aside} />
+                    {aside ? (
+                        <AppText variant="label" color="muted" style={styles.aside}>
+                            {aside}
+                        </AppText>
+                    ) : null}
                 </Row>
             )}
         </View>
@@ -58,4 +64,5 @@ export default function Field({ label, error, hint, aside, children }: FieldProp
 
 const styles = StyleSheet.create({
     field: { gap: 6 },
+    aside: { marginLeft: "auto" },
 });

@@ -1,5 +1,6 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import type { ReactElement } from "react";
+import type { RefCallBack } from "react-hook-form";
 import { useFieldStyles } from "../../styles/fieldStyles";
 import { useTheme } from "../../theme/themeContext";
 import type { ChoiceProps } from "../choices/option";
@@ -12,6 +13,7 @@ interface PickerFieldProps<Value extends string> extends ChoiceProps<Value> {
     placeholder?: string;
     error?: string;
     hint?: string;
+    ref?: RefCallBack;
 }
 
 export default function PickerField<Value extends string>({
@@ -22,6 +24,7 @@ export default function PickerField<Value extends string>({
     placeholder = "Choose one",
     error,
     hint,
+    ref,
 }: PickerFieldProps<Value>): ReactElement {
     const styles = useFieldStyles();
     const { colors } = useTheme();
@@ -45,6 +48,7 @@ export default function PickerField<Value extends string>({
             {(aria) => (
                 <PickerMenu
                     {...aria}
+                    ref={ref}
                     label={label}
                     options={options}
                     value={value}

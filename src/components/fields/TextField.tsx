@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactElement, ReactNode, Ref } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 import { useFieldStyles } from "../../styles/fieldStyles";
 import { useTheme } from "../../theme/themeContext";
@@ -7,10 +7,8 @@ import Field, { type InputProps } from "./Field";
 import FieldFrame from "./FieldFrame";
 import { useFocus } from "./useFocus";
 
-export interface TypedInputProps
-    extends InputProps<string>, Omit<TextInputProps, keyof InputProps<string> | "style"> {
-    ref?: Ref<TextInput>;
-}
+export type TypedInputProps = InputProps<string> &
+    Omit<TextInputProps, keyof InputProps<string> | "style">;
 
 interface TextFieldProps extends TypedInputProps {
     icon?: LucideIcon;
