@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { AGREEMENT_NEEDED } from "../rules/consents";
 import { checkName, checkTaxId } from "../rules/contact";
 import { ACCOUNT_STATUSES, REGISTRATIONS } from "../rules/terms";
 import { day, dollars, id, nav, shares, typed, typedDay, typedDollars } from "./common";
@@ -62,7 +63,7 @@ export type AccountDraft = z.input<typeof accountDraft>;
 /** POST /accounts. A lost reply is looked up like any order, by its client id. */
 export const accountRequest = accountDraft.extend({
     clientId,
-    consent: z.literal(true, "Agree to the terms to open the account."),
+    consent: z.literal(true, AGREEMENT_NEEDED),
 });
 export type AccountRequest = z.input<typeof accountRequest>;
 

@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { BENEFICIARY_TYPES } from "../rules/beneficiaries";
+import { checkName } from "../rules/contact";
 import { LIMITS } from "../rules/limits";
-import { day, id, typedDay, typedLine } from "./common";
+import { day, id, typed, typedDay, typedLine } from "./common";
 
 const type = z.enum(BENEFICIARY_TYPES);
 
@@ -22,7 +23,7 @@ export const beneficiarySet = z.object({
     items: z
         .array(
             z.object({
-                fullName: typedLine(100, "Enter the beneficiary’s full name."),
+                fullName: typed(checkName),
                 relationship: typedLine(40, "Choose a relationship."),
                 birthDate: typedDay,
                 type,

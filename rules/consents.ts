@@ -12,6 +12,8 @@ export interface ConsentText {
     agreement: string;
 }
 
+export const AGREEMENT_NEEDED = "Agree to the terms to open the account.";
+
 const EDELIVERY_TERMS = [
     "You can ask us for a paper copy at any time, free, by contacting support. Asking does not withdraw this consent.",
     "To withdraw, turn the switch off in Documents & Delivery. That applies to documents issued afterward, and we confirm it in writing. Electronic delivery also stops if your online access ends.",

@@ -2,15 +2,19 @@ import { formatDollars, formatShares } from "../format";
 import { type Dollars, type Shares } from "../money";
 import { type OrderType } from "../terms";
 
-export interface DescribedOrder {
-    type: OrderType;
+export interface OrderSize {
     amount?: Dollars | null;
     shares?: Shares | null;
+}
+
+export interface DescribedOrder extends OrderSize {
+    type: OrderType;
     fundName: string;
     toFundName?: string | null;
 }
 
-function describeSize({ amount, shares }: DescribedOrder): string {
+/** "$500.00", "12.0000 shares" or "all shares" */
+export function describeSize({ amount, shares }: OrderSize): string {
     if (amount) return formatDollars(amount);
     return shares ? `${formatShares(shares)} shares` : "all shares";
 }

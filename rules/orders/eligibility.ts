@@ -4,7 +4,7 @@ import Big from "big.js";
 import { formatDollars, formatRoundDollars, masked } from "../format";
 import { type Dollars } from "../money";
 import { fieldRefusal, type Refusal } from "../refusal";
-import { type OrderFacts, type OrderTerms } from "./facts";
+import { type FundFacts, type OrderFacts, type OrderTerms } from "./facts";
 import { sizeField } from "./size";
 
 export function accountRefusal({ holding, target }: OrderFacts): Refusal | undefined {
@@ -33,7 +33,7 @@ export function bankRefusal(
     }
     const opensAccount = holding.account.accountNo === null;
     if (bank.isVerified || opensAccount) return undefined;
-    const message = `Bank account ${masked(bank.last4)} is not verified yet. Verify it in Profile, or choose another.`;
+    const message = `Bank account ${masked(bank.last4)} is not verified yet. Verify it in Settings, or choose another.`;
     return fieldRefusal("bank_not_verified", "bankLinkId", message);
 }
 
@@ -55,6 +55,13 @@ export function targetRefusal(
     return fieldRefusal("registration_differs", "toAccountId", message);
 }
 
+export function minimumPurchase(
+    { minInitial, minSubsequent }: Pick<FundFacts, "minInitial" | "minSubsequent">,
+    isFirst: boolean,
+): Dollars {
+    return isFirst && new Big(minInitial).gt(minSubsequent) ? minInitial : minSubsequent;
+}
+
 /** Judges a purchase, or the buying leg of an exchange, that comes to `amount`. */
 export function purchaseRefusal(
     terms: OrderTerms,
@@ -68,11 +75,10 @@ export function purchaseRefusal(
     }
 
     const isFirst = new Big(shares).eq(0) && !(terms.isPlanned && facts.isOnOrder);
-    const needsInitial = isFirst && new Big(fund.minInitial).gt(fund.minSubsequent);
-    const minimum = needsInitial ? fund.minInitial : fund.minSubsequent;
+    const minimum = minimumPurchase(fund, isFirst);
     if (new Big(amount).gte(minimum)) return undefined;
 
-    const purchase = needsInitial ? "first purchase" : "purchase";
+    const purchase = minimum === fund.minSubsequent ? "purchase" : "first purchase";
     const worth = terms.amount ? "" : ` These shares are worth about ${formatDollars(amount)}.`;
     const message = `The minimum ${purchase} of ${fund.name} is ${formatRoundDollars(minimum)}.${worth}`;
     return fieldRefusal("below_minimum", sizeField(terms), message);

@@ -5,6 +5,6 @@ export function isOpenOrder({ status }: { status: OrderStatus }): boolean {
     return status === "submitted" || status === "held" || status === "priced";
 }
 
-export function isStoppedOrder({ status }: { status: OrderStatus }): boolean {
+export function isEndedOrder({ status }: { status: OrderStatus }): boolean {
     return status === "cancelled" || status === "rejected";
 }

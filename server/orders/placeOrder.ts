@@ -1,5 +1,6 @@
 import { type z } from "zod";
 import { type Order, type orderDraft, type orderRequest } from "../../contract/orders";
+import { AGREEMENT_NEEDED } from "../../rules/consents";
 import { fieldRefusal } from "../../rules/refusal";
 import { openAccountLike } from "../accounts/lifecycle";
 import { orderedId } from "../db/ids";
@@ -43,10 +44,7 @@ export async function placeOrder(
     const newAccountId = intent.toNewAccount && intent.toAccountId;
     if (!newAccountId) return placeOnce(services, intent);
 
-    if (!request.consent) {
-        const message = "Agree to the terms to open the account.";
-        refuse(fieldRefusal("invalid_input", "consent", message), 400);
-    }
+    if (!request.consent) refuse(fieldRefusal("invalid_input", "consent", AGREEMENT_NEEDED), 400);
     return placeOnce(services, intent, {
         open: (tx) => openAccountLike(tx, intent.accountId, newAccountId),
     });

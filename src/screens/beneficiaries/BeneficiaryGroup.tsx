@@ -3,7 +3,7 @@ import Plus from "lucide-react-native/icons/plus";
 import User from "lucide-react-native/icons/user";
 import type { ReactElement } from "react";
 import { type BeneficiaryType, percentTotal } from "../../../rules/beneficiaries";
-import { formatDay } from "../../../rules/format";
+import { formatDay, unbroken } from "../../../rules/format";
 import Button from "../../components/buttons/Button";
 import Section from "../../components/layout/Section";
 import CardRow from "../../components/rows/CardRow";
@@ -52,7 +52,7 @@ export default function BeneficiaryGroup({
                     key={index}
                     icon={User}
                     title={person.fullName}
-                    subtitle={`${person.relationship} · born ${formatDay(person.birthDate)}`}
+                    subtitle={`${person.relationship} · born ${unbroken(formatDay(person.birthDate))}`}
                     amount={`${person.percent}%`}
                     trailing={<Pencil size={16} color={colors.muted} />}
                     onPress={() => onEdit(person)}

@@ -4,6 +4,7 @@ import { useForm } from "react-hook-form";
 import { BENEFICIARY_TYPES, percentTotal } from "../../../rules/beneficiaries";
 import { unique } from "../../../rules/collections";
 import { checkBirthDate, checkName } from "../../../rules/contact";
+import { invalid } from "../../../rules/refusal";
 import { checkWholePercent } from "../../../rules/typedPercent";
 import { useMarket } from "../../api/queries";
 import Button from "../../components/buttons/Button";
@@ -43,7 +44,9 @@ export default function BeneficiarySheet({
     const type = useField(control, "type");
     const fullName = useField(control, "fullName", checkName);
     const relationship = useField(control, "relationship", required("Choose a relationship."));
-    const birthDate = useField(control, "birthDate", (day) => checkBirthDate(day, today ?? day));
+    const birthDate = useField(control, "birthDate", (day) =>
+        day ? checkBirthDate(day, today ?? day) : invalid("Enter the date of birth."),
+    );
     const percent = useField(control, "percent", (text) => checkWholePercent(text, 1));
     const typedPercent = checkWholePercent(percent.value, 1);
     const share = typedPercent.ok ? typedPercent.value : 0;

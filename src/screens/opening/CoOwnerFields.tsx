@@ -1,19 +1,20 @@
 import type { ReactElement } from "react";
 import { checkName, checkTaxId } from "../../../rules/contact";
+import { checkCoOwnerBirthDate } from "../../../rules/coOwner";
+import { invalid, valid } from "../../../rules/refusal";
 import { useMarket } from "../../api/queries";
 import DateField from "../../components/fields/DateField";
 import TextField from "../../components/fields/TextField";
-import { required, useField } from "../../components/fields/useField";
+import { useField } from "../../components/fields/useField";
 import type { StepProps } from "./application";
 
 export default function CoOwnerFields({ control }: StepProps): ReactElement {
     const today = useMarket().data?.today;
     const name = useField(control, "coOwner.name", checkName);
-    const birthDate = useField(
-        control,
-        "coOwner.birthDate",
-        required("Enter the co-owner’s date of birth."),
-    );
+    const birthDate = useField(control, "coOwner.birthDate", (day) => {
+        if (!day) return invalid("Enter the co-owner’s date of birth.");
+        return today ? checkCoOwnerBirthDate(day, today) : valid(day);
+    });
     const taxId = useField(control, "coOwner.taxId", checkTaxId);
 
     return (

@@ -1,7 +1,7 @@
 import Info from "lucide-react-native/icons/info";
 import type { ReactElement } from "react";
 import type { Fund } from "../../../contract/funds";
-import { formatPercent } from "../../../rules/format";
+import { formatPercent, unbroken } from "../../../rules/format";
 import IconButton from "../../components/buttons/IconButton";
 import ChoiceTiles from "../../components/choices/ChoiceTiles";
 import Notice from "../../components/feedback/Notice";
@@ -12,7 +12,8 @@ import type { StepProps } from "./application";
 
 function fundFacts(fund: Fund): string {
     const { category, ticker, expenseRatio } = fund;
-    const expenses = expenseRatio === null ? "" : ` · ${formatPercent(expenseRatio, 2)} expenses`;
+    const expenses =
+        expenseRatio === null ? "" : ` · ${unbroken(`${formatPercent(expenseRatio, 2)} expenses`)}`;
     return `${category ?? ticker}\n${minimumWords(fund)}${expenses}`;
 }
 

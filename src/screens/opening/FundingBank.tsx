@@ -5,12 +5,12 @@ import type { BankLink } from "../../../contract/banks";
 import { DAYS_TO_VERIFY } from "../../../rules/banks";
 import Button from "../../components/buttons/Button";
 import Notice from "../../components/feedback/Notice";
-import FieldMessage from "../../components/fields/FieldMessage";
-import PickerField from "../../components/fields/PickerField";
+import Field from "../../components/fields/Field";
 import { required, useField } from "../../components/fields/useField";
 import Stack from "../../components/layout/Stack";
-import { bankName } from "../../utils/accountNames";
 import AddBankSheet from "../settings/AddBankSheet";
+import BankPicker from "../trade/BankPicker";
+import { bankLabel } from "../trade/orderWords";
 import type { StepProps } from "./application";
 
 interface FundingBankProps extends StepProps {
@@ -28,17 +28,19 @@ export default function FundingBank({ control, banks }: FundingBankProps): React
         bankLinkId.onChange(bank.id);
     }
 
+    const addButton = (
+        <Button
+            compact
+            kind="outline"
+            icon={Plus}
+            label="Add a bank"
+            onPress={() => setIsAdding(true)}
+        />
+    );
+
     return (
         <Stack>
-            {banks.length > 0 ? (
-                <PickerField
-                    label="Pay from"
-                    options={banks.map((bank) => ({ value: bank.id, label: bankName(bank) }))}
-                    {...bankLinkId}
-                />
-            ) : (
-                <FieldMessage error={bankLinkId.error} hint="Link the bank that will pay for it." />
-            )}
+            {banks.length > 0 && <BankPicker banks={banks} isDebited {...bankLinkId} />}
             {chosen?.verified === false && (
                 <Notice
                     tone="amber"
@@ -49,13 +51,13 @@ export default function FundingBank({ control, banks }: FundingBankProps): React
                     meanwhile, and is reversed if the bank isn’t verified in time.
                 </Notice>
             )}
-            <Button
-                compact
-                kind="outline"
-                icon={Plus}
-                label="Add a bank"
-                onPress={() => setIsAdding(true)}
-            />
+            {banks.length > 0 ? (
+                addButton
+            ) : (
+                <Field label={bankLabel(true)} error={bankLinkId.error}>
+                    {addButton}
+                </Field>
+            )}
             <AddBankSheet
                 visible={isAdding}
                 onAdded={chooseAdded}

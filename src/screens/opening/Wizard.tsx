@@ -8,22 +8,18 @@ import ProgressBar from "../../components/feedback/ProgressBar";
 import FieldMessage from "../../components/fields/FieldMessage";
 import InnerPage from "../../components/layout/InnerPage";
 import LeaveGuard from "../../components/overlays/LeaveGuard";
-import Sheet from "../../components/overlays/Sheet";
 import OfflineNotice from "../../components/status/OfflineNotice";
 import WriteError from "../../components/status/WriteError";
 import AppText from "../../components/text/AppText";
 import { focusNewPage } from "../../device/pageFocus";
 import { useAndroidBack } from "../../navigation/useAndroidBack";
-import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { useAnnouncement } from "../../utils/useAnnouncement";
-import Confirmation from "../trade/Confirmation";
-import ConfirmationButtons from "../trade/ConfirmationButtons";
-import PlaceButton from "../trade/PlaceButton";
 import UnansweredOrders from "../trade/UnansweredOrders";
 import { isUnsent } from "../trade/usePlacement";
-import { type ApplicationValues, STEP_TITLES } from "./application";
+import { type ApplicationValues, STEP_TITLES, STEPS } from "./application";
 import FundingStep from "./FundingStep";
 import FundStep from "./FundStep";
+import OpenedSheet from "./OpenedSheet";
 import RegistrationStep from "./RegistrationStep";
 import ReviewStep from "./ReviewStep";
 import { useApplication } from "./useApplication";
@@ -35,7 +31,6 @@ interface WizardProps {
 }
 
 export default function Wizard({ funds, banks, startingValues }: WizardProps): ReactElement {
-    const navigation = useAppNavigation();
     const isConnected = useIsOnline();
     const { form, step, reviewing, reviewed, placement, stepForward, stepBack } =
         useApplication(startingValues);
@@ -43,21 +38,16 @@ export default function Wizard({ funds, banks, startingValues }: WizardProps): R
     const fundId = useWatch({ control, name: "fundId" });
     const fund = funds.find(({ id }) => id === fundId);
     const stepWords = `Step ${step + 1} of ${STEP_TITLES.length}`;
-    const onBack = step > 0 && placement.doubt !== "unknown" ? stepBack : undefined;
+    const onBack =
+        step > STEPS.registration && placement.doubt !== "unknown" ? stepBack : undefined;
     useAndroidBack(onBack);
     useEffect(() => focusNewPage(), [step]);
     useAnnouncement(`${stepWords}: ${STEP_TITLES[step]}`);
 
-    const footer = reviewed ? (
-        <PlaceButton
-            label="Open account"
-            placement={placement}
-            draft={reviewed.draft}
-            opensAccount
-        />
-    ) : (
+    // The last step has none: a signature goes under what it signs.
+    const footer = !reviewed && (
         <>
-            {step === 1 && <FieldMessage error={formState.errors.fundId?.message} />}
+            {step === STEPS.fund && <FieldMessage error={formState.errors.fundId?.message} />}
             {isConnected ? <WriteError write={reviewing} /> : <OfflineNotice />}
             <Button label="Continue" busy={reviewing.isBusy} onPress={stepForward} />
         </>
@@ -74,13 +64,13 @@ export default function Wizard({ funds, banks, startingValues }: WizardProps): R
                 footer={footer}
             >
                 <ProgressBar label={stepWords} fraction={(step + 1) / STEP_TITLES.length} />
-                {step === 0 && !placement.doubt && <UnansweredOrders />}
+                {step === STEPS.registration && !placement.doubt && <UnansweredOrders />}
                 <AppText variant="section" heading={2}>
                     {STEP_TITLES[step]}
                 </AppText>
-                {step === 0 && <RegistrationStep control={control} />}
-                {step === 1 && <FundStep control={control} funds={funds} />}
-                {step === 2 && (
+                {step === STEPS.registration && <RegistrationStep control={control} />}
+                {step === STEPS.fund && <FundStep control={control} funds={funds} />}
+                {step === STEPS.funding && (
                     <FundingStep
                         control={control}
                         fund={fund}
@@ -88,25 +78,17 @@ export default function Wizard({ funds, banks, startingValues }: WizardProps): R
                         onSubmit={stepForward}
                     />
                 )}
-                {reviewed && <ReviewStep reviewed={reviewed} fund={fund} banks={banks} />}
+                {reviewed && (
+                    <ReviewStep
+                        reviewed={reviewed}
+                        fund={fund}
+                        banks={banks}
+                        placement={placement}
+                    />
+                )}
             </InnerPage>
             {placement.order && (
-                <Sheet
-                    visible
-                    title="Account opened"
-                    onClose={navigation.popToTop}
-                    footer={
-                        <ConfirmationButtons order={placement.order} onDone={navigation.popToTop} />
-                    }
-                >
-                    <Confirmation
-                        order={placement.order}
-                        wasInDoubt={placement.doubt !== undefined}
-                    />
-                    <AppText variant="label" color="muted" align="center">
-                        The account is pending until this order settles.
-                    </AppText>
-                </Sheet>
+                <OpenedSheet order={placement.order} wasInDoubt={placement.doubt !== undefined} />
             )}
             <LeaveGuard
                 title="Discard this application?"

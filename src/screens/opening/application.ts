@@ -4,12 +4,15 @@ import type { Control } from "react-hook-form";
 import type { AccountDraft } from "../../../contract/accounts";
 import type { BankLink } from "../../../contract/banks";
 import type { Fund } from "../../../contract/funds";
+import { checkTaxId } from "../../../rules/contact";
 import type { Registration } from "../../../rules/terms";
 import { checkDollars } from "../../../rules/typedAmounts";
 import { ApiError } from "../../api/apiError";
+import { cleaned } from "../../components/fields/cleaned";
 import { toContribution } from "../../components/ira/iraChoices";
 import type { ScreenParams } from "../../navigation/routes";
-import { cleaned } from "../trade/draftOrder";
+
+export const STEPS = { registration: 0, fund: 1, funding: 2, review: 3 };
 
 export const STEP_TITLES = [
     "Choose an account type",
@@ -34,12 +37,12 @@ export interface StepProps {
 }
 
 const STEP_OF_FIELD: Record<keyof ApplicationValues, number> = {
-    registration: 0,
-    coOwner: 0,
-    fundId: 1,
-    amount: 2,
-    contribution: 2,
-    bankLinkId: 2,
+    registration: STEPS.registration,
+    coOwner: STEPS.registration,
+    fundId: STEPS.fund,
+    amount: STEPS.funding,
+    contribution: STEPS.funding,
+    bankLinkId: STEPS.funding,
 };
 
 /** The earliest step that holds a field which the server refused. */
@@ -66,13 +69,16 @@ export function startApplication(
 }
 
 export function draftAccount(values: ApplicationValues): AccountDraft {
-    const { registration, fundId, bankLinkId } = values;
+    const { registration, coOwner, fundId, bankLinkId } = values;
     return {
         registration,
         fundId,
         bankLinkId,
         amount: cleaned(checkDollars(values.amount)),
-        coOwner: registration === "joint" ? values.coOwner : undefined,
+        coOwner:
+            registration === "joint"
+                ? { ...coOwner, taxId: cleaned(checkTaxId(coOwner.taxId)) }
+                : undefined,
         contribution: registration === "ira" ? toContribution(values.contribution) : undefined,
     };
 }

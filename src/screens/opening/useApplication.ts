@@ -9,9 +9,7 @@ import type { Api } from "../../api/api";
 import { useWrite, type WriteStatus } from "../../api/useWrite";
 import { hideKeyboard } from "../../utils/hideKeyboard";
 import { type Placement, usePlacement } from "../trade/usePlacement";
-import { type ApplicationValues, draftAccount, stepAtFault } from "./application";
-
-const FUNDING_STEP = 2;
+import { type ApplicationValues, draftAccount, stepAtFault, STEPS } from "./application";
 
 /** An application as it stood when the server reviewed it. */
 export interface ReviewedApplication {
@@ -21,7 +19,7 @@ export interface ReviewedApplication {
 
 interface Application {
     form: UseFormReturn<ApplicationValues>;
-    /** From 0. */
+    /** One of `STEPS`. */
     step: number;
     reviewing: WriteStatus;
     /** Set on the last step only. */
@@ -38,7 +36,7 @@ async function sendApplication(api: Api, draft: AccountDraft, clientId: string):
 
 export function useApplication(defaultValues: ApplicationValues): Application {
     const form = useForm({ defaultValues });
-    const [formStep, setFormStep] = useState(0);
+    const [formStep, setFormStep] = useState(STEPS.registration);
     const [reviewed, setReviewed] = useState<ReviewedApplication>();
     const placement = usePlacement(sendApplication);
 
@@ -46,7 +44,7 @@ export function useApplication(defaultValues: ApplicationValues): Application {
         try {
             setReviewed({ draft, review: await api.reviewAccount(draft) });
         } catch (error) {
-            setFormStep(stepAtFault(error) ?? FUNDING_STEP);
+            setFormStep(stepAtFault(error) ?? STEPS.funding);
             throw error;
         }
     }
@@ -55,7 +53,7 @@ export function useApplication(defaultValues: ApplicationValues): Application {
 
     const stepForward = form.handleSubmit((values) => {
         hideKeyboard();
-        if (formStep === FUNDING_STEP) reviewing.run(draftAccount(values));
+        if (formStep === STEPS.funding) reviewing.run(draftAccount(values));
         else setFormStep(formStep + 1);
     });
 
@@ -75,7 +73,7 @@ export function useApplication(defaultValues: ApplicationValues): Application {
 
     return {
         form,
-        step: reviewed ? FUNDING_STEP + 1 : formStep,
+        step: reviewed ? STEPS.review : formStep,
         reviewing,
         reviewed,
         placement,

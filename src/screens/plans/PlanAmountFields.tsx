@@ -40,7 +40,7 @@ export default function PlanAmountFields({
             <AmountField
                 label="Amount"
                 hint={`At least ${formatRoundDollars(smallestAmount(target, choices))} each time`}
-                aside={position && `${formatDollars(position.value)} held`}
+                aside={position && `${formatDollars(position.value)} in this fund`}
                 {...amount}
                 {...enterSubmits(onSubmit)}
             />

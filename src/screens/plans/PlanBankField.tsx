@@ -1,14 +1,15 @@
+import Landmark from "lucide-react-native/icons/landmark";
 import type { ReactElement } from "react";
 import type { Control } from "react-hook-form";
 import type { BankLink } from "../../../contract/banks";
 import type { PlanKind } from "../../../rules/terms";
 import Notice from "../../components/feedback/Notice";
-import PickerField from "../../components/fields/PickerField";
+import Field from "../../components/fields/Field";
 import { required, useField } from "../../components/fields/useField";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
-import { bankName } from "../../utils/accountNames";
+import BankPicker from "../trade/BankPicker";
+import { bankLabel } from "../trade/orderWords";
 import type { PlanDraft } from "./planDraft";
-import { KIND_LOOKS } from "./planWords";
 
 interface PlanBankFieldProps {
     control: Control<PlanDraft>;
@@ -20,26 +21,21 @@ export default function PlanBankField({ control, banks, kind }: PlanBankFieldPro
     const navigation = useAppNavigation();
     const bank = useField(control, "bankLinkId", required("Choose a verified bank."));
 
+    if (banks.length > 0) return <BankPicker banks={banks} isDebited={kind === "aip"} {...bank} />;
+
     return (
-        <>
-            <PickerField
-                label={KIND_LOOKS[kind].bankLabel}
-                placeholder="Choose a bank"
-                options={banks.map((choice) => ({ value: choice.id, label: bankName(choice) }))}
-                {...bank}
-            />
-            {banks.length === 0 && (
-                <Notice
-                    tone="amber"
-                    title="A plan needs a verified bank."
-                    action={{
-                        label: "Add or verify a bank",
-                        onPress: () => navigation.navigate("Banks"),
-                    }}
-                >
-                    What you’ve entered here will wait for you.
-                </Notice>
-            )}
-        </>
+        <Field label={bankLabel(kind === "aip")} error={bank.error}>
+            <Notice
+                tone="amber"
+                icon={Landmark}
+                title="A plan needs a verified bank."
+                action={{
+                    label: "Add or verify a bank",
+                    onPress: () => navigation.navigate("Banks"),
+                }}
+            >
+                What you entered here is kept.
+            </Notice>
+        </Field>
     );
 }

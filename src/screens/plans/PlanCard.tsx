@@ -12,11 +12,18 @@ import Stack from "../../components/layout/Stack";
 import CardRow from "../../components/rows/CardRow";
 import AppText from "../../components/text/AppText";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
+import { accountName } from "../../utils/accountNames";
 import { comingPauseWords, KIND_LOOKS, PLAN_STATUS_LOOKS, standingWords } from "./planWords";
+
+/** With its number only where the owner has another of its type. */
+function shortName(account: Account, accounts: readonly Account[]): string {
+    const alike = accounts.filter(({ registration }) => registration === account.registration);
+    return alike.length > 1 ? accountName(account) : REGISTRATION_NAMES[account.registration];
+}
 
 interface PlanCardProps {
     plan: Plan;
-    account: Account | undefined;
+    accounts: readonly Account[];
     standing: IraStanding | undefined;
     today: Day;
     /** The run that it could not make, as things stand. */
@@ -25,13 +32,14 @@ interface PlanCardProps {
 
 export default function PlanCard({
     plan,
-    account,
+    accounts,
     standing,
     today,
     pausesOn,
 }: PlanCardProps): ReactElement {
     const navigation = useAppNavigation();
     const { icon, tone } = KIND_LOOKS[plan.kind];
+    const account = accounts.find(({ id }) => id === plan.accountId);
     const contributes = plan.kind === "aip" && account?.registration === "ira";
     const thisYear = contributes ? standing?.contributionYears[0] : undefined;
     const warning = plan.pauseReason ?? (pausesOn && comingPauseWords(plan.kind, pausesOn));
@@ -42,9 +50,7 @@ export default function PlanCard({
             tone={tone}
             title={plan.fundName}
             subtitle={
-                account
-                    ? `${REGISTRATION_NAMES[account.registration]} · ${plan.frequency}`
-                    : plan.frequency
+                account ? `${shortName(account, accounts)} · ${plan.frequency}` : plan.frequency
             }
             amount={formatDollars(plan.amount)}
             onPress={() => navigation.navigate("Plan", { planId: plan.id })}

@@ -4,6 +4,7 @@ import { useBankLinks, useFunds, useMarket, usePlans, usePortfolio } from "../..
 import InnerPage from "../../components/layout/InnerPage";
 import QueryState from "../../components/status/QueryState";
 import type { ScreenProps } from "../../navigation/routes";
+import { inUsualOrder } from "../accounts/accountLook";
 import EndedPlanCard from "./EndedPlanCard";
 import NoAccountCard from "./NoAccountCard";
 import PlanForm from "./PlanForm";
@@ -40,7 +41,7 @@ export default function PlanFormScreen({ route }: ScreenProps<"PlanForm">): Reac
             wanted={wanted}
             query={query}
             choices={{
-                accounts,
+                accounts: inUsualOrder(accounts),
                 funds: data.funds,
                 banks: data.banks.filter(({ verified }) => verified),
                 openOrders: data.openOrders.items,

@@ -8,7 +8,6 @@ import { useIsWide } from "../../styles/layout";
 import ComingUpCard from "./ComingUpCard";
 import OutlookCard from "./OutlookCard";
 import PlanCard from "./PlanCard";
-import { accountOf } from "./planHoldings";
 import { forecastYear, type OutlookFacts } from "./planOutlook";
 import { KIND_LOOKS } from "./planWords";
 
@@ -34,7 +33,7 @@ export default function PlanOverview({ plans, shown, facts }: PlanOverviewProps)
                     <PlanCard
                         key={plan.id}
                         plan={plan}
-                        account={accountOf(plan, facts)}
+                        accounts={facts.accounts}
                         standing={standing}
                         today={today}
                         pausesOn={forecast.pauses.find((run) => run.plan === plan)?.date}

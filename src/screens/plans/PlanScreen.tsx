@@ -34,6 +34,11 @@ export default function PlanScreen({ route, navigation }: ScreenProps<"Plan">): 
     );
     const isActive = plan?.status === "active";
 
+    function edit(): void {
+        changeStatus.reset();
+        navigation.navigate("PlanForm", { planId });
+    }
+
     return (
         <InnerPage
             wide
@@ -44,11 +49,7 @@ export default function PlanScreen({ route, navigation }: ScreenProps<"Plan">): 
             actionBar={
                 plan && (
                     <>
-                        <Button
-                            capitals
-                            label="Edit"
-                            onPress={() => navigation.navigate("PlanForm", { planId })}
-                        />
+                        <Button capitals label="Edit" onPress={edit} />
                         <Button
                             capitals
                             kind="amber"

@@ -2,27 +2,19 @@ import type { ReactElement } from "react";
 import type { Account } from "../../../contract/accounts";
 import type { Plan } from "../../../contract/plans";
 import { formatDay, formatDollars } from "../../../rules/format";
-import { withholdingOn } from "../../../rules/ira";
 import { useBankLinks } from "../../api/queries";
 import GlassPill from "../../components/cards/GlassPill";
 import GradientCard from "../../components/cards/GradientCard";
-import ReceiptPanel, { type ReceiptLine } from "../../components/cards/ReceiptPanel";
+import ReceiptPanel from "../../components/cards/ReceiptPanel";
 import Notice from "../../components/feedback/Notice";
 import Row from "../../components/layout/Row";
 import AppText from "../../components/text/AppText";
 import BigFigure from "../../components/text/BigFigure";
 import { bankName } from "../../utils/accountNames";
+import { bankLabel } from "../trade/orderWords";
+import { withholdingLines } from "../trade/receiptLines";
 import PlanIraNotes from "./PlanIraNotes";
-import { KIND_LOOKS, PLAN_STATUS_LOOKS, scheduleWords } from "./planWords";
-
-function withholdingLines({ amount, withholdingPercent }: Plan): ReceiptLine[] {
-    if (withholdingPercent === null) return [];
-    const { withheld, net } = withholdingOn(amount, withholdingPercent);
-    return [
-        { label: `Federal tax withheld, ${withholdingPercent}%`, value: formatDollars(withheld) },
-        { label: "You receive", value: formatDollars(net) },
-    ];
-}
+import { PLAN_STATUS_LOOKS, scheduleWords } from "./planWords";
 
 interface PlanSummaryProps {
     plan: Plan;
@@ -59,10 +51,10 @@ export default function PlanSummary({ plan, account }: PlanSummaryProps): ReactE
                         ? { label: "Paused on", value: formatDay(plan.pausedOn) }
                         : { label: "Next run", value: formatDay(plan.nextDate) },
                     banks && {
-                        label: KIND_LOOKS[plan.kind].bankLabel,
+                        label: bankLabel(plan.kind === "aip"),
                         value: bank ? bankName(bank) : "A bank you removed",
                     },
-                    ...withholdingLines(plan),
+                    ...withholdingLines(plan.amount, plan.withholdingPercent),
                 ]}
             />
             {account?.registration === "ira" && <PlanIraNotes kind={plan.kind} />}

@@ -13,6 +13,11 @@ import { KIND_LOOKS } from "./planWords";
 
 const KIND_OPTIONS = PLAN_KINDS.map((value) => ({ value, label: KIND_LOOKS[value].verb }));
 
+const NO_FUND_HINTS: Record<PlanKind, string> = {
+    aip: "No fund is open to new purchases right now.",
+    swp: "This account holds nothing to withdraw.",
+};
+
 interface PlanTargetFieldsProps {
     control: Control<PlanDraft>;
     choices: PlanChoices;
@@ -67,13 +72,8 @@ export default function PlanTargetFields({
                 label="Fund"
                 funds={funds}
                 fund={funds.find(({ id }) => id === fund.value)}
-                onChange={fund.onChange}
-                error={fund.error}
-                hint={
-                    funds.length === 0
-                        ? "This account has no fund that such a plan can use."
-                        : undefined
-                }
+                {...fund}
+                hint={funds.length === 0 ? NO_FUND_HINTS[kind.value] : undefined}
             />
         </>
     );

@@ -7,6 +7,7 @@ import type { NewPlan, Plan, PlanChange } from "../../../contract/plans";
 import { unique } from "../../../rules/collections";
 import { addDays, type Day, dayOf, yearOf } from "../../../rules/days";
 import { type Dollars, toDollars } from "../../../rules/money";
+import { minimumPurchase } from "../../../rules/orders/eligibility";
 import {
     firstDateFrom,
     scheduleOf,
@@ -15,6 +16,7 @@ import {
 } from "../../../rules/plans";
 import type { Frequency, PlanKind } from "../../../rules/terms";
 import { checkDollars } from "../../../rules/typedAmounts";
+import { cleaned } from "../../components/fields/cleaned";
 import { checkWithholding, USUAL_WITHHOLDING } from "../../components/ira/iraChoices";
 import { accountOf, type Holdings, isHeldOrOnOrder, type PlanTarget } from "./planHoldings";
 
@@ -55,7 +57,7 @@ export function usableFundId(target: PlanTarget, choices: PlanChoices): string {
 export function smallestAmount(target: PlanTarget, choices: PlanChoices): Dollars {
     const fund = choices.funds.find(({ id }) => id === target.fundId);
     if (!fund || target.kind === "swp") return SMALLEST_PLAN_AMOUNT;
-    const minimum = isHeldOrOnOrder(target, choices) ? fund.minSubsequent : fund.minInitial;
+    const minimum = minimumPurchase(fund, !isHeldOrOnOrder(target, choices));
     return new Big(minimum).gt(SMALLEST_PLAN_AMOUNT) ? minimum : SMALLEST_PLAN_AMOUNT;
 }
 
@@ -107,9 +109,8 @@ export function draftOf(plan: Plan, { banks, today }: PlanChoices): PlanDraft {
 
 export function newPlanFrom(draft: PlanDraft, choices: PlanChoices): NewPlan {
     const { withholdingPercent, ...terms } = draft;
-    const percent = checkWithholding(withholdingPercent);
-    return withholdsTax(draft, choices) && percent.ok
-        ? { ...terms, withholdingPercent: percent.value }
+    return withholdsTax(draft, choices)
+        ? { ...terms, withholdingPercent: cleaned(checkWithholding(withholdingPercent)) }
         : terms;
 }
 

@@ -14,7 +14,6 @@ interface KindLook {
     groupName: string;
     verb: string;
     flow: string;
-    bankLabel: string;
     icon: LucideIcon;
     tone: Tone;
 }
@@ -25,7 +24,6 @@ export const KIND_LOOKS: Record<PlanKind, KindLook> = {
         groupName: "Automatic investments",
         verb: "Invest",
         flow: "Going in",
-        bankLabel: "Pay from",
         icon: CalendarSync,
         tone: "indigo",
     },
@@ -34,7 +32,6 @@ export const KIND_LOOKS: Record<PlanKind, KindLook> = {
         groupName: "Systematic withdrawals",
         verb: "Withdraw",
         flow: "Coming out",
-        bankLabel: "Send to",
         icon: Banknote,
         tone: "amber",
     },

@@ -1,13 +1,12 @@
 import Landmark from "lucide-react-native/icons/landmark";
 import type { ReactElement } from "react";
 import Notice from "../../components/feedback/Notice";
-import PickerField from "../../components/fields/PickerField";
 import { useField } from "../../components/fields/useField";
-import { bankName } from "../../utils/accountNames";
+import BankPicker from "./BankPicker";
 import type { TicketProps } from "./ticket";
 
 export default function BankField({ control, ticket }: TicketProps): ReactElement {
-    const { onChange, error } = useField(control, "bankLinkId");
+    const field = useField(control, "bankLinkId");
     const { type, banks, bank } = ticket;
 
     if (!bank) {
@@ -19,13 +18,5 @@ export default function BankField({ control, ticket }: TicketProps): ReactElemen
         );
     }
 
-    return (
-        <PickerField
-            label={type === "buy" ? "Pay from" : "Send to"}
-            options={banks.map((each) => ({ value: each.id, label: bankName(each) }))}
-            value={bank.id}
-            onChange={onChange}
-            error={error}
-        />
-    );
+    return <BankPicker banks={banks} isDebited={type === "buy"} {...field} value={bank.id} />;
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 import type { Order } from "../../../contract/orders";
 import { describeOrder } from "../../../rules/orders/describe";
+import { useAccount } from "../../api/queries";
 import { useWrite } from "../../api/useWrite";
 import Button from "../../components/buttons/Button";
 import Stack from "../../components/layout/Stack";
@@ -9,6 +10,9 @@ import { useToast } from "../../components/overlays/toastContext";
 import AppText from "../../components/text/AppText";
 import { cancelDeadlineWords } from "./orderWords";
 
+const CLOSES_ACCOUNT =
+    " Your new account has nothing else in it, so it will close, with any plans.";
+
 interface CancelOrderProps {
     order: Order;
 }
@@ -16,6 +20,8 @@ interface CancelOrderProps {
 /** The way to cancel, for as long as the server allows it. */
 export default function CancelOrder({ order }: CancelOrderProps): ReactElement {
     const showToast = useToast();
+    const funded = useAccount(order.toAccountId ?? order.accountId).data;
+    const closesAccount = funded?.status === "pending" && funded.openOrderCount === 1;
     const [isAsking, setIsAsking] = useState(false);
     const cancel = useWrite((api) => api.cancelOrder(order.id), {
         onSuccess: () => {
@@ -47,7 +53,7 @@ export default function CancelOrder({ order }: CancelOrderProps): ReactElement {
             <ConfirmDialog
                 visible={isAsking}
                 title="Cancel this order?"
-                message={`Your order to ${describeOrder(order)} won’t go ahead, and no money will move.`}
+                message={`Your order to ${describeOrder(order)} won’t go ahead, and no money will move.${closesAccount ? CLOSES_ACCOUNT : ""}`}
                 confirmLabel="Yes, cancel it"
                 cancelLabel="Keep order"
                 destructive

@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { Order } from "../../../contract/orders";
 import Card from "../../components/cards/Card";
+import FirstLine from "../../components/feedback/FirstLine";
 import AppText from "../../components/text/AppText";
 import { themedStyles } from "../../styles/themedStyles";
 import { useTheme } from "../../theme/themeContext";
@@ -41,7 +42,9 @@ export default function OrderProgress({ order }: OrderProgressProps): ReactEleme
                     return (
                         <View key={title} role="listitem" accessible style={styles.step}>
                             <View role="img" aria-label={spoken} style={styles.track}>
-                                <Icon size={MARK_SIZE} color={colors[color]} />
+                                <FirstLine of="item">
+                                    <Icon size={MARK_SIZE} color={colors[color]} />
+                                </FirstLine>
                                 {!isLast && <View style={styles.thread} />}
                             </View>
                             <View style={[styles.words, !isLast && styles.spaced]}>

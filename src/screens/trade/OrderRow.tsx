@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import type { Order } from "../../../contract/orders";
 import type { Day } from "../../../rules/days";
-import { formatDay, formatShortDay } from "../../../rules/format";
+import { formatDay, formatShortDay, unbroken } from "../../../rules/format";
 import { isOpenOrder } from "../../../rules/orders/status";
 import StatusPill from "../../components/feedback/StatusPill";
 import CardRow from "../../components/rows/CardRow";
@@ -17,9 +17,8 @@ function awaitedWords({ status, tradeDate }: Order, today: Day | undefined): str
 
 function secondLine(order: Order, today: Day | undefined): string {
     const funds = fundWords(order.fundName, order.toFundName);
-    if (!isOpenOrder(order)) return `${formatDay(order.tradeDate)} · ${funds}`;
-    // It wraps before the date, never inside it.
-    return `${funds} · ${awaitedWords(order, today).replaceAll(" ", "\u00a0")}`;
+    const when = isOpenOrder(order) ? awaitedWords(order, today) : formatDay(order.tradeDate);
+    return `${funds} · ${unbroken(when)}`;
 }
 
 interface OrderRowProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
-import { CONSENTS } from "../../../rules/consents";
+import { AGREEMENT_NEEDED, CONSENTS } from "../../../rules/consents";
 import { useIsOnline } from "../../api/connection";
 import Button from "../../components/buttons/Button";
 import Checkbox from "../../components/choices/Checkbox";
@@ -10,7 +10,7 @@ import Stack from "../../components/layout/Stack";
 import OfflineNotice from "../../components/status/OfflineNotice";
 import type { Placement } from "./usePlacement";
 
-const checkAgreed = required("Agree to the terms to open the account.");
+const checkAgreed = required(AGREEMENT_NEEDED);
 
 interface PlaceButtonProps<Draft> {
     label: string;
@@ -35,9 +35,8 @@ export default function PlaceButton<Draft>({
     if (doubt === "unknown") {
         return (
             <Stack>
-                <Notice tone="amber" title="We haven’t heard back about this order.">
-                    It may have gone through, so don’t place it again. We’ll check as soon as we can
-                    reach the server.
+                <Notice urgent tone="amber" title="We haven’t heard back about this order.">
+                    It may have gone through, so don’t place it again.
                 </Notice>
                 <Button label="Check again" busy={isBusy} onPress={placement.lookUp} />
             </Stack>

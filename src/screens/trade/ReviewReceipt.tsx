@@ -49,7 +49,7 @@ export default function ReviewReceipt({
                 caption={caption}
             />
             {missedCutoff && (
-                <Notice tone="amber" icon={Clock} title="The cutoff has just passed.">
+                <Notice urgent tone="amber" icon={Clock} title="The cutoff has just passed.">
                     This order now gets the price of {formatLongWeekday(tradeDate)}.
                 </Notice>
             )}

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import type { OrderDraft, OrderReview } from "../../../contract/orders";
+import type { OrderDraft } from "../../../contract/orders";
 import { CONSENTS } from "../../../rules/consents";
 import TermsCard from "../../components/cards/TermsCard";
 import Sheet from "../../components/overlays/Sheet";
@@ -15,13 +15,7 @@ import ReviewReceipt from "./ReviewReceipt";
 import TapShield from "./TapShield";
 import type { Ticket } from "./ticket";
 import type { Placement } from "./usePlacement";
-
-/** An order as it stood when the server reviewed it. This, not the form, is what gets placed. */
-export interface ReviewedOrder {
-    ticket: Ticket;
-    draft: OrderDraft;
-    review: OrderReview;
-}
+import type { ReviewedOrder } from "./useTrade";
 
 function partyLinesOf({ type, account, toAccount, bank }: Ticket): Lines {
     return [
@@ -31,7 +25,6 @@ function partyLinesOf({ type, account, toAccount, bank }: Ticket): Lines {
                 label: "To account",
                 value: toAccount ? accountName(toAccount) : "A new account",
             },
-
         bank && bankLine(type, bank.last4),
     ];
 }
@@ -73,21 +66,24 @@ export default function ReviewSheet({
         );
     }
 
+    const placeButton = (
+        <TapShield>
+            <PlaceButton
+                label="Place order"
+                placement={placement}
+                draft={draft}
+                opensAccount={opensAccount}
+            />
+        </TapShield>
+    );
+
+    // A signature goes under what it signs, so there the button is not pinned.
     return (
         <Sheet
             visible
             title="Review order"
             onClose={handleClose}
-            footer={
-                <TapShield>
-                    <PlaceButton
-                        label="Place order"
-                        placement={placement}
-                        draft={draft}
-                        opensAccount={opensAccount}
-                    />
-                </TapShield>
-            }
+            footer={!opensAccount && placeButton}
         >
             <ReviewReceipt
                 draft={draft}
@@ -103,6 +99,7 @@ export default function ReviewSheet({
                     </AppText>
                 </TermsCard>
             )}
+            {opensAccount && placeButton}
         </Sheet>
     );
 }

@@ -6,7 +6,6 @@ import { useIsOnline } from "../../api/connection";
 import Button, { type Action } from "../../components/buttons/Button";
 import EmptyCard from "../../components/cards/EmptyCard";
 import Segments from "../../components/choices/Segments";
-import { useField } from "../../components/fields/useField";
 import InnerPage from "../../components/layout/InnerPage";
 import LeaveGuard from "../../components/overlays/LeaveGuard";
 import OfflineNotice from "../../components/status/OfflineNotice";
@@ -38,11 +37,8 @@ export default function TradeForm({
 }: TradeFormProps): ReactElement {
     const navigation = useAppNavigation();
     const isConnected = useIsOnline();
-    const { control, ticket, reviewing, reviewed, placement, startReview, backToForm } = useTrade(
-        choices,
-        startingValues,
-    );
-    const type = useField(control, "type");
+    const { control, ticket, reviewing, reviewed, placement, changeType, startReview, backToForm } =
+        useTrade(choices, startingValues);
     const { values, account, fund, bank } = ticket;
     const hasNoShares = ticket.type !== "buy" && !account;
 
@@ -78,13 +74,18 @@ export default function TradeForm({
         >
             <StaleBanner query={query} />
             {!reviewed && !placement.doubt && <UnansweredOrders />}
-            <Segments label="Kind of trade" options={TYPE_OPTIONS} {...type} />
+            <Segments
+                label="Kind of trade"
+                options={TYPE_OPTIONS}
+                value={ticket.type}
+                onChange={changeType}
+            />
             {hasNoShares ? (
                 <EmptyCard
                     icon={ChartPie}
                     title={`Nothing to ${ticket.type} yet`}
                     message="You hold no shares. A purchase becomes shares once it is priced at the day’s close."
-                    action={{ label: "Buy a fund", onPress: () => type.onChange("buy") }}
+                    action={{ label: "Buy a fund", onPress: () => changeType("buy") }}
                 />
             ) : (
                 <TradeFields control={control} ticket={ticket} onSubmit={next.onPress} />

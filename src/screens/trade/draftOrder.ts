@@ -1,14 +1,8 @@
 import type { OrderDraft } from "../../../contract/orders";
-import type { Checked } from "../../../rules/refusal";
 import { checkDollars, checkShares } from "../../../rules/typedAmounts";
+import { cleaned } from "../../components/fields/cleaned";
 import { checkWithholding, toContribution } from "../../components/ira/iraChoices";
 import type { Ticket } from "./ticket";
-
-/** The clean form of a field that the form has already checked. */
-export function cleaned<Value>(checked: Checked<Value>): Value {
-    if (!checked.ok) throw new Error(`A field was sent unchecked: ${checked.message}`);
-    return checked.value;
-}
 
 function sizeOf({ unit, values }: Ticket): Partial<OrderDraft> {
     if (unit === "all") return { allShares: true };

@@ -3,7 +3,7 @@
 import type { Order } from "../../../contract/orders";
 import { formatCutoff } from "../../../rules/calendar";
 import { formatNav, formatWeekday } from "../../../rules/format";
-import { isStoppedOrder } from "../../../rules/orders/status";
+import { isEndedOrder } from "../../../rules/orders/status";
 import type { OrderType } from "../../../rules/terms";
 import { formatInstant } from "../../utils/instants";
 import { statusLook } from "./orderWords";
@@ -75,7 +75,7 @@ function endingStep(order: Order): OrderStep {
 }
 
 export function orderSteps(order: Order): OrderStep[] {
-    if (isStoppedOrder(order)) return [placedStep(order), endingStep(order)];
+    if (isEndedOrder(order)) return [placedStep(order), endingStep(order)];
     const review = order.status === "held" ? [UNDER_REVIEW] : [];
     return [placedStep(order), ...review, pricingStep(order), settlingStep(order)];
 }

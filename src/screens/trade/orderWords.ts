@@ -14,8 +14,8 @@ import Undo2 from "lucide-react-native/icons/undo-2";
 import type { Contribution } from "../../../contract/ira";
 import type { Order } from "../../../contract/orders";
 import { formatCutoff } from "../../../rules/calendar";
-import { formatDollars, formatLongWeekday, formatShares } from "../../../rules/format";
-import type { Dollars, Shares } from "../../../rules/money";
+import { formatLongWeekday } from "../../../rules/format";
+import { describeSize, type OrderSize } from "../../../rules/orders/describe";
 import type { OrderStatus, OrderType } from "../../../rules/terms";
 import type { Tone } from "../../theme/theme";
 
@@ -57,20 +57,18 @@ export function statusLook({ status, isReversed }: Order): StatusLook {
     return STATUS_LOOKS[isReversed ? "reversed" : status];
 }
 
-interface OrderSize {
-    amount?: Dollars | null;
-    shares?: Shares | null;
-}
-
-/** What was asked for: $500.00, 12.0000 shares or All shares. */
-export function sizeWords({ amount, shares }: OrderSize): string {
-    if (amount) return formatDollars(amount);
-    return shares ? `${formatShares(shares)} shares` : "All shares";
+/** What was asked for, as a headline: $500.00, 12.0000 shares or All shares. */
+export function sizeWords(size: OrderSize): string {
+    return describeSize(size).replace(/^all/, "All");
 }
 
 /** Buy $500.00 */
 export function orderTitle(order: Order): string {
-    return `${ORDER_TYPE_NAMES[order.type]} ${sizeWords(order).toLowerCase()}`;
+    return `${ORDER_TYPE_NAMES[order.type]} ${describeSize(order)}`;
+}
+
+export function bankLabel(isDebited: boolean): string {
+    return isDebited ? "Pay from" : "Send to";
 }
 
 export function fundWords(fundName: string, toFundName?: string | null): string {

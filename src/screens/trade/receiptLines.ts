@@ -14,8 +14,9 @@ import {
     formatWeekday,
     masked,
 } from "../../../rules/format";
+import { withholdingOn } from "../../../rules/ira";
 import { type Dollars, ZERO } from "../../../rules/money";
-import { isOpenOrder, isStoppedOrder } from "../../../rules/orders/status";
+import { isEndedOrder, isOpenOrder } from "../../../rules/orders/status";
 import type { OrderType } from "../../../rules/terms";
 import type { ReceiptLine } from "../../components/cards/ReceiptPanel";
 import { TERM_NAMES } from "../accounts/accountLook";
@@ -57,6 +58,21 @@ export function contributionLine(
     return contribution ? { label: "Counts as", value: contributionWords(contribution) } : null;
 }
 
+/** Nothing, for a sale outside an IRA. */
+export function withholdingLines(
+    gross: Dollars,
+    percent: number | null,
+    isEstimate: boolean = false,
+): Lines {
+    if (percent === null) return [];
+    const { withheld, net } = withholdingOn(gross, percent);
+    const caveat = isEstimate ? " (estimate)" : "";
+    return [
+        { label: `Federal tax withheld, ${percent}%${caveat}`, value: formatDollars(withheld) },
+        { label: `You receive${caveat}`, value: formatDollars(net) },
+    ];
+}
+
 export function reviewLines(
     { type, amount }: Pick<OrderDraft, "type" | "amount">,
     review: OrderReview,
@@ -75,17 +91,10 @@ export function reviewLines(
         },
         estimatedGain && gainLine("long", estimatedGain.long),
         estimatedGain && gainLine("short", estimatedGain.short),
-        withholding && {
-            label: `Federal tax withheld, ${withholding.percent}%`,
-            value: formatDollars(withholding.amount),
-        },
-        withholding && {
-            label: amount ? "You receive" : "You receive (estimate)",
-            value: formatDollars(withholding.net),
-        },
+        ...withholdingLines(review.estimatedAmount, withholding?.percent ?? null, !amount),
         { label: "Trade date", value: formatWeekday(review.tradeDate) },
         paymentDate !== null && {
-            label: type === "buy" ? "Debit date" : "Payment date",
+            label: `${type === "buy" ? "Debit" : "Payment"} date${review.holdReason ? " (earliest)" : ""}`,
             value: formatWeekday(paymentDate),
         },
     ];
@@ -125,7 +134,7 @@ export function orderLines(order: Order): Lines {
         ...figureLines(order),
         contributionLine(order.isRollover ? "rollover" : order.contributionYear),
         order.bankLast4 !== null &&
-            (isStoppedOrder(order)
+            (isEndedOrder(order)
                 ? { label: "Bank", value: masked(order.bankLast4) }
                 : bankLine(order.type, order.bankLast4)),
     ];

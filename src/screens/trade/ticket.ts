@@ -8,6 +8,7 @@ import type { BankLink } from "../../../contract/banks";
 import type { Fund } from "../../../contract/funds";
 import { unique } from "../../../rules/collections";
 import { formatRoundDollars } from "../../../rules/format";
+import { minimumPurchase } from "../../../rules/orders/eligibility";
 import type { OrderType } from "../../../rules/terms";
 
 /** Stands among the accounts for one that is still to be opened. */
@@ -119,5 +120,5 @@ export function readTicket(values: TradeValues, choices: TradeChoices): Ticket {
 
 /** The least that an account may put into a fund now. */
 export function minimumWords(fund: Fund, account?: Account): string {
-    return `${formatRoundDollars(positionIn(account, fund) ? fund.minSubsequent : fund.minInitial)} minimum`;
+    return `${formatRoundDollars(minimumPurchase(fund, !positionIn(account, fund)))} minimum`;
 }

@@ -2,14 +2,15 @@
 
 import { useEffect, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import type { Order, OrderDraft } from "../../../contract/orders";
+import type { Order, OrderDraft, OrderReview } from "../../../contract/orders";
+import type { OrderType } from "../../../rules/terms";
 import type { Api } from "../../api/api";
 import { useWrite, type WriteStatus } from "../../api/useWrite";
 import { hideKeyboard } from "../../utils/hideKeyboard";
 import { draftOrder } from "./draftOrder";
-import type { ReviewedOrder } from "./ReviewSheet";
 import {
     readTicket,
+    type Ticket,
     type TicketProps,
     type TradeChoices,
     type TradeUnit,
@@ -24,10 +25,18 @@ const SIZE_FIELDS: Record<TradeUnit, keyof TradeValues> = {
     all: "unit",
 };
 
+/** An order as it stood when the server reviewed it. This, not the form, is what gets placed. */
+export interface ReviewedOrder {
+    ticket: Ticket;
+    draft: OrderDraft;
+    review: OrderReview;
+}
+
 interface Trade extends TicketProps {
     reviewing: WriteStatus;
     reviewed: ReviewedOrder | undefined;
     placement: Placement<OrderDraft>;
+    changeType: (type: OrderType) => void;
     startReview: () => void;
     backToForm: () => void;
 }
@@ -65,6 +74,14 @@ export function useTrade(choices: TradeChoices, defaultValues: TradeValues): Tra
         ],
     );
 
+    /** What is on show stays, even where it only stood in for a pick that was not possible. */
+    function changeType(type: OrderType): void {
+        if (ticket.account) form.setValue("accountId", ticket.account.id);
+        if (ticket.fund) form.setValue("fundId", ticket.fund.id);
+        form.setValue("type", type);
+        reviewing.reset();
+    }
+
     const startReview = form.handleSubmit(() => {
         hideKeyboard();
         reviewing.run(draftOrder(ticket));
@@ -81,6 +98,7 @@ export function useTrade(choices: TradeChoices, defaultValues: TradeValues): Tra
         reviewing,
         reviewed,
         placement,
+        changeType,
         startReview: () => void startReview(),
         backToForm,
     };

@@ -12,7 +12,7 @@ import { samplePlan } from "./samplePlan";
 const FORM = "/plans/set-up";
 
 test("a new plan is listed as active with its next date", async () => {
-    const { api } = await renderApp({ path: FORM });
+    const { api } = await renderApp({ path: `${FORM}?accountId=individual` });
     await choose("Fund", "Core Bond");
     await fill("Amount", "100");
     await choose("Frequency", "Quarterly");
@@ -44,7 +44,7 @@ test("under $50, or a date in the past, is refused beside its field", async () =
 });
 
 test("a fund not yet held shows its first minimum, and the server's refusal keeps what was typed", async () => {
-    const { api } = await renderApp({ path: FORM });
+    const { api } = await renderApp({ path: `${FORM}?accountId=individual` });
     const message = "The first purchase of Balanced must be at least $1,000.";
     jest.spyOn(api, "createPlan").mockImplementation(async () =>
         refuse(fieldRefusal("below_minimum", "amount", message)),

@@ -5,7 +5,7 @@ import { ApiError, OFFLINE_MESSAGE } from "../../../src/api/apiError";
 import { DOUBLE_TAP_MS } from "../../../src/screens/trade/TapShield";
 import { createFakeApi } from "../support/fakeApi/createFakeApi";
 import { CODE } from "../support/fakeApi/fixedData";
-import { placeOrder } from "../support/fakeApi/orderCalls";
+import { orderCalls, placeOrder } from "../support/fakeApi/orderCalls";
 import { setDeviceOnline } from "../support/phone";
 import { choose, chooseDate } from "../support/pickers";
 import { expectText, fill, launchApp, press, renderApp, wait } from "../support/renderApp";
@@ -49,6 +49,31 @@ describe("the trade form", () => {
         await press("Place order");
         await expectText("100002");
         expect(api.state.orders[0]).toMatchObject({ fundId: "bond", amount: "2500.00" });
+    });
+
+    test("an amount is grouped once it is left, and never while it is typed", async () => {
+        await renderApp({ path: "/trade" });
+        const field = await screen.findByLabelText("Amount");
+        for (const [typed, left] of [
+            ["25000", "25,000.00"],
+            ["25,00", "25,00"],
+        ]) {
+            await fill("Amount", typed);
+            expect(field).toHaveDisplayValue(typed);
+            await act(async () => fireEvent(field, "blur"));
+            expect(field).toHaveDisplayValue(left);
+        }
+    });
+
+    test("going from Sell to Buy keeps the fund that was on show", async () => {
+        const { api } = await renderApp({ path: "/trade?type=sell&accountId=ira&fundId=bond" });
+        await press("Buy", "radio");
+        await fill("Amount", "100");
+        await review();
+        await press("Place order");
+
+        await expectText("Order placed");
+        expect(api.state.orders).toMatchObject([{ type: "buy", fundId: "balanced" }]);
     });
 
     test("a refusal shows beside the shares, and only the unit on screen is sent", async () => {
@@ -260,23 +285,33 @@ describe("opening an account", () => {
         ).toBeOnTheScreen();
     });
 
+    test("cancelling the opening purchase warns that the account closes with it", async () => {
+        const api = createFakeApi();
+        const opening = { ...PURCHASE, registration: "individual" };
+        const { order } = orderCalls(api.state).openAccount(opening);
+        await renderApp({ api, path: `/orders/${order.id}` });
+
+        await press("Cancel order");
+        await expectText(/Your new account has nothing else in it, so it will close/);
+    });
+
     test("a joint application survives adding a bank, and a refusal returns to its step", async () => {
         const api = createFakeApi();
         api.state.bankLinks = [];
-        const tooYoung = fieldRefusal(
-            "invalid_input",
-            "coOwner.birthDate",
-            "A co-owner must be 18 or older.",
-        );
+        const ownTaxId = fieldRefusal("invalid_input", "coOwner.taxId", "That is your own tax ID.");
         jest.spyOn(api, "reviewAccount").mockRejectedValueOnce(
-            new ApiError("refused", 422, tooYoung),
+            new ApiError("refused", 422, ownTaxId),
         );
         await renderApp({ api, path: "/open-account?fundId=bond" });
 
         await press(/^Joint/, "radio");
         await fill("Co-owner’s full name", "Daniel Vega");
         await chooseDate("Co-owner’s date of birth", "2020-09-02");
-        await fill("Co-owner’s tax ID", "123-45-1009");
+        await fill("Co-owner’s tax ID", "123-45-1001");
+        await press("Continue");
+        await expectText("A co-owner must be at least 18 years old.");
+
+        await chooseDate("Co-owner’s date of birth", "1980-09-02");
         await press("Continue");
         await press("Continue");
         await fill("Amount", "2500");
@@ -291,11 +326,13 @@ describe("opening an account", () => {
         await fill("Code", CODE);
         await press("Add bank");
         await press("Continue");
-        await expectText("A co-owner must be 18 or older.");
+        await expectText("That is your own tax ID.");
 
-        await chooseDate("Co-owner’s date of birth", "1980-09-02");
+        await fill("Co-owner’s tax ID", "123-45-1009 ");
         for (let step = 1; step < 4; step++) await press("Continue");
         await expectText("Daniel Vega");
+        await expectText("Sep 2, 1980");
+        await expectText(/^••••\s1009$/);
         await expectText("$2,500.00");
         await expectText(/7788$/);
     });

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { withholdingOn } from "../../../../rules/ira";
 import { sharesFor, valueOf } from "../../../../rules/money";
-import { isOpenOrder, isStoppedOrder } from "../../../../rules/orders/status";
+import { isEndedOrder, isOpenOrder } from "../../../../rules/orders/status";
 import { fieldRefusal } from "../../../../rules/refusal";
 import { checkDollars, checkShares } from "../../../../rules/typedAmounts";
 import { withTotals } from "./accountCalls";
@@ -109,7 +109,7 @@ export function placeOrder(state, request) {
 
 const IN_STATE = {
     open: isOpenOrder,
-    ended: isStoppedOrder,
+    ended: isEndedOrder,
 };
 
 export function orderCalls(state) {
