@@ -44,7 +44,7 @@ function holidaysOf(year) {
     ];
 }
 
-export function isOpen(day, closures) {
+function isOpen(day, closures) {
     if ([SATURDAY, SUNDAY].includes(weekdayOf(day)) || closures.has(day)) return false;
     return !holidaysOf(parseInt(day)).includes(day);
 }
