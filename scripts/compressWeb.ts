@@ -6,7 +6,7 @@ import { brotliCompressSync, gzipSync } from "node:zlib";
 const ROOT = "dist/web";
 
 for (const name of await readdir(ROOT, { recursive: true })) {
-    if (!/\.(js|css)$/.test(name)) continue;
+    if (!/\.(js|css|ttf)$/.test(name)) continue;
     const content = await readFile(`${ROOT}/${name}`);
     await writeFile(`${ROOT}/${name}.gz`, gzipSync(content, { level: 9 }));
     await writeFile(`${ROOT}/${name}.br`, brotliCompressSync(content));
