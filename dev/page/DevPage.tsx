@@ -129,14 +129,16 @@ const STYLES = `
     .caution { background: #F59E0B; color: #111827 }
     table { width: 100%; margin-top: 12px; border-collapse: collapse }
     th, td { padding: 8px 16px 8px 0; text-align: left; vertical-align: top; white-space: pre-wrap }
-    th, td:first-child { min-width: 7em }
+    th { min-width: 7em }
+td:first-child { min-width: min(11em, 100%); overflow-wrap: break-word }
 
 tbody tr { border-top: 1px solid light-dark(#E5E7EB, #334155) }
 label, input { max-width: 100%; box-sizing: border-box }
 @media (width < 36rem) {
     thead { display: none }
     tr { display: block; padding: 6px 0 }
-    td { display: block; padding: 2px 0 }
+    table, tbody, td { display: block }
+    td { padding: 2px 0 }
     td::before { content: attr(data-heading) ": "; font-weight: 600 }
 }
 `;

@@ -63,11 +63,7 @@ export default function ReturnsPage({ fileName, notices, fields }: ReturnsPagePr
                 />
                 {correction && <CorrectionEffects effects={correction} />}
                 {notices.some(({ outcome }) => outcome !== "already_read") ? (
-                    <Confirmation
-                        fields={fields}
-                        button="Read the returns"
-                        cancelTo="/bank-files"
-                    />
+                    <Confirmation fields={fields} button="Read the returns" backTo="/bank-files" />
                 ) : (
                     <div className="buttons">
                         <Button href="/bank-files">Back to bank files</Button>

@@ -20,14 +20,22 @@ interface NavTableProps {
     isEditable?: boolean;
 }
 
-function describeTrading({ ticker, orders, moneyIn, moneyOut }: PricedFund): string {
-    const netFlow = new Big(moneyIn).minus(moneyOut);
-    const parts = [
-        ticker,
-        orders > 0 && formatCount(orders, "order"),
-        !netFlow.eq(0) && `${formatSignedDollars(netFlow.round()).replace(".00", "")} net`,
-    ];
-    return parts.filter(Boolean).join(" · ");
+function describeTrading({ ticker, orders, moneyIn, moneyOut }: PricedFund): ReactElement {
+    const netFlow = new Big(moneyIn).minus(moneyOut).round();
+    return (
+        <>
+            {ticker}
+            {orders > 0 && ` · ${formatCount(orders, "order")}`}
+            {!netFlow.eq(0) && (
+                <>
+                    {" · "}
+                    <span className="unbroken">
+                        {formatSignedDollars(netFlow).replace(".00", "")} net
+                    </span>
+                </>
+            )}
+        </>
+    );
 }
 
 export default function NavTable({

@@ -7,15 +7,11 @@ interface ConfirmationProps {
     /** What the previewed form sent, to send again. */
     fields: Input;
     button: string;
-    cancelTo: string;
+    backTo: string;
 }
 
 /** Ends a preview: repeats the action that drew it, with the choice `confirm`. */
-export default function Confirmation({
-    fields,
-    button,
-    cancelTo,
-}: ConfirmationProps): ReactElement {
+export default function Confirmation({ fields, button, backTo }: ConfirmationProps): ReactElement {
     const { action = "" } = useVisit().input;
     return (
         <Form action={action}>
@@ -23,8 +19,8 @@ export default function Confirmation({
                 <input key={name} type="hidden" name={name} value={value} />
             ))}
             <div className="buttons">
-                <Button look="outline" href={cancelTo}>
-                    Cancel
+                <Button look="outline" href={backTo}>
+                    Go back
                 </Button>
                 <Button choice="confirm">{button}</Button>
             </div>

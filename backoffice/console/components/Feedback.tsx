@@ -6,9 +6,10 @@ import Banner from "./Banner";
 export default function Feedback(): ReactElement | null {
     const { notice, refusal } = useVisit();
     if (refusal) {
+        const faultCount = Object.keys(refusal.fields ?? {}).length;
         return (
             <Banner tone="loss" role="alert">
-                {refusal.message}
+                {faultCount > 1 ? `Check the ${faultCount} marked fields.` : refusal.message}
             </Banner>
         );
     }

@@ -12,7 +12,7 @@ interface TableProps<Item> {
     /** The first names its row. In a narrow space each row becomes a block under that name. */
     columns: [Column<Item>, ...Column<Item>[]];
     whenEmpty?: ReactNode;
-    /** It fits a phone as it is. */
+    /** It fits a phone as it is, unless the text is enlarged. */
     isCompact?: boolean;
 }
 
@@ -25,7 +25,7 @@ export default function Table<Item>({
     const [naming, ...others] = columns;
     if (items.length === 0) return <>{whenEmpty}</>;
     return (
-        <div className={isCompact ? undefined : "table"}>
+        <div className={isCompact ? "table compact" : "table"}>
             <table>
                 <thead>
                     <tr>

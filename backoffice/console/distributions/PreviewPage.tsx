@@ -20,6 +20,8 @@ interface PreviewPageProps {
     previewed: DistributionPreview;
     /** They carry what was typed or uploaded to its confirmation. */
     fields: Input;
+    /** The form again, with what was typed. */
+    formAddress: string;
 }
 
 function totalOf({ total, shareOfNav, isPaidAtOnce }: PreviewedDistribution): ReactElement {
@@ -31,7 +33,11 @@ function totalOf({ total, shareOfNav, isPaidAtOnce }: PreviewedDistribution): Re
     );
 }
 
-export default function PreviewPage({ previewed, fields }: PreviewPageProps): ReactElement {
+export default function PreviewPage({
+    previewed,
+    fields,
+    formAddress,
+}: PreviewPageProps): ReactElement {
     const { distributions, alreadyLoaded, corrected } = previewed;
     const paidAtOnce = sum(
         distributions.map(({ isPaidAtOnce, total }) => (isPaidAtOnce ? total : 0)),
@@ -63,7 +69,7 @@ export default function PreviewPage({ previewed, fields }: PreviewPageProps): Re
                     <Confirmation
                         fields={fields}
                         button={isPaying ? "Declare and pay" : "Declare"}
-                        cancelTo="/distributions/new"
+                        backTo={formAddress}
                     />
                 ) : (
                     <div className="buttons">

@@ -2,6 +2,7 @@ import { type ReactElement } from "react";
 import { z } from "zod";
 import { typedDay, typedLine } from "../../../contract/common";
 import { formatCount } from "../../../rules/format";
+import { type SourceFile } from "../../../server/files/sourceFile";
 import { readDistributionFile } from "../../../server/funds/distributionFile";
 import {
     type DistributionEntry,
@@ -13,6 +14,7 @@ import { listFunds } from "../../../server/funds/funds";
 import { notFound } from "../../../server/refusals";
 import { previewDistributions } from "../../../server/staff/distributionPreview";
 import { describeLoad } from "../../wording";
+import { addressOf } from "../http/addressOf";
 import { carried, readFields } from "../http/forms";
 import { pageAfter } from "../http/pageAfter";
 import { type Call, type ConsoleRoute, type Done } from "../http/route";
@@ -39,16 +41,24 @@ const TERMS = {
     longGain: perShare,
 };
 
-/** Shows what the entries come to, and loads them once that is confirmed with the same `fields`. */
+/** Shows what the entries come to, and loads them once that is confirmed. */
 async function previewOrLoad(
     { services, input, by }: Call,
     entries: DistributionEntry[],
-    fields: Input,
+    typed: Input,
+    file?: SourceFile,
 ): Promise<Done | ReactElement> {
     const action = by("Declared distributions");
     if (input.choice !== "confirm") {
         const previewed = await previewDistributions(services, entries, action);
-        return <PreviewPage previewed={previewed} fields={fields} />;
+        const fields = { ...typed, ...(file && (await carried(file))) };
+        return (
+            <PreviewPage
+                previewed={previewed}
+                fields={fields}
+                formAddress={addressOf("/distributions/new", typed)}
+            />
+        );
     }
     const loaded = await loadDistributions(services, entries, action);
     const { positions } = loaded.corrected;
@@ -97,12 +107,16 @@ const declareRoute: ConsoleRoute = {
         declare(call) {
             const terms = readFields(call.input, TERMS);
             const entry = { ...terms, place: terms.ticker, payDate: terms.payDate ?? terms.exDate };
-            return previewOrLoad(call, [entry], terms);
+            return previewOrLoad(
+                call,
+                [entry],
+                Object.fromEntries(Object.keys(TERMS).map((name) => [name, call.input[name]])),
+            );
         },
         async upload(call) {
             const { ticker } = call.input;
             const entries = await readDistributionFile(call.services, call.upload(), ticker);
-            return previewOrLoad(call, entries, { ticker, ...(await carried(call.upload())) });
+            return previewOrLoad(call, entries, { ticker }, call.upload());
         },
     },
 };

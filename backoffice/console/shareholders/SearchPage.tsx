@@ -91,8 +91,13 @@ export default function SearchPage({ words, found, reports }: SearchPageProps): 
                                 <Lines first={email} second={mobile && formatPhone(mobile)} />
                             ),
                         },
-                        { title: "User ID", cell: ({ loginId }) => loginId },
-                        { title: "Tax ID", cell: ({ taxIdLast4 }) => masked(taxIdLast4) },
+                        {
+                            title: "User ID",
+                            kind: "prose",
+                            cell: ({ loginId, taxIdLast4 }) => (
+                                <Lines first={loginId} second={`Tax ID ${masked(taxIdLast4)}`} />
+                            ),
+                        },
                         { title: "Status", kind: "control", cell: standingOf },
                     ]}
                 />

@@ -44,6 +44,7 @@
     align-self: start;
     padding: 0;
     background: none;
+    text-align: left;
     color: var(--indigo);
     &:hover {
         text-decoration: underline;
@@ -61,6 +62,9 @@
     flex-wrap: wrap;
     justify-content: end;
     gap: 12px;
+    &:empty {
+        display: none;
+    }
     .solid {
         min-width: min(45%, 13rem);
     }
@@ -93,9 +97,10 @@
 }
 .choice-tiles {
     display: flex;
+    flex-wrap: wrap;
     gap: 8px;
     button {
-        flex: 1;
+        flex: 1 1 4rem;
         flex-direction: column;
         padding: 16px 0;
         border-radius: 12px;

@@ -22,14 +22,12 @@ a.card {
 }
 .card-head {
     > div {
+        flex: 1 1 8.5rem;
         min-width: 0;
     }
     p {
         margin-top: 2px;
         font-size: 0.8125rem;
-    }
-    > :not(:first-child) {
-        flex: none;
     }
 }
 .task {
@@ -68,7 +66,7 @@ a.card {
 .row-end {
     display: flex;
     margin-left: auto;
-    font-size: 1rem;
+    font-size: min(1rem, 8vw);
     font-weight: 700;
     font-variant-numeric: tabular-nums;
 }
@@ -95,7 +93,7 @@ a.card {
     font-size: 0.6875rem;
     font-weight: 700;
     text-transform: uppercase;
-    white-space: nowrap;
+    text-align: center;
 }
 .banner {
     display: flex;
@@ -145,17 +143,17 @@ a.card {
     background: var(--inset);
     div {
         display: flex;
+        flex-wrap: wrap;
         align-items: baseline;
-        justify-content: space-between;
-        gap: 16px;
+        gap: 0 16px;
         padding: 8px 0;
     }
     dt {
-        flex: none;
         color: var(--muted);
         font-size: 0.8125rem;
     }
     dd {
+        flex: 1 1 auto;
         min-width: 0;
         font-weight: 600;
         text-align: right;
@@ -168,7 +166,8 @@ a.card {
     gap: 12px;
     div {
         display: grid;
-        flex: 1 0 7.5rem;
+        flex: 1 1 auto;
+        min-width: min(6.5rem, 100%);
         align-content: space-between;
         padding: 14px 16px;
         border-radius: 16px;
@@ -181,7 +180,7 @@ a.card {
     }
     dd {
         font:
-            700 1.5rem / 1.3 Outfit,
+            700 min(1.5rem, 8vw) / 1.3 Outfit,
             sans-serif;
         white-space: nowrap;
     }
@@ -198,7 +197,7 @@ a.card {
         linear-gradient(135deg, #3552f2, #2f3fd4, #1e2a8a);
     strong {
         font:
-            700 clamp(1.75rem, 9vw, 2.5rem) / 1.3 Outfit,
+            700 min(2.5rem, 9vw) / 1.3 Outfit,
             sans-serif;
     }
     .pill {
@@ -218,8 +217,8 @@ a.card {
         gap: 10px;
     }
     .tile {
-        width: 36px;
-        height: 36px;
+        width: 2.25rem;
+        height: 2.25rem;
     }
 }
 .qr {
@@ -274,5 +273,11 @@ progress {
     .steps {
         grid-template-columns: repeat(auto-fit, minmax(max(7.5rem, 40%), 1fr));
         gap: 16px 8px;
+    }
+}
+/* Only enlarged text makes a window this narrow. */
+@media (width < 15rem) {
+    .row .tile {
+        display: none;
     }
 }

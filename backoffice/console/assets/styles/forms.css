@@ -25,7 +25,7 @@ form,
     .field {
         flex: 1 1 8.5rem;
     }
-    > :is(.field, .banner):first-child {
+    > .field:first-of-type {
         flex: 6 1 16rem;
     }
 }

@@ -78,7 +78,7 @@
         position: absolute;
         z-index: -1;
         inset: 0 0 auto;
-        height: var(--wash-height, 170px);
+        height: var(--wash-height, 10.625rem);
         border-radius: 0 0 40px 40px;
         background: var(--wash);
     }
@@ -86,15 +86,15 @@
 .page {
     padding: 26px max(36px, (100% - 1280px) / 2) 48px;
     &:has(> .banner) {
-        --wash-height: 230px;
+        --wash-height: 14.375rem;
     }
 }
 .doorway {
-    --wash-height: 300px;
+    --wash-height: 18.75rem;
     align-items: center;
     padding: min(10vh, 96px) 20px 48px;
     .card {
-        width: min(100%, 420px);
+        width: min(100%, 26.25rem);
         padding: 28px 24px;
         border-radius: 24px;
     }
@@ -106,6 +106,10 @@
     align-items: center;
     justify-content: space-between;
     gap: 12px;
+}
+.spread,
+.card-head {
+    flex-wrap: wrap;
 }
 .columns {
     display: flex;

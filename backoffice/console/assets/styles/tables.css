@@ -4,9 +4,18 @@
     margin: -4px;
     padding: 4px;
     overflow-x: auto;
+    /* Rows become blocks under 40em of this size, so it sets how much room a table needs. */
+    font-size: 0.875rem;
+    &:has(thead :nth-child(7)) {
+        font-size: 1.0625rem;
+    }
+    &.compact {
+        font-size: 0.375rem;
+    }
 }
 table {
     width: 100%;
+    font-size: 0.875rem;
     border-collapse: collapse;
 }
 th,
@@ -21,7 +30,7 @@ td {
         padding-right: 0;
     }
     &:has(a.lines, input:not([type="hidden"]), .button) {
-        padding-block: 4px;
+        padding-block: 6px;
     }
     &:not(.prose) {
         white-space: nowrap;
@@ -49,6 +58,11 @@ td.total {
     min-width: 8rem;
     overflow-wrap: anywhere;
 }
+.compact tr > * {
+    min-width: 0;
+    overflow-wrap: break-word;
+    white-space: normal;
+}
 .lines {
     display: flex;
     flex-direction: column;
@@ -57,7 +71,7 @@ td.total {
 a.lines {
     min-height: 44px;
     text-decoration: none;
-    &:hover span {
+    &:hover > span {
         text-decoration: underline;
     }
 }
@@ -71,20 +85,31 @@ td .field {
         text-align: right;
     }
 }
-@container (width < 35rem) {
+@container (width < 40em) {
     thead {
         display: none;
     }
+    table,
+    tbody {
+        display: block;
+    }
     tbody tr {
-        display: grid;
-        grid-template-columns: repeat(auto-fill, minmax(5.75rem, 1fr));
-        gap: 8px 12px;
+        display: flex;
+        flex-wrap: wrap;
+        column-gap: 0.75rem;
         padding: 12px 0;
         &:last-child {
             padding-bottom: 0;
         }
+        /* Ends the line that holds the row's name, and its total or control. */
+        &::before {
+            content: "";
+            order: 1;
+            width: 100%;
+        }
     }
     .table tbody tr > * {
+        max-width: 100%;
         padding: 0;
         text-align: left;
         white-space: normal;
@@ -93,34 +118,36 @@ td .field {
         padding-top: 0;
         border: 0;
     }
-    tbody th {
+    .table tbody th {
+        flex: 1 1 7rem;
+        min-width: 0;
         font-weight: 600;
-    }
-    tbody th,
-    td.prose {
-        grid-column: 1 / -1;
-    }
-    tr:has(.total, .control:not(:empty)) th {
-        grid-column-end: -2;
-    }
-    tbody tr:not(:has(> :nth-child(4))) {
-        grid-template-columns: 1fr 1fr;
     }
     td:empty {
         display: none;
     }
-    td:not(.total, .control)::before {
-        content: attr(data-title);
-        display: block;
-        color: var(--muted);
-        font-size: 0.75rem;
+    td.prose {
+        width: 100%;
     }
-    td.total,
-    td.control {
-        grid-area: 1 / -2;
-        place-self: center end;
+    td:is(.total, .control) {
+        align-self: center;
+    }
+    .table td:not(.total, .control) {
+        order: 2;
+        min-width: calc((100% - 1.6rem) / 3);
+        margin-top: 8px;
+        &::before {
+            content: attr(data-title);
+            display: block;
+            color: var(--muted);
+            font-size: 0.75rem;
+        }
     }
     td .field {
-        width: auto;
+        width: 6.5rem;
+        max-width: 100%;
+    }
+    td .field:has(.fault) {
+        width: 9rem;
     }
 }

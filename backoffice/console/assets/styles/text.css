@@ -43,10 +43,11 @@ pre {
     border-radius: 12px;
     background: var(--inset);
     font-size: 0.8125rem;
+    overflow-wrap: anywhere;
+    white-space: pre-wrap;
 }
 code {
     text-align: center;
-    overflow-wrap: anywhere;
     user-select: all;
 }
 :focus-visible {
@@ -65,6 +66,9 @@ code {
     font-size: 0.875rem;
     font-weight: 400;
 }
+.unbroken {
+    white-space: nowrap;
+}
 .toned {
     color: var(--tone);
 }
@@ -78,8 +82,8 @@ code {
     text-decoration: none;
     text-transform: uppercase;
     &:any-link {
-        min-height: 44px;
-        margin: -13px 0 -12px -6px;
+        margin: -13px 0 -13px -6px;
+        padding: 13px 0;
         position: relative;
     }
 }
@@ -95,6 +99,6 @@ code {
 
 @media (width < 37.5rem) {
     h1 {
-        font-size: 1.375rem;
+        font-size: min(1.375rem, 8vw);
     }
 }
