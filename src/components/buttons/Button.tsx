@@ -27,6 +27,8 @@ interface ButtonProps extends Action {
     disabled?: boolean;
     compact?: boolean;
     capitals?: boolean;
+    /** How a label that wraps is set. */
+    align?: "left" | "center";
     "aria-label"?: string;
 }
 
@@ -39,6 +41,7 @@ export default function Button({
     disabled,
     compact,
     capitals,
+    align = "center",
     "aria-label": spokenLabel = label,
 }: ButtonProps): ReactElement {
     const styles = useStyles();
@@ -63,7 +66,7 @@ export default function Button({
             <AppText
                 variant={isSmall || capitals ? "strong" : "row"}
                 color={color}
-                align="center"
+                align={align}
                 style={capitals && styles.capitals}
             >
                 {label}

@@ -2,14 +2,17 @@ import type { LucideIcon } from "lucide-react-native";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
-import { useIsTextVeryLarge } from "../../styles/textRoom";
+import { useWindowDimensions, View } from "react-native";
+import { useIsCramped } from "../../styles/layout";
 import { themedStyles } from "../../styles/themedStyles";
 import { useTheme } from "../../theme/themeContext";
 import Tappable from "../buttons/Tappable";
 import IconTile from "../rows/IconTile";
 import AppText from "../text/AppText";
 import type { Option } from "./option";
+
+// With less than this, at the usual text size, a trailing button drops under the choice.
+const LEAST_CHOICE_WIDTH = 130;
 
 export interface TileOption<Value extends string> extends Option<Value> {
     description?: string;
@@ -34,20 +37,19 @@ export default function ChoiceTile({
     const styles = useStyles();
     const { colors } = useTheme();
     const { label, description, icon, trailing } = option;
-    const isTextVeryLarge = useIsTextVeryLarge();
+    const isCramped = useIsCramped();
+    const flexBasis = LEAST_CHOICE_WIDTH * useWindowDimensions().fontScale;
     const Tick = isChosen ? CircleCheck : Circle;
 
     return (
-        <View style={[styles.tile, isTextVeryLarge && styles.stacked, isChosen && styles.chosen]}>
+        <View style={[styles.tile, isChosen && styles.chosen]}>
             <Tappable
                 role="radio"
                 aria-checked={isChosen}
                 onPress={onPress}
-                style={[styles.choice, upright && styles.upright]}
+                style={[styles.choice, upright ? styles.upright : { flexBasis }]}
             >
-                {icon && (upright || !isTextVeryLarge) && (
-                    <IconTile icon={icon} plain={!isChosen} />
-                )}
+                {icon && (upright || !isCramped) && <IconTile icon={icon} plain={!isChosen} />}
                 <View style={!upright && styles.words}>
                     <AppText
                         variant={upright ? "strong" : "row"}
@@ -70,6 +72,7 @@ export default function ChoiceTile({
 
 const useStyles = themedStyles(({ colors, graphics, spacing, radii, shadows }) => ({
     tile: {
+        flexWrap: "wrap",
         flexDirection: "row",
         alignItems: "center",
         borderRadius: radii.card,
@@ -78,7 +81,6 @@ const useStyles = themedStyles(({ colors, graphics, spacing, radii, shadows }) =
         backgroundColor: colors.card,
         boxShadow: shadows.card,
     },
-    stacked: { flexDirection: "column", alignItems: "stretch" },
     chosen: { borderColor: graphics.indigo, boxShadow: `0 0 0 1px ${graphics.indigo}` },
     choice: {
         flexGrow: 1,
@@ -91,5 +93,5 @@ const useStyles = themedStyles(({ colors, graphics, spacing, radii, shadows }) =
     },
     upright: { flexDirection: "column", gap: spacing.s, paddingHorizontal: spacing.xs },
     words: { flex: 1 },
-    trailing: { alignItems: "flex-end", paddingRight: spacing.s },
+    trailing: { marginLeft: "auto", paddingRight: spacing.s },
 }));

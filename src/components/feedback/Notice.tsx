@@ -69,7 +69,7 @@ export default function Notice({
                 </AppText>
                 {action && (
                     <View style={styles.action}>
-                        <Button kind="link" {...action} />
+                        <Button kind="link" align="left" {...action} />
                     </View>
                 )}
             </View>

@@ -1,11 +1,13 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { useIsTextVeryLarge } from "../../styles/textRoom";
+import { useWindowDimensions, View } from "react-native";
+import { useIsCramped } from "../../styles/layout";
 import { themedStyles } from "../../styles/themedStyles";
 import { useTheme } from "../../theme/themeContext";
 import AppText from "../text/AppText";
+
+const LEAST_WORDS_WIDTH = 110;
 
 interface RunningTotalProps {
     label: string;
@@ -23,7 +25,8 @@ export default function RunningTotal({
 }: RunningTotalProps): ReactElement {
     const styles = useStyles();
     const { colors, tints } = useTheme();
-    const isTextVeryLarge = useIsTextVeryLarge();
+    const isCramped = useIsCramped();
+    const flexBasis = LEAST_WORDS_WIDTH * useWindowDimensions().fontScale;
     const tone = isRight ? "indigo" : "amber";
     const Icon = isRight ? CircleCheck : TriangleAlert;
 
@@ -32,14 +35,10 @@ export default function RunningTotal({
             accessible
             role="status"
             aria-live="polite"
-            style={[
-                styles.panel,
-                isTextVeryLarge && styles.stacked,
-                { backgroundColor: tints[tone] },
-            ]}
+            style={[styles.panel, { backgroundColor: tints[tone] }]}
         >
-            {!isTextVeryLarge && <Icon size={22} color={colors[tone]} />}
-            <View style={!isTextVeryLarge && styles.words}>
+            {!isCramped && <Icon size={22} color={colors[tone]} />}
+            <View style={[styles.words, { flexBasis }]}>
                 <AppText variant="strong">{label}</AppText>
 
                 <AppText variant="label" color={tone}>
@@ -57,11 +56,11 @@ const useStyles = themedStyles(({ spacing, radii }) => ({
     panel: {
         flexDirection: "row",
         alignItems: "center",
-        gap: spacing.m,
+        flexWrap: "wrap",
+        columnGap: spacing.m,
         paddingHorizontal: spacing.l,
         paddingVertical: spacing.m,
         borderRadius: radii.card,
     },
-    stacked: { flexDirection: "column", alignItems: "stretch", gap: 0 },
-    words: { flex: 1 },
+    words: { flexGrow: 1, flexShrink: 1 },
 }));

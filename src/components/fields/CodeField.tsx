@@ -53,9 +53,7 @@ export default function CodeField({
                                 isFocused && styles.focused,
                             ]}
                         >
-                            <AppText variant="figure" maxFontSizeMultiplier={1.4}>
-                                {symbol}
-                            </AppText>
+                            <AppText variant="figure">{symbol}</AppText>
                         </View>
                     )}
                 />

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { TextInput } from "react-native";
 import { useFieldStyles } from "../../styles/fieldStyles";
 import { useTheme } from "../../theme/themeContext";
+import { ENTER_RESTS } from "./enterKey";
 import FieldButton from "./FieldButton";
 import FieldFrame from "./FieldFrame";
 import { useFocus } from "./useFocus";
@@ -29,6 +30,7 @@ export default function SearchField({
         <FieldFrame icon={Search} isFocused={isFocused} quiet>
             <TextInput
                 {...focusHandlers}
+                {...ENTER_RESTS}
                 role="searchbox"
                 aria-label={label}
                 placeholder={label}

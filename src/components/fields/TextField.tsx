@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 import { useFieldStyles } from "../../styles/fieldStyles";
 import { useTheme } from "../../theme/themeContext";
+import { ENTER_RESTS } from "./enterKey";
 import Field, { type InputProps } from "./Field";
 import FieldFrame from "./FieldFrame";
 import { useFocus } from "./useFocus";
@@ -36,6 +37,7 @@ export default function TextField({
                     <TextInput
                         {...aria}
                         {...focusHandlers}
+                        {...ENTER_RESTS}
                         {...inputProps}
                         onChangeText={onChange}
                         placeholderTextColor={colors.muted}

@@ -1,7 +1,7 @@
 // What the Enter key, or a phone keyboard's last key, does in a field.
 
 import type { FieldValues, Path, UseFormReturn } from "react-hook-form";
-import type { TextInputProps } from "react-native";
+import { Platform, type TextInputProps } from "react-native";
 
 type EnterKeyProps = Pick<
     TextInputProps,
@@ -10,6 +10,9 @@ type EnterKeyProps = Pick<
 
 // Phones read submitBehavior, and browsers only blurOnSubmit.
 const KEEP_FOCUS = { submitBehavior: "submit", blurOnSubmit: false } as const;
+
+/** Where Enter does nothing, a phone puts its keyboard away, but a browser keeps its place. */
+export const ENTER_RESTS: EnterKeyProps = Platform.OS === "web" ? KEEP_FOCUS : {};
 
 export function enterMovesTo<Values extends FieldValues>(
     form: UseFormReturn<Values>,

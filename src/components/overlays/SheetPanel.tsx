@@ -1,16 +1,18 @@
 import X from "lucide-react-native/icons/x";
 import { type ReactElement, type ReactNode, useEffect } from "react";
-import { Animated, View } from "react-native";
+import { Animated, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { recoverFocus } from "../../device/pageFocus";
 import { FORM_WIDTH, useIsWide } from "../../styles/layout";
 import { useRise } from "../../styles/motion";
-import { useIsShort } from "../../styles/textRoom";
 import { themedStyles } from "../../styles/themedStyles";
 import { useTheme } from "../../theme/themeContext";
 import IconButton from "../buttons/IconButton";
 import Scroller from "../layout/Scroller";
 import AppText from "../text/AppText";
+
+// With fewer lines than this height holds, a pinned footer could run off the screen.
+const SHORT_BELOW = 440;
 
 export interface SheetPanelProps {
     title: string;
@@ -29,7 +31,8 @@ export default function SheetPanel({
     const styles = useStyles();
     const { spacing } = useTheme();
     const isWide = useIsWide();
-    const isShort = useIsShort();
+    const { height, fontScale } = useWindowDimensions();
+    const isShort = height / fontScale < SHORT_BELOW;
     const insets = useSafeAreaInsets();
     const translateY = useRise();
     const clearance = {

@@ -4,11 +4,12 @@ import { checkCoOwnerBirthDate } from "../../../rules/coOwner";
 import { invalid, valid } from "../../../rules/refusal";
 import { useMarket } from "../../api/queries";
 import DateField from "../../components/fields/DateField";
+import { enterSubmits } from "../../components/fields/enterKey";
 import TextField from "../../components/fields/TextField";
 import { useField } from "../../components/fields/useField";
-import type { StepProps } from "./application";
+import type { TypedStepProps } from "./application";
 
-export default function CoOwnerFields({ control }: StepProps): ReactElement {
+export default function CoOwnerFields({ control, onSubmit }: TypedStepProps): ReactElement {
     const today = useMarket().data?.today;
     const name = useField(control, "coOwner.name", checkName);
     const birthDate = useField(control, "coOwner.birthDate", (day) => {
@@ -31,6 +32,7 @@ export default function CoOwnerFields({ control }: StepProps): ReactElement {
                 hint="Social Security or taxpayer number. We store it encrypted."
                 inputMode="numeric"
                 autoComplete="off"
+                {...enterSubmits(onSubmit)}
                 {...taxId}
             />
         </>

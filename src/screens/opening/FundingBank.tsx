@@ -8,6 +8,7 @@ import Notice from "../../components/feedback/Notice";
 import Field from "../../components/fields/Field";
 import { required, useField } from "../../components/fields/useField";
 import Stack from "../../components/layout/Stack";
+import AppText from "../../components/text/AppText";
 import AddBankSheet from "../settings/AddBankSheet";
 import BankPicker from "../trade/BankPicker";
 import { bankLabel } from "../trade/orderWords";
@@ -28,19 +29,15 @@ export default function FundingBank({ control, banks }: FundingBankProps): React
         bankLinkId.onChange(bank.id);
     }
 
-    const addButton = (
-        <Button
-            compact
-            kind="outline"
-            icon={Plus}
-            label="Add a bank"
-            onPress={() => setIsAdding(true)}
-        />
-    );
-
     return (
         <Stack>
-            {banks.length > 0 && <BankPicker banks={banks} isDebited {...bankLinkId} />}
+            {banks.length > 0 ? (
+                <BankPicker banks={banks} isDebited {...bankLinkId} />
+            ) : (
+                <Field label={bankLabel(true)} error={bankLinkId.error}>
+                    <AppText>No bank is linked yet.</AppText>
+                </Field>
+            )}
             {chosen?.verified === false && (
                 <Notice
                     tone="amber"
@@ -51,13 +48,13 @@ export default function FundingBank({ control, banks }: FundingBankProps): React
                     meanwhile, and is reversed if the bank isn’t verified in time.
                 </Notice>
             )}
-            {banks.length > 0 ? (
-                addButton
-            ) : (
-                <Field label={bankLabel(true)} error={bankLinkId.error}>
-                    {addButton}
-                </Field>
-            )}
+            <Button
+                compact
+                kind="outline"
+                icon={Plus}
+                label="Add a bank"
+                onPress={() => setIsAdding(true)}
+            />
             <AddBankSheet
                 visible={isAdding}
                 onAdded={chooseAdded}

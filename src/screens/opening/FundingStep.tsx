@@ -12,13 +12,12 @@ import QueryState from "../../components/status/QueryState";
 import CutoffNotice from "../trade/CutoffNotice";
 import { estimateDollars, estimateWords } from "../trade/estimate";
 import { minimumWords } from "../trade/ticket";
-import type { StepProps } from "./application";
+import type { TypedStepProps } from "./application";
 import FundingBank from "./FundingBank";
 
-interface FundingStepProps extends StepProps {
+interface FundingStepProps extends TypedStepProps {
     fund: Fund | undefined;
     banks: readonly BankLink[];
-    onSubmit: () => void;
 }
 
 export default function FundingStep({

@@ -3,7 +3,7 @@ import { type Registration, REGISTRATION_NAMES, REGISTRATIONS } from "../../../r
 import ChoiceTiles from "../../components/choices/ChoiceTiles";
 import { useField } from "../../components/fields/useField";
 import { REGISTRATION_ICONS } from "../accounts/accountLook";
-import type { StepProps } from "./application";
+import type { TypedStepProps } from "./application";
 import CoOwnerFields from "./CoOwnerFields";
 
 const DESCRIPTIONS: Record<Registration, string> = {
@@ -19,13 +19,15 @@ const OPTIONS = REGISTRATIONS.map((registration) => ({
     icon: REGISTRATION_ICONS[registration],
 }));
 
-export default function RegistrationStep({ control }: StepProps): ReactElement {
+export default function RegistrationStep({ control, onSubmit }: TypedStepProps): ReactElement {
     const registration = useField(control, "registration");
 
     return (
         <>
             <ChoiceTiles label="Account type" options={OPTIONS} {...registration} />
-            {registration.value === "joint" && <CoOwnerFields control={control} />}
+            {registration.value === "joint" && (
+                <CoOwnerFields control={control} onSubmit={onSubmit} />
+            )}
         </>
     );
 }

@@ -1,32 +1,29 @@
 import type { ReactElement } from "react";
-import type { AccountDraft } from "../../../contract/accounts";
 import type { BankLink } from "../../../contract/banks";
 import type { Fund } from "../../../contract/funds";
-import { CONSENTS } from "../../../rules/consents";
 import { formatDay, masked } from "../../../rules/format";
 import { REGISTRATION_NAMES } from "../../../rules/terms";
 import Button from "../../components/buttons/Button";
 import Card from "../../components/cards/Card";
-import TermsCard from "../../components/cards/TermsCard";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
-import PlaceButton from "../trade/PlaceButton";
+import AccountAgreement from "../trade/AccountAgreement";
 import { bankLine } from "../trade/receiptLines";
 import ReviewReceipt from "../trade/ReviewReceipt";
-import type { Placement } from "../trade/usePlacement";
+import type { Signature } from "../trade/useSignature";
 import type { ReviewedApplication } from "./useApplication";
 
 interface ReviewStepProps {
     reviewed: ReviewedApplication;
     fund: Fund | undefined;
     banks: readonly BankLink[];
-    placement: Placement<AccountDraft>;
+    signature: Signature;
 }
 
 export default function ReviewStep({
     reviewed,
     fund,
     banks,
-    placement,
+    signature,
 }: ReviewStepProps): ReactElement {
     const navigation = useAppNavigation();
     const { registration, coOwner, contribution, amount, fundId, bankLinkId } = reviewed.draft;
@@ -50,19 +47,13 @@ export default function ReviewStep({
                     partyLines={partyLines}
                 />
             </Card>
-            <TermsCard terms={CONSENTS.account_opening}>
+            <AccountAgreement signature={signature}>
                 <Button
                     kind="link"
                     label="Read about this fund"
                     onPress={() => navigation.navigate("Fund", { fundId })}
                 />
-            </TermsCard>
-            <PlaceButton
-                label="Open account"
-                placement={placement}
-                draft={reviewed.draft}
-                opensAccount
-            />
+            </AccountAgreement>
         </>
     );
 }

@@ -14,8 +14,10 @@ import AppText from "../../components/text/AppText";
 import { focusNewPage } from "../../device/pageFocus";
 import { useAndroidBack } from "../../navigation/useAndroidBack";
 import { useAnnouncement } from "../../utils/useAnnouncement";
+import PlaceButton from "../trade/PlaceButton";
 import UnansweredOrders from "../trade/UnansweredOrders";
 import { isUnsent } from "../trade/usePlacement";
+import { useSignature } from "../trade/useSignature";
 import { type ApplicationValues, STEP_TITLES, STEPS } from "./application";
 import FundingStep from "./FundingStep";
 import FundStep from "./FundStep";
@@ -34,6 +36,7 @@ export default function Wizard({ funds, banks, startingValues }: WizardProps): R
     const isConnected = useIsOnline();
     const { form, step, reviewing, reviewed, placement, stepForward, stepBack } =
         useApplication(startingValues);
+    const signature = useSignature(reviewed);
     const { control, formState } = form;
     const fundId = useWatch({ control, name: "fundId" });
     const fund = funds.find(({ id }) => id === fundId);
@@ -44,8 +47,14 @@ export default function Wizard({ funds, banks, startingValues }: WizardProps): R
     useEffect(() => focusNewPage(), [step]);
     useAnnouncement(`${stepWords}: ${STEP_TITLES[step]}`);
 
-    // The last step has none: a signature goes under what it signs.
-    const footer = !reviewed && (
+    const footer = reviewed ? (
+        <PlaceButton
+            label="Open account"
+            placement={placement}
+            draft={reviewed.draft}
+            signature={signature}
+        />
+    ) : (
         <>
             {step === STEPS.fund && <FieldMessage error={formState.errors.fundId?.message} />}
             {isConnected ? <WriteError write={reviewing} /> : <OfflineNotice />}
@@ -68,7 +77,9 @@ export default function Wizard({ funds, banks, startingValues }: WizardProps): R
                 <AppText variant="section" heading={2}>
                     {STEP_TITLES[step]}
                 </AppText>
-                {step === STEPS.registration && <RegistrationStep control={control} />}
+                {step === STEPS.registration && (
+                    <RegistrationStep control={control} onSubmit={stepForward} />
+                )}
                 {step === STEPS.fund && <FundStep control={control} funds={funds} />}
                 {step === STEPS.funding && (
                     <FundingStep
@@ -83,7 +94,7 @@ export default function Wizard({ funds, banks, startingValues }: WizardProps): R
                         reviewed={reviewed}
                         fund={fund}
                         banks={banks}
-                        placement={placement}
+                        signature={signature}
                     />
                 )}
             </InnerPage>

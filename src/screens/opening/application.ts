@@ -36,6 +36,11 @@ export interface StepProps {
     control: Control<ApplicationValues>;
 }
 
+/** For a step with a typed field, where Enter goes on to the next. */
+export interface TypedStepProps extends StepProps {
+    onSubmit: () => void;
+}
+
 const STEP_OF_FIELD: Record<keyof ApplicationValues, number> = {
     registration: STEPS.registration,
     coOwner: STEPS.registration,

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import type { Order } from "../../../contract/orders";
 import { describeOrder } from "../../../rules/orders/describe";
 import { useAccount } from "../../api/queries";
@@ -8,6 +8,7 @@ import Stack from "../../components/layout/Stack";
 import ConfirmDialog from "../../components/overlays/ConfirmDialog";
 import { useToast } from "../../components/overlays/toastContext";
 import AppText from "../../components/text/AppText";
+import { recoverFocus } from "../../device/pageFocus";
 import { cancelDeadlineWords } from "./orderWords";
 
 const CLOSES_ACCOUNT =
@@ -29,6 +30,9 @@ export default function CancelOrder({ order }: CancelOrderProps): ReactElement {
             showToast("Order cancelled");
         },
     });
+
+    // The button goes once the order can no longer be cancelled.
+    useEffect(() => recoverFocus(), [order.cancellableUntil]);
 
     function keepOrder(): void {
         cancel.reset();

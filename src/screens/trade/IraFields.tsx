@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useIraStanding } from "../../api/queries";
+import { enterSubmits } from "../../components/fields/enterKey";
 import { useField } from "../../components/fields/useField";
 import ContributionField from "../../components/ira/ContributionField";
 import EarlyWithdrawalNotice from "../../components/ira/EarlyWithdrawalNotice";
@@ -8,10 +9,10 @@ import RequiredDistributionNotice from "../../components/ira/RequiredDistributio
 import WithholdingField from "../../components/ira/WithholdingField";
 import QueryState from "../../components/status/QueryState";
 import { estimateTicket } from "./estimate";
-import type { TicketProps } from "./ticket";
+import type { TypedTicketProps } from "./ticket";
 
 /** The tax year of a purchase in an IRA, or the withholding on a sale. */
-export default function IraFields({ control, ticket }: TicketProps): ReactElement {
+export default function IraFields({ control, ticket, onSubmit }: TypedTicketProps): ReactElement {
     const isBuy = ticket.type === "buy";
     const standing = useIraStanding();
     const contribution = useField(control, "contribution");
@@ -34,7 +35,7 @@ export default function IraFields({ control, ticket }: TicketProps): ReactElemen
 
     return (
         <>
-            <WithholdingField gross={amount} {...withholding} />
+            <WithholdingField gross={amount} {...withholding} {...enterSubmits(onSubmit)} />
             {standing.data?.isEarlyWithdrawal && <EarlyWithdrawalNotice />}
             <RequiredDistributionNotice standing={standing.data} />
         </>

@@ -37,7 +37,7 @@ export default function OrderRow({ order, today }: OrderRowProps): ReactElement 
                 : { icon, tone })}
             title={orderTitle(order)}
             subtitle={secondLine(order, today)}
-            trailing={<StatusPill label={label} tone={tone} />}
+            badge={<StatusPill label={label} tone={tone} />}
             onPress={() => navigation.navigate("Order", { orderId: order.id })}
         />
     );

@@ -1,23 +1,18 @@
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
-import { AGREEMENT_NEEDED, CONSENTS } from "../../../rules/consents";
 import { useIsOnline } from "../../api/connection";
 import Button from "../../components/buttons/Button";
-import Checkbox from "../../components/choices/Checkbox";
 import Notice from "../../components/feedback/Notice";
-import { required, useField } from "../../components/fields/useField";
 import Stack from "../../components/layout/Stack";
 import OfflineNotice from "../../components/status/OfflineNotice";
 import type { Placement } from "./usePlacement";
-
-const checkAgreed = required(AGREEMENT_NEEDED);
+import type { Signature } from "./useSignature";
 
 interface PlaceButtonProps<Draft> {
     label: string;
     placement: Placement<Draft>;
     draft: Draft;
-    /** Asks for the account agreement to be signed first. */
-    opensAccount: boolean;
+    /** For an order that opens an account. */
+    signature?: Signature;
 }
 
 /** The button that commits to an order, under whatever stands in its way. */
@@ -25,12 +20,15 @@ export default function PlaceButton<Draft>({
     label,
     placement,
     draft,
-    opensAccount,
+    signature,
 }: PlaceButtonProps<Draft>): ReactElement {
     const isConnected = useIsOnline();
-    const { control, handleSubmit } = useForm({ defaultValues: { consent: !opensAccount } });
-    const consent = useField(control, "consent", checkAgreed);
     const { doubt, message, isBusy } = placement;
+
+    function place(): void {
+        if (signature?.isSigned === false) signature.miss();
+        else placement.place(draft);
+    }
 
     if (doubt === "unknown") {
         return (
@@ -45,7 +43,6 @@ export default function PlaceButton<Draft>({
 
     return (
         <Stack>
-            {opensAccount && <Checkbox label={CONSENTS.account_opening.agreement} {...consent} />}
             <OfflineNotice />
             {isConnected && message ? <Notice tone="loss">{message}</Notice> : null}
             {doubt === "notReceived" && !message && (
@@ -57,7 +54,7 @@ export default function PlaceButton<Draft>({
                 label={doubt ? "Try again" : label}
                 busy={isBusy}
                 disabled={!isConnected}
-                onPress={handleSubmit(() => placement.place(draft))}
+                onPress={place}
             />
         </Stack>
     );

@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 import type { OrderDraft } from "../../../contract/orders";
-import { CONSENTS } from "../../../rules/consents";
-import TermsCard from "../../components/cards/TermsCard";
 import Sheet from "../../components/overlays/Sheet";
 import AppText from "../../components/text/AppText";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { accountName } from "../../utils/accountNames";
+import AccountAgreement from "./AccountAgreement";
 import Confirmation from "./Confirmation";
 import ConfirmationButtons from "./ConfirmationButtons";
 import { fundWords } from "./orderWords";
@@ -15,6 +14,7 @@ import ReviewReceipt from "./ReviewReceipt";
 import TapShield from "./TapShield";
 import type { Ticket } from "./ticket";
 import type { Placement } from "./usePlacement";
+import { useSignature } from "./useSignature";
 import type { ReviewedOrder } from "./useTrade";
 
 function partyLinesOf({ type, account, toAccount, bank }: Ticket): Lines {
@@ -42,6 +42,7 @@ export default function ReviewSheet({
     onEdit,
 }: ReviewSheetProps): ReactElement {
     const navigation = useAppNavigation();
+    const signature = useSignature(reviewed);
     const { ticket, draft, review } = reviewed;
     const { order, doubt, isBusy } = placement;
     const opensAccount = Boolean(draft.toNewAccount);
@@ -66,24 +67,21 @@ export default function ReviewSheet({
         );
     }
 
-    const placeButton = (
-        <TapShield>
-            <PlaceButton
-                label="Place order"
-                placement={placement}
-                draft={draft}
-                opensAccount={opensAccount}
-            />
-        </TapShield>
-    );
-
-    // A signature goes under what it signs, so there the button is not pinned.
     return (
         <Sheet
             visible
             title="Review order"
             onClose={handleClose}
-            footer={!opensAccount && placeButton}
+            footer={
+                <TapShield>
+                    <PlaceButton
+                        label="Place order"
+                        placement={placement}
+                        draft={draft}
+                        signature={opensAccount ? signature : undefined}
+                    />
+                </TapShield>
+            }
         >
             <ReviewReceipt
                 draft={draft}
@@ -93,13 +91,12 @@ export default function ReviewSheet({
                 partyLines={partyLinesOf(ticket)}
             />
             {opensAccount && (
-                <TermsCard terms={CONSENTS.account_opening}>
+                <AccountAgreement signature={signature}>
                     <AppText variant="label">
                         The new account has the same type and owners as the one you exchange from.
                     </AppText>
-                </TermsCard>
+                </AccountAgreement>
             )}
-            {opensAccount && placeButton}
         </Sheet>
     );
 }

@@ -10,7 +10,7 @@ import { useField } from "../../components/fields/useField";
 import Stack from "../../components/layout/Stack";
 import BigFigure from "../../components/text/BigFigure";
 import { estimateTicket, estimateWords } from "./estimate";
-import { minimumWords, type Ticket, type TicketProps, type TradeUnit } from "./ticket";
+import { minimumWords, type Ticket, type TradeUnit, type TypedTicketProps } from "./ticket";
 
 const UNITS: Option<TradeUnit>[] = [
     { value: "dollars", label: "Dollars" },
@@ -24,12 +24,8 @@ function limitWords({ type, unit, account, fund, position }: Ticket): string | u
     return `${unit === "dollars" ? formatDollars(position.availableValue) : formatShares(position.availableShares)} available`;
 }
 
-interface SizeFieldsProps extends TicketProps {
-    onSubmit: () => void;
-}
-
 /** How much to trade, in dollars, shares or all shares, over the estimate of the other. */
-export default function SizeFields({ control, ticket, onSubmit }: SizeFieldsProps): ReactElement {
+export default function SizeFields({ control, ticket, onSubmit }: TypedTicketProps): ReactElement {
     const { type, unit, position } = ticket;
     const unitField = useField(control, "unit");
     const amount = useField(control, "amount", unit === "dollars" ? checkDollars : undefined);

@@ -6,13 +6,9 @@ import ExchangeFields from "./ExchangeFields";
 import IraFields from "./IraFields";
 import SizeFields from "./SizeFields";
 import SourceFields from "./SourceFields";
-import type { TicketProps } from "./ticket";
+import type { TypedTicketProps } from "./ticket";
 
-interface TradeFieldsProps extends TicketProps {
-    onSubmit: () => void;
-}
-
-export default function TradeFields({ onSubmit, ...fields }: TradeFieldsProps): ReactElement {
+export default function TradeFields({ onSubmit, ...fields }: TypedTicketProps): ReactElement {
     const { type, account } = fields.ticket;
     const isExchange = type === "exchange";
 
@@ -32,7 +28,9 @@ export default function TradeFields({ onSubmit, ...fields }: TradeFieldsProps): 
             <SourceFields {...fields} />
             {isExchange && <ExchangeFields {...fields} />}
             <SizeFields {...fields} onSubmit={onSubmit} />
-            {!isExchange && account.registration === "ira" && <IraFields {...fields} />}
+            {!isExchange && account.registration === "ira" && (
+                <IraFields {...fields} onSubmit={onSubmit} />
+            )}
             {!isExchange && <BankField {...fields} />}
             <CutoffNotice />
         </>

@@ -60,6 +60,11 @@ export interface TicketProps {
     ticket: Ticket;
 }
 
+/** For a group with a typed field, where Enter goes on to the review. */
+export interface TypedTicketProps extends TicketProps {
+    onSubmit: () => void;
+}
+
 function pickedOrFirst<Item extends { id: string }>(items: Item[], id: string): Item | undefined {
     return id === NEW_ACCOUNT ? undefined : (items.find((item) => item.id === id) ?? items[0]);
 }

@@ -272,6 +272,11 @@ describe("opening an account", () => {
         await press("Rollover", "radio");
         await press("Continue");
         await press(/^I have read/, "checkbox");
+        await press("Back");
+        await press("Continue");
+        await press("Open account");
+        await expectText("Agree to the terms to open the account.");
+        await press(/^I have read/, "checkbox");
         await press("Open account");
         await expectText("Account opened");
         await wait(DOUBLE_TAP_MS);
