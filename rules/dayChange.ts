@@ -14,7 +14,7 @@ export interface PricedHolding {
     distributed: string | null;
 }
 
-export interface DayChange {
+interface DayChange {
     asOf: Day | null;
     dayChange: Dollars;
     dayReturn: number | null;

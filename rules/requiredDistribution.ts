@@ -3,8 +3,8 @@
 // was left untaken at last year's deadline is still owed, on top of this year's.
 
 import Big from "big.js";
-import { type Closures, previousBusinessDay } from "./calendar";
-import { addDays, type Day, dayOf, yearOf } from "./days";
+import { businessDayThrough, type Closures } from "./calendar";
+import { type Day, dayOf, yearOf } from "./days";
 import { distributionDeadline, distributionDue, firstDistributionYear } from "./ira";
 import { atLeastZero, type Dollars, least, sum, toDollars, ZERO } from "./money";
 
@@ -73,7 +73,7 @@ function standingFor(
     return {
         year,
         deadline,
-        lastTradeDate: previousBusinessDay(addDays(deadline, 1), facts.closures),
+        lastTradeDate: businessDayThrough(deadline, facts.closures),
         due,
         missedLastYear: missed,
         taken: toDollars(taken),

@@ -9,7 +9,7 @@ export interface CashFlow {
     amount: number;
 }
 
-export interface PersonalReturn {
+interface PersonalReturn {
     periodReturn: number | null;
     annualReturn: number | null;
 }
@@ -25,7 +25,7 @@ type Curve = (growth: number) => number;
 const DAYS_A_YEAR = 365;
 
 // "Growth" is the logarithm of what a dollar becomes over the whole period. Unlike an annual rate
-// it stays moderate when a fortnight's loss annualises to nearly −100%.
+// it stays moderate when a fortnight's loss annualizes to nearly −100%.
 const FIRST_STEP = 0.01;
 const STEP_RATIO = 1.3;
 const WIDEST_GROWTH = 600;
@@ -74,16 +74,16 @@ function solve(flows: readonly CashFlow[]): Solution | null {
     return growth === null ? null : { growth, from, to };
 }
 
-function annualised({ growth, from, to }: Solution): number {
+function annualized({ growth, from, to }: Solution): number {
     return Math.expm1((growth * DAYS_A_YEAR) / daysBetween(from, to));
 }
 
-/** Null where no rate exists. Under one year it is not annualised, which would exaggerate it. */
+/** Null where no rate exists. Under one year it is not annualized, which would exaggerate it. */
 export function personalReturn(flows: readonly CashFlow[]): PersonalReturn {
     const solved = solve(flows);
     if (!solved) return { periodReturn: null, annualReturn: null };
     return {
         periodReturn: Math.expm1(solved.growth),
-        annualReturn: solved.to >= addMonths(solved.from, 12) ? annualised(solved) : null,
+        annualReturn: solved.to >= addMonths(solved.from, 12) ? annualized(solved) : null,
     };
 }

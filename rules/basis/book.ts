@@ -1,4 +1,4 @@
-// A basis book is what one account paid for one fund: its open lots and the gains it has realised.
+// A basis book is what one account paid for one fund: its open lots and the gains it has realized.
 // It depends only on the position's transactions and elections, so it can always be rebuilt.
 
 import { type Day } from "../days";

@@ -5,7 +5,7 @@ import { type Term } from "./holdingPeriod";
 
 type GainFigures = Pick<Gain, "term" | "proceeds" | "basis" | "washDisallowed">;
 
-export interface GainTotals {
+interface GainTotals {
     proceeds: Dollars;
     basis: Dollars;
     washDisallowed: Dollars;

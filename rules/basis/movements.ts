@@ -40,14 +40,14 @@ function dispose(book: BasisBook, sale: Movement): void {
     const sold = book.method === "fifo" ? taken : spreadBasis(averageBasis(book, shares), taken);
     book.shares = toShares(new Big(book.shares).minus(shares));
     book.costBasis = toDollars(new Big(book.costBasis).minus(basisOf(sold)));
-    if (book.isTaxable) realiseGains(book, sale, sold);
+    if (book.isTaxable) realizeGains(book, sale, sold);
 }
 
 function basisOf(lots: readonly Lot[]): Big {
     return sum(lots.map((lot) => lot.basis));
 }
 
-function realiseGains(book: BasisBook, sale: Movement, sold: readonly Lot[]): void {
+function realizeGains(book: BasisBook, sale: Movement, sold: readonly Lot[]): void {
     const allProceeds = toDollars(new Big(sale.amount).abs());
     // At average cost every share gains or loses alike, so a lone cent of rounding is no loss.
     const canLose = book.method === "fifo" || basisOf(sold).gt(allProceeds);

@@ -4,7 +4,7 @@ import { type AccountDocument } from "../../contract/documents";
 import { type Day, monthOf, yearOf } from "../../rules/days";
 
 export const TAX_FORMS = ["1099-DIV", "1099-B", "1099-R", "5498"] as const;
-export type TaxForm = (typeof TAX_FORMS)[number];
+type TaxForm = (typeof TAX_FORMS)[number];
 export type PeriodicForm = "statement" | TaxForm;
 export type Form = "confirm" | PeriodicForm;
 

@@ -14,7 +14,7 @@ import { runDrafts } from "./runDrafts";
 import { type Run, finalAfter, runsDue } from "./schedule";
 import { lockDocuments, storeNew } from "./store";
 
-export interface IssueResult {
+interface IssueResult {
     issued: number;
     /** A sentence for each run that is due, but whose books are not yet closed. */
     waiting: string[];

@@ -14,7 +14,7 @@ import { type Services } from "../services";
 import { drawDocuments } from "./pdf/drawDocuments";
 import { lockDocuments } from "./store";
 
-export interface PrintBatch {
+interface PrintBatch {
     documentCount: number;
     files: string[];
 }

@@ -10,7 +10,7 @@ import { runDrafts } from "./runDrafts";
 import { type Run, finalAfter } from "./schedule";
 import { lockDocuments, storeChanged, storeNew } from "./store";
 
-export interface RestatedAccount {
+interface RestatedAccount {
     accountId: string;
     from: Day;
 }

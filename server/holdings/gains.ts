@@ -1,4 +1,4 @@
-// Realised gains, read alike for the screen and for Form 1099-B.
+// Realized gains, read alike for the screen and for Form 1099-B.
 
 import { sql } from "kysely";
 import { type Gains } from "../../contract/holdings";

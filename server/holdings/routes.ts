@@ -28,7 +28,7 @@ export function holdingRoutes(api: Api, services: Services): void {
         "/accounts/:id/gains",
         {
             schema: {
-                summary: "A year’s realised gains",
+                summary: "A year’s realized gains",
                 params: byId,
                 querystring: gainsQuery,
                 response: { 200: gains },

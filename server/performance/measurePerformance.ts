@@ -71,7 +71,7 @@ async function loadSeries(services: Services, scope: Scope, days: Day[]): Promis
 }
 
 /** With `opensHolding`, the first point is a balance brought forward and not the first purchase. */
-function summarise({ points, flows }: Series, opensHolding: boolean): Performance {
+function summarize({ points, flows }: Series, opensHolding: boolean): Performance {
     const opening = opensHolding ? points[0] : undefined;
     const closing = points.at(-1);
     const flowsInRange = flows.filter((flow) => flow.date !== opening?.date);
@@ -98,10 +98,10 @@ export async function measurePerformance(
     const span = await lifespan(services, scope);
     if (!span) {
         await accountsInScope(services, scope);
-        return summarise({ points: [], flows: [] }, false);
+        return summarize({ points: [], flows: [] }, false);
     }
     const opensOn = openingDay(range, span.lastDay, today(services.clock));
     const opensHolding = opensOn !== null && opensOn >= span.firstDay;
     const days = chartDays(opensHolding ? opensOn : span.firstDay, span.lastDay);
-    return summarise(await loadSeries(services, scope, days), opensHolding);
+    return summarize(await loadSeries(services, scope, days), opensHolding);
 }

@@ -5,7 +5,7 @@ import { type Company } from "../../../contract/common";
 import { type Fact } from "./blocks";
 import { COLORS, PAGE, type Pdf, TEXT, type TextStyle, write } from "./paper";
 
-export interface Letterhead {
+interface Letterhead {
     company: Company;
     title: string;
     subtitle: string;

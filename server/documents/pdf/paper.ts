@@ -1,4 +1,4 @@
-// The paper and ink that every document shares: US Letter in points, with the app's light colours
+// The paper and ink that every document shares: US Letter in points, with the app's light colors
 // and its typefaces.
 
 import { readFileSync } from "node:fs";
@@ -76,7 +76,7 @@ export function createPdf(title: string, createdAt: Date): Pdf {
     return pdf;
 }
 
-export interface TextBox {
+interface TextBox {
     x: number;
     y: number;
     width: number;
