@@ -2,6 +2,7 @@ import { useWindowDimensions } from "react-native";
 
 const WIDE_FROM = 900;
 const CRAMPED_BELOW = 340;
+const SHORT_BELOW = 440;
 
 export const PAGE_WIDTH = 1160;
 export const FORM_WIDTH = 640;
@@ -20,4 +21,10 @@ export function useIsWide(): boolean {
 /** On the smallest phones, and with large text, words need the room more than decoration does. */
 export function useIsCramped(): boolean {
     return useRoom() < CRAMPED_BELOW;
+}
+
+/** So few lines fit that pinned bars could crowd out the rest, or run off the screen. */
+export function useIsShort(): boolean {
+    const { height, fontScale } = useWindowDimensions();
+    return height / fontScale < SHORT_BELOW;
 }

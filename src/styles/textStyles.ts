@@ -25,8 +25,8 @@ export type TextVariant = keyof typeof textStyles;
 /** As on the phones' own screens, large type grows less: to about the size of doubled body text. */
 export const LARGEST_SCALES: Partial<Record<TextVariant, number>> = {
     figure: 1.3,
-    title: 1.3,
-    heading: 1.5,
+    title: 1.2,
+    heading: 1.4,
     section: 1.6,
     row: 1.75,
 };

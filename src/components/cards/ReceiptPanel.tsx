@@ -1,7 +1,11 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { themedStyles } from "../../styles/themedStyles";
 import AppText, { type TextColor } from "../text/AppText";
+import { longestWordWidth } from "../text/wordWidth";
+
+const LEAST_LABEL_WIDTH = 72;
+const LABEL_SIZE = 14;
 
 export interface ReceiptLine {
     label: string;
@@ -18,6 +22,12 @@ interface ReceiptPanelProps {
 
 export default function ReceiptPanel({ lines, onPage }: ReceiptPanelProps): ReactElement {
     const styles = useStyles();
+    const { fontScale } = useWindowDimensions();
+
+    // A label wraps as far as its words allow, and only then does the value drop under it.
+    function leastWidthOf(label: string): number {
+        return Math.max(LEAST_LABEL_WIDTH, longestWordWidth(label, LABEL_SIZE)) * fontScale;
+    }
 
     return (
         <View style={[styles.panel, onPage && styles.onPage]}>
@@ -25,7 +35,12 @@ export default function ReceiptPanel({ lines, onPage }: ReceiptPanelProps): Reac
                 (line) =>
                     line && (
                         <View key={line.label} accessible style={styles.line}>
-                            <AppText color="muted">{line.label}</AppText>
+                            <AppText
+                                color="muted"
+                                style={{ flexGrow: 1, flexBasis: leastWidthOf(line.label) }}
+                            >
+                                {line.label}
+                            </AppText>
                             <AppText variant="strong" color={line.color} style={styles.value}>
                                 {line.value}
                             </AppText>
@@ -50,5 +65,5 @@ const useStyles = themedStyles(({ colors, spacing, radii, shadows }) => ({
         boxShadow: shadows.card,
     },
     line: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.l },
-    value: { flexGrow: 1, maxWidth: "100%", textAlign: "right" },
+    value: { marginLeft: "auto", maxWidth: "100%", textAlign: "right" },
 }));

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import type { ConsentText } from "../../../rules/consents";
+import { themedStyles } from "../../styles/themedStyles";
 import Divider from "../layout/Divider";
 import AppText from "../text/AppText";
 import Card from "./Card";
@@ -11,8 +12,10 @@ interface TermsCardProps {
 }
 
 export default function TermsCard({ terms, children }: TermsCardProps): ReactElement {
+    const styles = useStyles();
+
     return (
-        <Card>
+        <Card style={styles.outlined}>
             <AppText variant="row" heading={2}>
                 {terms.title}
             </AppText>
@@ -26,3 +29,8 @@ export default function TermsCard({ terms, children }: TermsCardProps): ReactEle
         </Card>
     );
 }
+
+const useStyles = themedStyles(({ colors }) => ({
+    // In a sheet, a card is the color of its ground.
+    outlined: { borderWidth: 1, borderColor: colors.rule },
+}));

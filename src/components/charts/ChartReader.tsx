@@ -7,7 +7,7 @@ import { keyProps } from "../../utils/keyProps";
 const STRIDES = 12;
 
 /** A place on the chart, as shares of its width and height from the bottom left. */
-export interface Spot {
+interface Spot {
     across: number;
     up: number;
 }

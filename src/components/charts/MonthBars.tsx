@@ -14,7 +14,7 @@ const GROUP_WIDTH = 0.72;
 // Any shorter, and a bar's rounded ends would cross.
 const SHORTEST_BAR = 10;
 
-export interface MonthlyFlow {
+interface MonthlyFlow {
     name: string;
     tone: Tone;
     /** One for each month. */

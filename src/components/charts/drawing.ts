@@ -1,6 +1,6 @@
 // What a chart asks to have drawn, as plain numbers. Only `Plot` knows the chart library.
 
-export interface Point {
+interface Point {
     x: number;
     y: number;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, useWindowDimensions, View } from "react-native";
+import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { FORM_WIDTH, PAGE_WIDTH, useIsWide } from "../../styles/layout";
+import { FORM_WIDTH, PAGE_WIDTH, useIsShort, useIsWide } from "../../styles/layout";
 import { themedStyles } from "../../styles/themedStyles";
 import { useTheme } from "../../theme/themeContext";
 import ActionBar from "./ActionBar";
@@ -9,9 +9,6 @@ import BackHeader, { type BackHeaderProps } from "./BackHeader";
 import PageBody, { type PageBodyProps } from "./PageBody";
 import RefreshButton from "./RefreshButton";
 import { usePageColumn } from "./usePageColumn";
-
-const LARGE_TEXT = 1.5;
-const LOW_WINDOW = 480;
 
 interface InnerPageProps extends BackHeaderProps, PageBodyProps {
     action?: ReactNode;
@@ -38,10 +35,7 @@ export default function InnerPage({
     const isWide = useIsWide();
     const insets = useSafeAreaInsets();
     const column = usePageColumn(wide ? PAGE_WIDTH : FORM_WIDTH);
-    const { height, fontScale } = useWindowDimensions();
-    // With very large text or in a low window, pinned bars would leave no room for the page.
-    const isTight = fontScale >= LARGE_TEXT || (Boolean(actionBar) && height < LOW_WINDOW);
-    const isPinned = isWide || !scroll || !isTight;
+    const isPinned = !useIsShort() || isWide || !scroll;
     const actions = actionBar && <ActionBar isPinned={isPinned}>{actionBar}</ActionBar>;
     const heading = (
         <View style={[column, isWide && styles.wideHeading]}>
@@ -58,7 +52,11 @@ export default function InnerPage({
         <KeyboardAvoidingView behavior="padding" style={styles.page}>
             <View style={{ height: insets.top }} />
             {isPinned && heading}
-            <PageBody onRefresh={onRefresh} scroll={scroll} isSnug={isWide && Boolean(footer)}>
+            <PageBody
+                onRefresh={onRefresh}
+                scroll={scroll}
+                isOverFooter={isPinned && Boolean(footer)}
+            >
                 {!isPinned && heading}
                 <View
                     style={[
@@ -68,9 +66,10 @@ export default function InnerPage({
                     ]}
                 >
                     {children}
+                    {!isPinned && footer}
                 </View>
             </PageBody>
-            {footer && (
+            {isPinned && footer && (
                 <View
                     style={[
                         column,

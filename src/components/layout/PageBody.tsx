@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { Platform, RefreshControl, StyleSheet, View } from "react-native";
+import { useIsWide } from "../../styles/layout";
 import { useTheme } from "../../theme/themeContext";
 import Scroller from "./Scroller";
 import { type Refresh, useRefresh } from "./useRefresh";
@@ -11,24 +12,26 @@ export interface PageBodyProps {
     children: ReactNode;
 }
 
-interface SizedBodyProps extends PageBodyProps {
-    /** No taller than its content, so that a footer follows a short form and stays under a long one. */
-    isSnug?: boolean;
+interface FramedBodyProps extends PageBodyProps {
+    isOverFooter?: boolean;
 }
 
 export default function PageBody({
     onRefresh,
     scroll = true,
-    isSnug,
+    isOverFooter,
     children,
-}: SizedBodyProps): ReactElement {
+}: FramedBodyProps): ReactElement {
     const { colors } = useTheme();
     const refresh = useRefresh(onRefresh);
+    // On a desktop the footer follows a short form, and stays under a long one.
+    const isSnug = useIsWide() && isOverFooter;
     const canPull = onRefresh !== undefined && Platform.OS !== "web";
 
     if (!scroll) return <View style={styles.fill}>{children}</View>;
     return (
         <Scroller
+            showsEdge={isOverFooter}
             style={isSnug && styles.snug}
             refreshControl={
                 canPull ? (

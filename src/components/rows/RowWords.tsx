@@ -3,15 +3,10 @@ import { useWindowDimensions, View } from "react-native";
 import { themedStyles } from "../../styles/themedStyles";
 import AppText from "../text/AppText";
 import SecondLine from "../text/SecondLine";
+import { longestWordWidth } from "../text/wordWidth";
 
 const LEAST_TITLE_WIDTH = 100;
-const CHARACTER_WIDTH = 10;
-
-/** Enough for the longest word, which may be an amount. */
-function leastWidthOf(title: string): number {
-    const longest = Math.max(...title.split(/[ -]/).map((word) => word.length));
-    return Math.max(LEAST_TITLE_WIDTH, longest * CHARACTER_WIDTH);
-}
+const TITLE_SIZE = 16;
 
 interface RowWordsProps {
     title: string;
@@ -23,10 +18,11 @@ interface RowWordsProps {
 export default function RowWords({ title, subtitle, children }: RowWordsProps): ReactElement {
     const styles = useStyles();
     const { fontScale } = useWindowDimensions();
+    const leastWidth = Math.max(LEAST_TITLE_WIDTH, longestWordWidth(title, TITLE_SIZE));
 
     return (
         <View style={styles.words}>
-            <View style={[styles.titles, { flexBasis: leastWidthOf(title) * fontScale }]}>
+            <View style={[styles.titles, { flexBasis: leastWidth * fontScale }]}>
                 <AppText variant="row">{title}</AppText>
                 <SecondLine>{subtitle}</SecondLine>
             </View>

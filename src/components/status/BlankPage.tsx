@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { ScrollView } from "react-native";
 import { themedStyles } from "../../styles/themedStyles";
 
 interface BlankPageProps {
@@ -11,18 +11,18 @@ export default function BlankPage({ children }: BlankPageProps): ReactElement {
     const styles = useStyles();
 
     return (
-        <View role="main" style={styles.page}>
+        <ScrollView role="main" style={styles.page} contentContainerStyle={styles.centered}>
             {children}
-        </View>
+        </ScrollView>
     );
 }
 
 const useStyles = themedStyles(({ colors, spacing }) => ({
-    page: {
-        flex: 1,
+    page: { backgroundColor: colors.page },
+    centered: {
+        flexGrow: 1,
         alignItems: "center",
         justifyContent: "center",
         padding: spacing.gutter,
-        backgroundColor: colors.page,
     },
 }));

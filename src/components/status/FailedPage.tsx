@@ -1,7 +1,6 @@
-import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import type { ReactElement } from "react";
-import EmptyCard from "../cards/EmptyCard";
 import BlankPage from "./BlankPage";
+import LoadFailure from "./LoadFailure";
 
 interface FailedPageProps {
     message: string;
@@ -11,12 +10,7 @@ interface FailedPageProps {
 export default function FailedPage({ message, onRetry }: FailedPageProps): ReactElement {
     return (
         <BlankPage>
-            <EmptyCard
-                icon={CloudAlert}
-                title="Something went wrong"
-                message={message}
-                action={{ label: "Try again", onPress: onRetry }}
-            />
+            <LoadFailure title="Something went wrong" message={message} onRetry={onRetry} />
         </BlankPage>
     );
 }

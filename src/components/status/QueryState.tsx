@@ -1,4 +1,3 @@
-import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import SearchX from "lucide-react-native/icons/search-x";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
@@ -8,6 +7,7 @@ import { useIsOnline } from "../../api/connection";
 import { failureMessage } from "../../api/failureMessage";
 import EmptyCard from "../cards/EmptyCard";
 import Spinner from "../feedback/Spinner";
+import LoadFailure from "./LoadFailure";
 
 interface QueryStateProps<Data> {
     query: Read<Data>;
@@ -18,7 +18,7 @@ interface QueryStateProps<Data> {
 export default function QueryState<Data>({ query, children }: QueryStateProps<Data>): ReactNode {
     const isOnline = useIsOnline();
     const { data, error, isFetching, refetch } = query;
-    const retry = { label: "Try again", onPress: () => void refetch() };
+    const retry = (): void => void refetch();
 
     if (data !== undefined) return children(data);
     if (!isOnline) {
@@ -27,7 +27,7 @@ export default function QueryState<Data>({ query, children }: QueryStateProps<Da
                 icon={WifiOff}
                 title="Not available offline"
                 message="This will load as soon as you’re connected."
-                action={retry}
+                action={{ label: "Try again", onPress: retry }}
             />
         );
     }
@@ -36,11 +36,10 @@ export default function QueryState<Data>({ query, children }: QueryStateProps<Da
         return <EmptyCard icon={SearchX} title="Not found" message={failureMessage(error)} />;
     }
     return (
-        <EmptyCard
-            icon={CloudAlert}
+        <LoadFailure
             title="We couldn’t load this"
             message={failureMessage(error)}
-            action={retry}
+            onRetry={retry}
         />
     );
 }

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { RefreshControl } from "react-native";
+import { AccessibilityInfo, RefreshControl } from "react-native";
 import { createFakeApi } from "../support/fakeApi/createFakeApi";
 import { transaction } from "../support/fakeApi/fixedData";
 import { placeOrder } from "../support/fakeApi/orderCalls";
@@ -90,6 +90,9 @@ describe("Home", () => {
         api.switches.timeout = true;
         await renderApp({ api });
         await expectTexts("The server is taking too long to answer.");
+        expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+            expect.stringContaining("too long to answer"),
+        );
 
         api.switches.timeout = false;
         await press("Try again");
