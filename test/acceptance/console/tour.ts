@@ -60,6 +60,10 @@ async function tourBankFiles(page, look) {
 async function tourFunds(page, look) {
     await openSection(page, "Funds and NAVs");
     await look("funds");
+    await follow(page, "Add a fund");
+    await press(page, "Add the fund");
+    await look("a refused new fund");
+    await follow(page, "Cancel");
     await follow(page, "Core Bond");
     await follow(page, "Edit");
     await look("editing a fund");
