@@ -7,7 +7,7 @@ import { type Day } from "../rules/days";
 import { type Nav, sum } from "../rules/money";
 import { listDistributions } from "../server/funds/distributions";
 import { listFunds } from "../server/funds/funds";
-import { type NavEntry } from "../server/funds/navs";
+import { type NavEntry } from "../server/funds/navChecks";
 import { type StaffAction } from "../server/messages/staffActions";
 import { type Services } from "../server/services";
 import { SAMPLE_FUNDS } from "./sample/funds";

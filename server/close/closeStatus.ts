@@ -19,16 +19,14 @@ export interface MissingNav {
     hasDistribution: boolean;
 }
 
-/** Each count is of what is dated through `closableThrough`. */
-interface WorkDue {
+/** Counts of the orders dated through `closableThrough`. */
+interface Unsettled {
     submitted: number;
-    held: number;
+
     priced: number;
-    plansDue: number;
-    distributionsDue: number;
 }
 
-export interface CloseStatus extends WorkDue {
+export interface CloseStatus extends Unsettled {
     lastClosed: Day | undefined;
     /** The first day not closed. Later than `closableThrough` when the close is up to date. */
     nextDay: Day;
@@ -58,18 +56,14 @@ export async function missingNavs(services: Services, through: Day): Promise<Mis
     return rows;
 }
 
-function countWorkDue(services: Services, through: Day): Promise<WorkDue> {
+function countUnsettled(services: Services, through: Day): Promise<Unsettled> {
     const countOrders = (status: OrderStatus): RawBuilder<number> =>
         countOf(sql`orders where status = ${sql.lit(status)} and trade_date <= ${through}`);
     return services.db
         .selectNoFrom([
             countOrders("submitted").as("submitted"),
-            countOrders("held").as("held"),
+
             countOrders("priced").as("priced"),
-            countOf(sql`plans where status = 'active' and next_date <= ${through}`).as("plansDue"),
-            countOf(sql`distributions where paid_at is null and ex_date <= ${through}`).as(
-                "distributionsDue",
-            ),
         ])
         .executeTakeFirstOrThrow();
 }
@@ -82,7 +76,7 @@ export async function closeStatus(services: Services): Promise<CloseStatus> {
         lastClosed,
         nextDay: lastClosed ? nextBusinessDay(lastClosed, closures) : closableThrough,
         closableThrough,
-        ...(await countWorkDue(services, closableThrough)),
+        ...(await countUnsettled(services, closableThrough)),
         waiting: await missingNavs(services, closableThrough),
     };
 }

@@ -3,7 +3,7 @@ import { today } from "../clock";
 import { type SourceFile } from "../files/sourceFile";
 import { readWholeTable } from "../files/table";
 import { type Services } from "../services";
-import { type NavEntry } from "./navs";
+import { type NavEntry } from "./navChecks";
 import { tickerColumn, tickerOf } from "./tickerColumn";
 
 export function readNavFile(

@@ -2,7 +2,8 @@
 
 import { type NavCorrection, correctNav } from "../corrections/correctNav";
 import { type CorrectionSummary } from "../corrections/summary";
-import { type LargeMove, loadNavs, type NavEntry } from "../funds/navs";
+import { type LargeMove, type NavEntry } from "../funds/navChecks";
+import { loadNavs } from "../funds/navs";
 import { releaseHold } from "../holds/holds";
 import { type StaffAction } from "../messages/staffActions";
 import { type Services } from "../services";

@@ -5,7 +5,7 @@ import { closeStatus } from "../../../server/close/closeStatus";
 import { checkNav } from "../../../server/corrections/correctNav";
 import { listFunds } from "../../../server/funds/funds";
 import { readNavFile } from "../../../server/funds/navFile";
-import { type NavEntry } from "../../../server/funds/navs";
+import { type NavEntry } from "../../../server/funds/navChecks";
 import { listHolds } from "../../../server/holds/findHolds";
 import { notFound } from "../../../server/refusals";
 import { countPaymentsToSend } from "../../../server/staff/paymentQueue";

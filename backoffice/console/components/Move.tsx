@@ -1,7 +1,7 @@
 import { type ReactElement } from "react";
 import { formatSignedPercent } from "../../../rules/format";
 import { type Nav } from "../../../rules/money";
-import { isLargeMove, navMove } from "../../../server/funds/navs";
+import { isLargeMove, navMove } from "../../../server/funds/navChecks";
 
 interface MoveProps {
     before?: Nav | null;
