@@ -1,8 +1,9 @@
+import { useFonts } from "expo-font";
 import * as Splash from "expo-splash-screen";
 import { type ReactElement, useEffect } from "react";
 import BlankPage from "../components/status/BlankPage";
 import { useSession } from "../session/sessionContext";
-import { useAppFonts } from "../theme/fonts";
+import { FIRST_FONTS } from "../theme/firstFonts";
 import AccessNavigator from "./AccessNavigator";
 import SignedInLoader from "./SignedInLoader";
 
@@ -10,7 +11,9 @@ void Splash.preventAutoHideAsync();
 
 export default function RootNavigator(): ReactElement {
     const session = useSession();
-    const isReady = useAppFonts() && session.status !== "starting";
+    const [hasFonts, fontFailure] = useFonts(FIRST_FONTS);
+    // Text waits for our fonts so as not to jump, and takes the system's if they fail.
+    const isReady = (hasFonts || fontFailure !== null) && session.status !== "starting";
 
     useEffect(() => {
         if (isReady) Splash.hide();

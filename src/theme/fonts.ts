@@ -1,9 +1,20 @@
-import { useFonts } from "expo-font";
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import { Outfit_700Bold } from "@expo-google-fonts/outfit/700Bold";
 import { Platform } from "react-native";
-import { FONT_FILES } from "./fontFiles";
+
+export const WHOLE_FONTS = {
+    Inter_400Regular,
+    Inter_500Medium,
+    Inter_600SemiBold,
+    Inter_700Bold,
+    Outfit_700Bold,
+};
 
 /** Letters that a font lacks come from the system's, which a browser has to be told. */
-function family(name: keyof typeof FONT_FILES): string {
+function family(name: keyof typeof WHOLE_FONTS): string {
     return Platform.OS === "web" ? `${name}, system-ui, sans-serif` : name;
 }
 
@@ -15,9 +26,3 @@ export const fonts = {
     bold: family("Inter_700Bold"),
     figure: family("Outfit_700Bold"),
 };
-
-/** True once text can be drawn: in our fonts, or in the system's if they failed to load. */
-export function useAppFonts(): boolean {
-    const [isLoaded, error] = useFonts(FONT_FILES);
-    return isLoaded || error !== null;
-}
