@@ -8,7 +8,7 @@ const LONGEST_PASSWORD = 128;
 const SHORTEST_LOGIN_ID = 3;
 export const LONGEST_LOGIN_ID = 64;
 
-export interface PasswordRequirement {
+interface PasswordRequirement {
     label: string;
     met: boolean;
     /** What to say when it is not met. */

@@ -26,7 +26,7 @@ import { timingFloor } from "./timingFloor";
 
 export type ChallengeRow = Selectable<Challenges>;
 
-export interface NewChallenge {
+interface NewChallenge {
     /** Null, like the recipient, for a reset that matched no one. It behaves as a real one does. */
     userId: string | null;
     recipient: string | null;

@@ -14,7 +14,7 @@ import {
     requireOpen,
 } from "./challenges";
 
-export interface EnteredCode {
+interface EnteredCode {
     challengeId: string;
     code: string;
     purpose: ChallengePurpose;

@@ -14,7 +14,7 @@ import { setNeedsCode } from "./lockout";
 import { redeemCode } from "./redeemCode";
 import { startSession } from "./sessions";
 
-export interface PasswordSignIn {
+interface PasswordSignIn {
     loginId: string;
     password: string;
     deviceLabel: string;

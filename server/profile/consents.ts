@@ -1,7 +1,7 @@
 import { type ConsentKind, CONSENTS } from "../../rules/consents";
 import { type Services } from "../services";
 
-export interface Consent {
+interface Consent {
     userId: string;
     kind: ConsentKind;
     /** The account or plan that it is given for. */
