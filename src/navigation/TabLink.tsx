@@ -5,7 +5,7 @@ import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 import Settings from "lucide-react-native/icons/settings";
 import type { ReactElement } from "react";
-import { Platform } from "react-native";
+import { Platform, useWindowDimensions } from "react-native";
 import Tappable from "../components/buttons/Tappable";
 import AppText from "../components/text/AppText";
 import { useIsWide } from "../styles/layout";
@@ -23,6 +23,10 @@ const ICONS: Record<Tab, LucideIcon> = {
     Settings,
 };
 
+/** The narrowest bar in which “Documents” fits at its usual size. */
+const SNUG_WIDTH = 320;
+const MOST_GROWTH = 1.5;
+
 interface TabLinkProps {
     tab: Tab;
     isCurrent: boolean;
@@ -33,6 +37,7 @@ export default function TabLink({ tab, isCurrent, onPress }: TabLinkProps): Reac
     const styles = useStyles();
     const { colors } = useTheme();
     const isWide = useIsWide();
+    const roomToGrow = Math.max(1, useWindowDimensions().width / SNUG_WIDTH);
     const Icon = ICONS[tab];
     const color = isCurrent ? "indigo" : "muted";
     // Screen readers expect a site's links in a browser, and tabs in an app.
@@ -57,7 +62,7 @@ export default function TabLink({ tab, isCurrent, onPress }: TabLinkProps): Reac
                 variant={isWide || isCurrent ? "strong" : "body"}
                 color={color}
                 numberOfLines={1}
-                maxFontSizeMultiplier={isWide ? 1.5 : 1.15}
+                maxFontSizeMultiplier={Math.min(roomToGrow, MOST_GROWTH)}
                 style={!isWide && styles.smallLabel}
             >
                 {tab}

@@ -2,7 +2,7 @@
 
 import { lightFormat } from "date-fns/lightFormat";
 import type { Day } from "../../rules/days";
-import { formatShortDay, unbroken } from "../../rules/format";
+import { formatDay, formatShortDay, unbroken } from "../../rules/format";
 
 /** ISO 8601, or milliseconds since 1970 */
 type Instant = string | number;
@@ -19,4 +19,9 @@ export function formatTime(instant: Instant): string {
 /** Jan 7, 9:14 am */
 export function formatInstant(instant: Instant): string {
     return `${unbroken(formatShortDay(localDay(instant)))}, ${formatTime(instant)}`;
+}
+
+/** Jan 7, 2027, 9:14 am */
+export function formatInstantInFull(instant: Instant): string {
+    return `${unbroken(formatDay(localDay(instant)))}, ${formatTime(instant)}`;
 }

@@ -9,9 +9,13 @@ import Scroller from "../../components/layout/Scroller";
 import Wash from "../../components/layout/Wash";
 import AppText from "../../components/text/AppText";
 import { focusNewPage } from "../../device/pageFocus";
+import { useIsWide } from "../../styles/layout";
 import { themedStyles } from "../../styles/themedStyles";
 
 const TALL_FROM = 740;
+const LOWERED_BY = 60;
+/** Roughly what the heading grows by when text doubles. */
+const HEADING_GROWTH = 130;
 
 interface AccessPageProps {
     title: string;
@@ -32,7 +36,12 @@ export default function AccessPage({
 }: AccessPageProps): ReactElement {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const isTall = useWindowDimensions().height - insets.top >= TALL_FROM;
+    const { height, fontScale } = useWindowDimensions();
+    const isWide = useIsWide();
+    // A phone's inner pages need their height for the keyboard.
+    const isLowered = height - insets.top >= TALL_FROM && (!onBack || isWide);
+    const marginTop = isLowered ? LOWERED_BY : 0;
+    const washHeight = (onBack ? 250 : 270) + marginTop + (fontScale - 1) * HEADING_GROWTH;
 
     useFocusEffect(focusNewPage);
 
@@ -40,14 +49,14 @@ export default function AccessPage({
         <KeyboardAvoidingView role="main" behavior="padding" style={styles.page}>
             <View style={[styles.underStatusBar, { height: insets.top }]} />
             <Scroller contentContainerStyle={{ paddingBottom: insets.bottom }}>
-                <Wash height={onBack ? 260 : 330} />
-                <View style={styles.column}>
+                <Wash height={washHeight} />
+                <View style={[styles.column, { marginTop }]}>
                     {onBack && (
                         <View style={styles.back}>
                             <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />
                         </View>
                     )}
-                    <View style={[styles.heading, isTall && !onBack && styles.lowered]}>
+                    <View style={styles.heading}>
                         <Mark size={onBack ? 56 : 80} />
                         <AppText
                             variant="figure"
@@ -78,7 +87,6 @@ const useStyles = themedStyles(({ colors, spacing, radii, shadows }) => ({
     column: { width: "100%", maxWidth: 440, alignSelf: "center", padding: spacing.gutter },
     back: { position: "absolute", top: spacing.gutter, left: spacing.s, zIndex: 1 },
     heading: { alignItems: "center", paddingBottom: spacing.xl },
-    lowered: { paddingTop: 60 },
     title: { marginTop: spacing.s },
     name: { fontSize: 32, lineHeight: 38 },
     card: {

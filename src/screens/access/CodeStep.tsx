@@ -55,7 +55,7 @@ export default function CodeStep<Result>({
             <CodeField label="Code" autoFocus {...code} {...enterSubmits(submit)} />
             {children}
             <FormActions write={confirm} label={confirmLabel} onPress={submit}>
-                <ResendCode challengeId={challengeId} />
+                <ResendCode challengeId={challengeId} onResent={() => form.setFocus("code")} />
             </FormActions>
         </>
     );

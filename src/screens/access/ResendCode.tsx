@@ -1,16 +1,22 @@
 import { type ReactElement, useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { SECOND_MS } from "../../../rules/days";
+import { formatCount } from "../../../rules/format";
 import { RESEND_WAIT_MS } from "../../../rules/signIn";
 import { useWrite } from "../../api/useWrite";
 import Button from "../../components/buttons/Button";
 import Notice from "../../components/feedback/Notice";
 import WriteError from "../../components/status/WriteError";
+import AppText from "../../components/text/AppText";
+import { TARGET_SIZE } from "../../theme/theme";
 
 interface ResendCodeProps {
     challengeId: string;
+    /** The button goes away for a while, so the focus needs another place. */
+    onResent: () => void;
 }
 
-export default function ResendCode({ challengeId }: ResendCodeProps): ReactElement {
+export default function ResendCode({ challengeId, onResent }: ResendCodeProps): ReactElement {
     const [timesResent, setTimesResent] = useState(0);
     const [msToWait, setMsToWait] = useState(RESEND_WAIT_MS);
     const resend = useWrite((api) => api.resendCode(challengeId), {
@@ -18,6 +24,7 @@ export default function ResendCode({ challengeId }: ResendCodeProps): ReactEleme
         onSuccess: () => {
             setTimesResent(timesResent + 1);
             setMsToWait(RESEND_WAIT_MS);
+            onResent();
         },
     });
 
@@ -28,24 +35,34 @@ export default function ResendCode({ challengeId }: ResendCodeProps): ReactEleme
         return () => clearInterval(timer);
     }, [timesResent]);
 
-    const isWaiting = msToWait > 0;
+    if (msToWait === 0) {
+        return (
+            <>
+                <WriteError write={resend} />
+                <Button
+                    kind="link"
+                    label="Send it again"
+                    busy={resend.isBusy}
+                    onPress={resend.run}
+                />
+            </>
+        );
+    }
     return (
         <>
-            {timesResent > 0 && isWaiting && (
+            {timesResent > 0 && (
                 <Notice tone="gain">A new code is on its way. The old one no longer works.</Notice>
             )}
-            <WriteError write={resend} />
-            <Button
-                kind="link"
-                label={
-                    isWaiting
-                        ? `Send it again in ${Math.ceil(msToWait / SECOND_MS)} s`
-                        : "Send it again"
-                }
-                disabled={isWaiting}
-                busy={resend.isBusy}
-                onPress={resend.run}
-            />
+            <View style={styles.wait}>
+                <AppText color="muted" align="center">
+                    Ask again in {formatCount(Math.ceil(msToWait / SECOND_MS), "second")}
+                </AppText>
+            </View>
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    // As tall as the button that takes its place.
+    wait: { minHeight: TARGET_SIZE, justifyContent: "center" },
+});

@@ -26,7 +26,7 @@ export default function ResetPasswordPage({
     onReset,
 }: ResetPasswordPageProps): ReactElement {
     const toast = useToast();
-    const { proof, newPassword, focusNewPassword, save } = useNewPassword({
+    const { proof, newPassword, focus, save } = useNewPassword({
         loginId,
         checkProof: checkCode,
         send: (api, { proof: code, ...typed }) =>
@@ -43,16 +43,16 @@ export default function ResetPasswordPage({
             title="Set a new password"
             subtitle="It will sign you out everywhere"
             onBack={onBack}
-            footer={<SupportLine question="No code? Go back and check your details." />}
+            footer={<SupportLine question="Details right, but no code?" />}
         >
             <AppText>
                 If those details match ours, we sent a {CODE_DIGITS}-digit code to your{" "}
                 {channel === "sms" ? "mobile number" : "e-mail address"}.
             </AppText>
-            <CodeField label="Code" autoFocus onComplete={focusNewPassword} {...proof} />
+            <CodeField label="Code" autoFocus onComplete={() => focus("newPassword")} {...proof} />
             <NewPasswordField {...newPassword} />
             <FormActions {...save}>
-                <ResendCode challengeId={challengeId} />
+                <ResendCode challengeId={challengeId} onResent={() => focus("proof")} />
             </FormActions>
         </AccessPage>
     );

@@ -1,18 +1,17 @@
 import { type ReactElement, useEffect, useState } from "react";
+import { View } from "react-native";
 import { useApi } from "../../api/apiContext";
-import Button from "../../components/buttons/Button";
-import AppText from "../../components/text/AppText";
-import { dial } from "../../device/dial";
-import { themedStyles } from "../../styles/themedStyles";
+import { useTheme } from "../../theme/themeContext";
 import { ignoreFailure } from "../../utils/ignoreFailure";
+import CallUs from "./CallUs";
 
 interface SupportLineProps {
     question: string;
 }
 
-/** The way out for someone whom a page cannot help. */
-export default function SupportLine({ question }: SupportLineProps): ReactElement | null {
-    const styles = useStyles();
+/** The foot of a page from before signing in, when there is no cache to read the number from. */
+export default function SupportLine({ question }: SupportLineProps): ReactElement {
+    const { spacing } = useTheme();
     const api = useApi();
     const [phone, setPhone] = useState<string>();
 
@@ -20,17 +19,9 @@ export default function SupportLine({ question }: SupportLineProps): ReactElemen
         api.company().then(({ supportPhone }) => setPhone(supportPhone), ignoreFailure);
     }, [api]);
 
-    if (!phone) return null;
     return (
-        <>
-            <AppText color="muted" align="center" style={styles.question}>
-                {question}
-            </AppText>
-            <Button kind="link" label={`Call ${phone}`} onPress={() => dial(phone)} />
-        </>
+        <View style={{ marginTop: spacing.m }}>
+            <CallUs question={question} phone={phone} />
+        </View>
     );
 }
-
-const useStyles = themedStyles(({ spacing }) => ({
-    question: { marginTop: spacing.m },
-}));

@@ -22,7 +22,7 @@ interface NewPasswordOptions {
 interface NewPasswordForm {
     proof: Omit<TypedInputProps, "label">;
     newPassword: NewPasswordFieldProps;
-    focusNewPassword: () => void;
+    focus: (field: keyof typeof BLANK) => void;
     save: Action & { write: WriteStatus };
 }
 
@@ -48,7 +48,7 @@ export function useNewPassword({
     return {
         proof: { ...proof, ...enterMovesTo(form, "newPassword") },
         newPassword: { label: "New password", loginId, ...newPassword, ...enterSubmits(submit) },
-        focusNewPassword: () => form.setFocus("newPassword"),
+        focus: form.setFocus,
         save: { label: "Save password", onPress: submit, write },
     };
 }

@@ -4,11 +4,11 @@ import type { BankLink } from "../../../contract/banks";
 import { formatCount } from "../../../rules/format";
 import Button from "../../components/buttons/Button";
 import StatusPill from "../../components/feedback/StatusPill";
-import Row from "../../components/layout/Row";
 import CardRow from "../../components/rows/CardRow";
 import AppText from "../../components/text/AppText";
 import { awaitsDeposits, bankAccountLine, bankStatus } from "./bankWords";
 import RemoveBankSheet from "./RemoveBankSheet";
+import RemoveRow from "./RemoveRow";
 import VerifyBankSheet from "./VerifyBankSheet";
 
 interface BankCardProps {
@@ -25,27 +25,15 @@ export default function BankCard({ bank, banks, startsVerifying }: BankCardProps
     const close = (): void => setSheet(undefined);
 
     return (
-        <CardRow
-            icon={Landmark}
-            title={bank.bankName}
-            subtitle={bankAccountLine(bank)}
-            trailing={
-                <Button
-                    kind="link"
-                    label="Remove"
-                    aria-label={`Remove ${bank.bankName}`}
-                    onPress={() => setSheet("remove")}
-                />
-            }
-        >
-            <Row spread>
+        <CardRow icon={Landmark} title={bank.bankName} subtitle={bankAccountLine(bank)}>
+            <RemoveRow name={bank.bankName} onRemove={() => setSheet("remove")}>
                 <StatusPill {...bankStatus(bank)} />
                 {bank.planCount > 0 && (
                     <AppText variant="label" color="muted">
                         Used by {formatCount(bank.planCount, "plan")}
                     </AppText>
                 )}
-            </Row>
+            </RemoveRow>
             {!bank.verified && (
                 <AppText variant="label" color="muted">
                     {canVerify

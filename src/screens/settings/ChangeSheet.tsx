@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
+import { useCompany } from "../../api/queries";
 import Button from "../../components/buttons/Button";
 import Sheet from "../../components/overlays/Sheet";
 import WriteError from "../../components/status/WriteError";
+import CallUs from "../access/CallUs";
 import CodeStep from "../access/CodeStep";
 import type { ChangeStatus } from "./useSensitiveChange";
 
@@ -25,6 +27,8 @@ export default function ChangeSheet<Result>({
     children,
     ...sheet
 }: ChangeSheetProps<Result>): ReactElement {
+    const phone = useCompany().data?.supportPhone;
+
     function close(): void {
         startOver();
         onClose();
@@ -40,11 +44,14 @@ export default function ChangeSheet<Result>({
     return (
         <Sheet {...sheet} footer={footer} onClose={close}>
             {awaitedCode ? (
-                <CodeStep
-                    key={awaitedCode.challenge.challengeId}
-                    {...awaitedCode}
-                    confirmLabel={confirmLabel}
-                />
+                <>
+                    <CodeStep
+                        key={awaitedCode.challenge.challengeId}
+                        {...awaitedCode}
+                        confirmLabel={confirmLabel}
+                    />
+                    <CallUs question="Can’t get the code?" phone={phone} />
+                </>
             ) : (
                 children
             )}

@@ -3,15 +3,14 @@ import Smartphone from "lucide-react-native/icons/smartphone";
 import { type ReactElement, useState } from "react";
 import type { Device } from "../../../contract/access";
 import { useWrite } from "../../api/useWrite";
-import Button from "../../components/buttons/Button";
 import StatusPill from "../../components/feedback/StatusPill";
-import Row from "../../components/layout/Row";
 import ConfirmDialog from "../../components/overlays/ConfirmDialog";
 import { useToast } from "../../components/overlays/toastContext";
 import CardRow from "../../components/rows/CardRow";
 import { dropRevokedUnlock } from "../../session/savedSession";
 import { useSessionStore } from "../../session/sessionContext";
-import { formatInstant } from "../../utils/instants";
+import { formatInstantInFull } from "../../utils/instants";
+import RemoveRow from "./RemoveRow";
 
 const COMPUTER = / on (Windows|Mac|ChromeOS|Linux)$/;
 
@@ -47,23 +46,15 @@ export default function DeviceCard({
         <CardRow
             icon={COMPUTER.test(label) ? Monitor : Smartphone}
             title={label}
-            subtitle={`Last signed in ${formatInstant(lastSeen)}`}
-            trailing={
-                <Button
-                    kind="link"
-                    label="Remove"
-                    aria-label={`Remove ${label}`}
-                    onPress={() => setIsAsking(true)}
-                />
-            }
+            subtitle={`Last signed in ${formatInstantInFull(lastSeen)}`}
         >
-            <Row wrap>
+            <RemoveRow name={label} onRemove={() => setIsAsking(true)}>
                 {current && <StatusPill tone="indigo" label="This device" />}
                 <StatusPill
                     tone={trusted ? "gain" : "muted"}
                     label={trusted ? "Trusted" : "Needs a code"}
                 />
-            </Row>
+            </RemoveRow>
             <ConfirmDialog
                 visible={isAsking}
                 title="Remove this device?"

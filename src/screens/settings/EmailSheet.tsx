@@ -44,7 +44,7 @@ export default function EmailSheet({ visible, onClose }: EmailSheetProps): React
         >
             <TextField
                 label="New e-mail address"
-                hint="Security notices and password reset codes go here."
+                hint="Security notices and reset codes will go here. We confirm this with a code to your mobile."
                 icon={Mail}
                 inputMode="email"
                 autoComplete="email"

@@ -1,3 +1,4 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { AuditEvent } from "../../../contract/alerts";
@@ -5,6 +6,7 @@ import Tappable from "../../components/buttons/Tappable";
 import IconTile from "../../components/rows/IconTile";
 import AppText from "../../components/text/AppText";
 import { themedStyles } from "../../styles/themedStyles";
+import { useTheme } from "../../theme/themeContext";
 import { formatTime } from "../../utils/instants";
 import { EVENT_LOOKS } from "./eventLook";
 
@@ -15,6 +17,7 @@ interface EventRowProps {
 
 export default function EventRow({ event, onPress }: EventRowProps): ReactElement {
     const styles = useStyles();
+    const { colors } = useTheme();
     const { name, icon, tone } = EVENT_LOOKS[event.category];
 
     return (
@@ -27,11 +30,15 @@ export default function EventRow({ event, onPress }: EventRowProps): ReactElemen
                     {event.smsSent && " · Texted"}
                 </AppText>
             </View>
+            <View style={styles.chevron}>
+                <ChevronRight size={20} color={colors.muted} />
+            </View>
         </Tappable>
     );
 }
 
 const useStyles = themedStyles(({ spacing }) => ({
     row: { flexDirection: "row", gap: spacing.m, paddingVertical: spacing.s, outlineOffset: -2 },
+    chevron: { alignSelf: "center" },
     words: { flex: 1, gap: 2, justifyContent: "center" },
 }));

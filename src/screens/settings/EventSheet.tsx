@@ -1,15 +1,15 @@
 import { type ReactElement, useState } from "react";
 import type { AuditEvent } from "../../../contract/alerts";
-import { formatDay } from "../../../rules/format";
 import { useWrite } from "../../api/useWrite";
 import Button from "../../components/buttons/Button";
 import ReceiptPanel from "../../components/cards/ReceiptPanel";
 import Notice from "../../components/feedback/Notice";
 import Sheet from "../../components/overlays/Sheet";
+import { useToast } from "../../components/overlays/toastContext";
 import WriteError from "../../components/status/WriteError";
 import AppText from "../../components/text/AppText";
 import { dropRevokedUnlock } from "../../session/savedSession";
-import { formatTime, localDay } from "../../utils/instants";
+import { formatInstantInFull } from "../../utils/instants";
 import { EVENT_LOOKS } from "./eventLook";
 
 interface EventSheetProps {
@@ -18,9 +18,14 @@ interface EventSheetProps {
 }
 
 export default function EventSheet({ event, onClose }: EventSheetProps): ReactElement {
+    const toast = useToast();
     const [isReporting, setIsReporting] = useState(false);
     const report = useWrite((api) => api.disputeEvent(event.id), {
-        onSuccess: () => dropRevokedUnlock().then(onClose),
+        onSuccess: async () => {
+            await dropRevokedUnlock();
+            toast("Reported. Now change your password.");
+            onClose();
+        },
     });
 
     const footer = (
@@ -41,10 +46,7 @@ export default function EventSheet({ event, onClose }: EventSheetProps): ReactEl
             <AppText variant="item">{event.detail}</AppText>
             <ReceiptPanel
                 lines={[
-                    {
-                        label: "When",
-                        value: `${formatDay(localDay(event.createdAt))}, ${formatTime(event.createdAt)}`,
-                    },
+                    { label: "When", value: formatInstantInFull(event.createdAt) },
                     { label: "Text alert", value: event.smsSent ? "Sent" : "Not sent" },
                 ]}
             />

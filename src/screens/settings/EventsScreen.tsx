@@ -38,7 +38,6 @@ export default function EventsScreen(): ReactElement {
             onRefresh={refresh}
         >
             <StaleBanner query={query} />
-            <DisputeNotice />
             <QueryState query={query}>
                 {({ items }) => (
                     <List
@@ -52,6 +51,7 @@ export default function EventsScreen(): ReactElement {
                                 <EventRow event={item} onPress={() => setOpened(item)} />
                             )
                         }
+                        ListHeaderComponent={<DisputeNotice />}
                         ListEmptyComponent={
                             <EmptyCard
                                 icon={Bell}

@@ -30,7 +30,7 @@ export default function MobileNumber({
                     tone="amber"
                     action={{ label: "Verify it now", onPress: () => setStep("verifyMobile") }}
                 >
-                    We can’t text this number until you verify it.
+                    Until you verify this number, codes and alerts go to your old one.
                 </Notice>
             )}
             <MobileSheet step={step} onStep={setStep} />

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
-import { View } from "react-native";
 import { checkMobile } from "../../../rules/mobile";
+import { useCompany } from "../../api/queries";
 import { enterSubmits } from "../../components/fields/enterKey";
 import { useField } from "../../components/fields/useField";
 import { useToast } from "../../components/overlays/toastContext";
 import AppText from "../../components/text/AppText";
+import CallUs from "../access/CallUs";
 import MobileField from "../access/MobileField";
-import SupportLine from "../access/SupportLine";
 import ChangeSheet from "./ChangeSheet";
 import { useSensitiveChange } from "./useSensitiveChange";
 
@@ -24,6 +24,7 @@ interface MobileSheetProps {
 /** A code to the old number commits the change, and then a code to the new one verifies it. */
 export default function MobileSheet({ step, onStep }: MobileSheetProps): ReactElement {
     const toast = useToast();
+    const phone = useCompany().data?.supportPhone;
     const form = useForm({ defaultValues: BLANK });
     const mobile = useField(form.control, "mobile", checkMobile);
     const close = (): void => onStep(undefined);
@@ -80,9 +81,7 @@ export default function MobileSheet({ step, onStep }: MobileSheetProps): ReactEl
                 {...mobile}
                 {...enterSubmits(submit)}
             />
-            <View>
-                <SupportLine question="No longer have that number?" />
-            </View>
+            <CallUs question="No longer have that number?" phone={phone} />
         </ChangeSheet>
     );
 }

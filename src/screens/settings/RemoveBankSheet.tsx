@@ -65,7 +65,7 @@ export default function RemoveBankSheet({
         >
             <AppText color="muted">
                 {bank.bankName} ({bankAccountLine(bank)}) will be unlinked. Orders that you’ve
-                already placed will still use it.
+                already placed will still use it, unless they’re held for review.
             </AppText>
             {moves.length > 0 && (
                 <Field label={itsPlans}>

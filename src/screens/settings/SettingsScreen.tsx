@@ -33,7 +33,7 @@ export default function SettingsScreen({
 
     return (
         <TabPage
-            eyebrow={profile.data?.name ?? "Your details"}
+            eyebrow="Profile and security"
             title="Settings"
             action={
                 <IconButton
@@ -91,6 +91,7 @@ export default function SettingsScreen({
                                 icon={LogOut}
                                 tone="loss"
                                 title="Sign out"
+                                trailing={false}
                                 onPress={() => session.end("signedOut")}
                             />
                         </Section>

@@ -18,7 +18,7 @@ export function bankStatus({ verified, triesLeft }: BankLink): { label: string; 
     if (verified) return { label: "Verified", tone: "gain" };
     return triesLeft > 0
         ? { label: "Not verified", tone: "amber" }
-        : { label: "Verification failed", tone: "loss" };
+        : { label: "Failed", tone: "loss" };
 }
 
 export function awaitsDeposits({ verified, triesLeft }: BankLink): boolean {
