@@ -41,7 +41,7 @@ export default function TabBar({
             >
                 <View style={styles.brand}>
                     <Mark size={38} />
-                    <AppText variant="figure" maxFontSizeMultiplier={1.2} style={styles.name}>
+                    <AppText variant="figure" style={styles.name}>
                         Fourbell
                     </AppText>
                 </View>

@@ -15,7 +15,7 @@ import { themedStyles } from "../../styles/themedStyles";
 const TALL_FROM = 740;
 const LOWERED_BY = 60;
 /** Roughly what the heading grows by when text doubles. */
-const HEADING_GROWTH = 130;
+const HEADING_GROWTH = 100;
 
 interface AccessPageProps {
     title: string;
@@ -62,7 +62,6 @@ export default function AccessPage({
                             variant="figure"
                             heading={1}
                             align="center"
-                            maxFontSizeMultiplier={1.5}
                             style={[styles.title, !onBack && styles.name]}
                         >
                             {title}

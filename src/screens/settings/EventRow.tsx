@@ -5,6 +5,7 @@ import type { AuditEvent } from "../../../contract/alerts";
 import Tappable from "../../components/buttons/Tappable";
 import IconTile from "../../components/rows/IconTile";
 import AppText from "../../components/text/AppText";
+import { useIsCramped } from "../../styles/layout";
 import { themedStyles } from "../../styles/themedStyles";
 import { useTheme } from "../../theme/themeContext";
 import { formatTime } from "../../utils/instants";
@@ -18,11 +19,12 @@ interface EventRowProps {
 export default function EventRow({ event, onPress }: EventRowProps): ReactElement {
     const styles = useStyles();
     const { colors } = useTheme();
+    const isCramped = useIsCramped();
     const { name, icon, tone } = EVENT_LOOKS[event.category];
 
     return (
         <Tappable onPress={onPress} style={styles.row}>
-            <IconTile icon={icon} tone={tone} />
+            {!isCramped && <IconTile icon={icon} tone={tone} />}
             <View style={styles.words}>
                 <AppText>{event.detail}</AppText>
                 <AppText variant="caption" color="muted">
