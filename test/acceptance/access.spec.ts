@@ -111,9 +111,10 @@ test("an invitation leads all the way to a verified bank @phone", async ({ page,
     await press(page, "Verify bank");
 
     await expect(page.getByText("Verified", { exact: true })).toBeVisible();
+    await expect(page.getByRole("heading", { name: "Banks" })).toBeFocused();
 });
 
-test("a remembered browser needs no second code, and keeps nothing else @desktop", async ({
+test("a remembered browser keeps nothing else, needs no second code, and stays remembered after a risky sign-in @desktop", async ({
     page,
     server,
 }) => {
@@ -131,4 +132,13 @@ test("a remembered browser needs no second code, and keeps nothing else @desktop
         .toEqual([expect.stringMatching(/^fourbell\.deviceToken\.[0-9a-f]{64}$/)]);
     await enterPassword(page, INVESTOR);
     await expect(page).toHaveTitle("Home · Fourbell");
+
+    await openTab(page, "Settings");
+    await press(page, "Sign out");
+    for (let tries = 0; tries < 3; tries++) {
+        await enterPassword(page, { ...INVESTOR, password: `guess ${tries}` });
+        await expect(page.getByRole("alert")).toHaveText(/isn’t right/);
+    }
+    await enterPassword(page, INVESTOR);
+    await expect(page.getByRole("checkbox", { name: "Remember this browser" })).toBeChecked();
 });

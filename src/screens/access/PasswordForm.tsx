@@ -55,7 +55,8 @@ export default function PasswordForm({ onChallenge, onForgot }: PasswordFormProp
         },
     );
     const submit = form.handleSubmit(login.run);
-    const ending = session.status === "signedOut" && !form.formState.isSubmitted && session.ending;
+    const hasMovedOn = form.formState.isSubmitted || typedLoginId !== "";
+    const ending = session.status === "signedOut" && !hasMovedOn && session.ending;
 
     function handleForgot(): void {
         login.reset();
@@ -66,7 +67,7 @@ export default function PasswordForm({ onChallenge, onForgot }: PasswordFormProp
 
     return (
         <>
-            {ending && <Notice>{ENDINGS[ending]}</Notice>}
+            {ending && <Notice urgent>{ENDINGS[ending]}</Notice>}
             <LoginIdField {...loginId} {...enterMovesTo(form, "password")} />
             <PasswordField label="Password" {...password} {...enterSubmits(submit)} />
             <FormActions write={login} label="Sign in" onPress={submit}>

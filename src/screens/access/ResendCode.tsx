@@ -51,11 +51,13 @@ export default function ResendCode({ challengeId, onResent }: ResendCodeProps): 
     return (
         <>
             {timesResent > 0 && (
-                <Notice tone="gain">A new code is on its way. The old one no longer works.</Notice>
+                <Notice urgent tone="gain">
+                    A new code is on its way. The old one no longer works.
+                </Notice>
             )}
             <View style={styles.wait}>
                 <AppText color="muted" align="center">
-                    Ask again in {formatCount(Math.ceil(msToWait / SECOND_MS), "second")}
+                    You can resend it in {formatCount(Math.ceil(msToWait / SECOND_MS), "second")}
                 </AppText>
             </View>
         </>

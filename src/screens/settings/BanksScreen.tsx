@@ -1,6 +1,6 @@
 import Landmark from "lucide-react-native/icons/landmark";
 import Plus from "lucide-react-native/icons/plus";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useBankLinks } from "../../api/queries";
 import { useRefreshAll } from "../../api/useRefreshAll";
 import Button from "../../components/buttons/Button";
@@ -9,6 +9,7 @@ import InnerPage from "../../components/layout/InnerPage";
 import Stack from "../../components/layout/Stack";
 import QueryState from "../../components/status/QueryState";
 import StaleBanner from "../../components/status/StaleBanner";
+import { recoverFocus } from "../../device/pageFocus";
 import type { ScreenProps } from "../../navigation/routes";
 import AddBankSheet from "./AddBankSheet";
 import BankCard from "./BankCard";
@@ -18,6 +19,9 @@ export default function BanksScreen({ route }: ScreenProps<"Banks">): ReactEleme
     const refresh = useRefreshAll();
     const [isAdding, setIsAdding] = useState(false);
     const add = { label: "Add a bank", onPress: () => setIsAdding(true) };
+
+    // A sheet returns the focus to the button that opened it, which the new list may lack.
+    useEffect(recoverFocus, [query.data]);
 
     return (
         <InnerPage

@@ -51,7 +51,7 @@ export default function EventSheet({ event, onClose }: EventSheetProps): ReactEl
                 ]}
             />
             {isReporting && (
-                <Notice tone="amber" title="Think someone else got in?">
+                <Notice urgent tone="amber" title="Think someone else got in?">
                     We’ll sign out every other device, and hold all your sales until we have spoken
                     with you.
                 </Notice>

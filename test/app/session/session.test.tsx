@@ -98,7 +98,7 @@ describe("signing in", () => {
     test("a code can be sent again only after 30 seconds", async () => {
         await launchApp();
         await enterPassword();
-        await expectText("Ask again in 30 seconds");
+        await expectText("You can resend it in 30 seconds");
         expect(screen.queryByRole("button", { name: "Send it again" })).toBeNull();
 
         await wait(30_000);
