@@ -196,6 +196,7 @@ describe("biometric unlock", () => {
         phone.isOwnerPresent = true;
         await press(UNLOCK);
 
+        await press("Home", "tab");
         await expectText("Marisol Vega");
     });
 
