@@ -14,7 +14,7 @@ interface PlanTerms extends PlanDates {
     amount: Dollars;
 }
 
-export interface Means<Plan> {
+interface Means<Plan> {
     /** What the plan's holding is worth before the first run. */
     holdingValue: (plan: Plan) => Dollars;
     /** What is left of a year's IRA limit. Undefined for a plan that is not in an IRA. */

@@ -20,7 +20,7 @@ export const PLAN_NAMES: Record<PlanKind, string> = {
 const MONTHS_BETWEEN_RUNS: Record<Frequency, number> = { monthly: 1, quarterly: 3, annually: 12 };
 const FURTHEST_START_YEARS = 10;
 
-export interface Schedule {
+interface Schedule {
     frequency: Frequency;
     dayOfMonth: number;
     nextDate: Day;

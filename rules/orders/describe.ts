@@ -7,7 +7,7 @@ export interface OrderSize {
     shares?: Shares | null;
 }
 
-export interface DescribedOrder extends OrderSize {
+interface DescribedOrder extends OrderSize {
     type: OrderType;
     fundName: string;
     toFundName?: string | null;

@@ -42,7 +42,7 @@ export interface HoldingFacts {
     shares: Shares;
 }
 
-export interface OwnerFacts {
+interface OwnerFacts {
     birthDate: Day;
     addressChangedOn: Day | null;
     bankChangedOn: Day | null;

@@ -19,7 +19,7 @@ export interface IraTerms {
     withholdingPercent: number | null;
 }
 
-export interface ContributionRoom {
+interface ContributionRoom {
     year: number;
     limit: Dollars;
     used: Dollars;

@@ -23,7 +23,7 @@ export interface Acceptance {
     holdReason: string | null;
 }
 
-export type Verdict = Acceptance | { ok: false; refusal: Refusal };
+type Verdict = Acceptance | { ok: false; refusal: Refusal };
 
 export function judgeOrder(terms: OrderTerms, facts: OrderFacts): Verdict {
     const sells = terms.type !== "buy";

@@ -12,7 +12,7 @@ import { recordConsent } from "../profile/consents";
 import { refuse } from "../refusals";
 import { type Services } from "../services";
 
-export interface NewAccount {
+interface NewAccount {
     id: string;
     userId: string;
     registration: Registration;

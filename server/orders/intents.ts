@@ -35,7 +35,7 @@ export interface OrderIntent extends OrderTerms {
     bankLinkId?: string;
 }
 
-export interface OrderCase extends Pick<StoredFacts, "earlier" | "forSaving"> {
+interface OrderCase extends Pick<StoredFacts, "earlier" | "forSaving"> {
     intent: OrderIntent;
     facts: OrderFacts;
 }

@@ -62,7 +62,7 @@ const useStyles = themedStyles(({ colors, spacing, radii }) => ({
         borderColor: colors.rule,
         backgroundColor: colors.card,
     },
-    short: { paddingHorizontal: spacing.xs },
+    short: { paddingHorizontal: spacing.s },
     withIcon: { paddingRight: spacing.s },
     chosen: { borderColor: colors.indigoFill, backgroundColor: colors.indigoFill },
     focused: {

@@ -20,7 +20,7 @@ export interface InputProps<Value> extends FieldWords {
 }
 
 /** Ties an input to its label and message for screen readers. */
-export interface FieldAria {
+interface FieldAria {
     "aria-label": string;
     "aria-invalid": boolean;
     "aria-describedby": string | undefined;

@@ -8,7 +8,7 @@ import {
 } from "react-hook-form";
 import { type Checked, invalid, valid } from "../../../rules/refusal";
 
-export interface BoundField<Value> {
+interface BoundField<Value> {
     value: Value;
     onChange: (value: Value) => void;
     onBlur: () => void;

@@ -11,13 +11,13 @@ import IconButton from "../buttons/IconButton";
 import Scroller from "../layout/Scroller";
 import AppText from "../text/AppText";
 
-// With fewer lines than this height holds, a pinned footer could run off the screen.
-const SHORT_BELOW = 440;
+// With large text a footer can outgrow the screen, so past this share of it the footer scrolls too.
+const FOOTER_SHARE = 0.55;
 
 export interface SheetPanelProps {
     title: string;
     onClose: () => void;
-    /** Buttons that stay in view while the content scrolls, where there is room for both. */
+    /** Buttons that stay in view while the content scrolls. */
     footer?: ReactNode;
     children: ReactNode;
 }
@@ -31,8 +31,7 @@ export default function SheetPanel({
     const styles = useStyles();
     const { spacing } = useTheme();
     const isWide = useIsWide();
-    const { height, fontScale } = useWindowDimensions();
-    const isShort = height / fontScale < SHORT_BELOW;
+    const { height } = useWindowDimensions();
     const insets = useSafeAreaInsets();
     const translateY = useRise();
     const clearance = {
@@ -68,9 +67,16 @@ export default function SheetPanel({
                 contentContainerStyle={styles.content}
             >
                 {children}
-                {isShort && footer}
             </Scroller>
-            {!isShort && footer && <View style={styles.footer}>{footer}</View>}
+            {footer && (
+                <Scroller
+                    alwaysBounceVertical={false}
+                    style={[styles.pinned, { maxHeight: height * FOOTER_SHARE }]}
+                    contentContainerStyle={styles.footer}
+                >
+                    {footer}
+                </Scroller>
+            )}
         </Animated.View>
     );
 }
@@ -95,6 +101,7 @@ const useStyles = themedStyles(({ colors, spacing, radii }) => ({
         paddingRight: spacing.m,
     },
     scroller: { flexGrow: 0 },
+    pinned: { flexGrow: 0, flexShrink: 0 },
     content: { gap: spacing.l, paddingHorizontal: spacing.xl, paddingVertical: spacing.s },
     footer: { gap: spacing.s, paddingHorizontal: spacing.xl, paddingVertical: spacing.s },
 }));

@@ -13,7 +13,7 @@ import type { StepProps } from "./application";
 function fundFacts(fund: Fund): string {
     const { category, ticker, expenseRatio } = fund;
     const expenses =
-        expenseRatio === null ? "" : ` · ${unbroken(`${formatPercent(expenseRatio, 2)} expenses`)}`;
+        expenseRatio === null ? "" : `, ${unbroken(`${formatPercent(expenseRatio, 2)} expenses`)}`;
     return `${category ?? ticker}\n${minimumWords(fund)}${expenses}`;
 }
 
