@@ -4,6 +4,7 @@ import Tappable from "../buttons/Tappable";
 import ChipFace from "./ChipFace";
 import ChipRow from "./ChipRow";
 import type { ChoiceProps } from "./option";
+import { radioGroup } from "./radioGroup";
 
 export default function Chips<Value extends string>({
     label,
@@ -12,7 +13,7 @@ export default function Chips<Value extends string>({
     onChange,
 }: ChoiceProps<Value>): ReactElement {
     return (
-        <ChipRow role="radiogroup" aria-label={label}>
+        <ChipRow {...radioGroup(label)}>
             {options.map((option) => (
                 <Tappable
                     key={option.value}

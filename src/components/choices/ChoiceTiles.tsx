@@ -5,6 +5,7 @@ import EvenRow from "../layout/EvenRow";
 import Stack from "../layout/Stack";
 import ChoiceTile, { type TileOption } from "./ChoiceTile";
 import type { ChoiceProps } from "./option";
+import { radioGroup } from "./radioGroup";
 
 interface ChoiceTilesProps<Value extends string> extends ChoiceProps<Value> {
     options: readonly TileOption<Value>[];
@@ -33,7 +34,7 @@ export default function ChoiceTiles<Value extends string>({
 
     return (
         <Stack gap="s">
-            <View role="radiogroup" aria-label={label}>
+            <View {...radioGroup(label)}>
                 {across ? <EvenRow leastWidth={80}>{tiles}</EvenRow> : <Stack>{tiles}</Stack>}
             </View>
             <FieldMessage error={error} />

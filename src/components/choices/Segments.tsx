@@ -6,6 +6,7 @@ import Tappable from "../buttons/Tappable";
 import EvenRow from "../layout/EvenRow";
 import AppText from "../text/AppText";
 import type { ChoiceProps } from "./option";
+import { radioGroup } from "./radioGroup";
 
 export default function Segments<Value extends string>({
     label,
@@ -16,7 +17,7 @@ export default function Segments<Value extends string>({
     const styles = useStyles();
 
     return (
-        <View role="radiogroup" aria-label={label}>
+        <View {...radioGroup(label)}>
             <EvenRow leastWidth={80}>
                 {options.map((option) => {
                     const isChosen = option.value === value;

@@ -63,6 +63,7 @@ export default function SheetPanel({
             </View>
             <Scroller
                 alwaysBounceVertical={false}
+                showsEdge={Boolean(footer)}
                 style={styles.scroller}
                 contentContainerStyle={styles.content}
             >

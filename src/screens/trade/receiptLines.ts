@@ -13,6 +13,7 @@ import {
     formatShortDay,
     formatWeekday,
     masked,
+    unbroken,
 } from "../../../rules/format";
 import { withholdingOn } from "../../../rules/ira";
 import { type Dollars, ZERO } from "../../../rules/money";
@@ -82,7 +83,7 @@ export function reviewLines(
         estimateLine(amount !== undefined, review),
         nav !== null &&
             navDate !== null && {
-                label: `Last NAV, ${formatShortDay(navDate)}`,
+                label: `Last NAV, ${unbroken(formatShortDay(navDate))}`,
                 value: formatNav(nav),
             },
         estimatedToShares !== null && {
