@@ -1,5 +1,5 @@
 import { defineConfig } from "@playwright/test";
-import { findChromium } from "./test/acceptance/support/chromium";
+import { CHROMIUM_FLAGS, findChromium } from "./test/acceptance/support/chromium";
 
 export default defineConfig({
     testDir: "test/acceptance",
@@ -11,8 +11,7 @@ export default defineConfig({
     expect: { timeout: 20_000 },
     reporter: "list",
     use: {
-        // Without a graphics card, Chromium would emulate one, which is slower than drawing directly.
-        launchOptions: { executablePath: findChromium(), args: ["--disable-gpu"] },
+        launchOptions: { executablePath: findChromium(), args: CHROMIUM_FLAGS },
         contextOptions: { reducedMotion: "reduce" },
         timezoneId: "America/Chicago",
         screenshot: "only-on-failure",

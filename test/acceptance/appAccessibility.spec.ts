@@ -4,11 +4,12 @@ import { tourEveryAddress, tourStates } from "./app/readingTour";
 import { axeFaults } from "./support/axe";
 import { expect, test } from "./support/test";
 
+// Screens are laid out anew for a desktop. Sheets and forms only change their frame.
 const TOURS = {
     "every screen, by its address": tourEveryAddress,
-    "every step of opening an account, trading and planning": tourMoney,
-    "every step of signing in and changing settings": tourAccess,
-    "a failure, being offline and the idle warning": tourStates,
+    "every step of opening an account, trading and planning @phone": tourMoney,
+    "every step of signing in and changing settings @phone": tourAccess,
+    "a failure, being offline and the idle warning @phone": tourStates,
 };
 
 function lookAt(page) {
