@@ -60,7 +60,9 @@ export default function VerifyBankSheet({
     const footer = (
         <>
             <WriteError write={verify} />
-            <Button label="Verify bank" busy={verify.isBusy} onPress={submit} />
+            {bank.triesLeft > 0 && (
+                <Button label="Verify bank" busy={verify.isBusy} onPress={submit} />
+            )}
         </>
     );
 

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { createFakeApi } from "../support/fakeApi/createFakeApi";
 import { bankLink, CODE, PASSWORD } from "../support/fakeApi/fixedData";
 import { expectText, expectToast, fill, flip, press, renderApp } from "../support/renderApp";
@@ -99,6 +99,19 @@ describe("banks", () => {
         await press("Verify this bank");
 
         expect(await screen.findByLabelText("First deposit")).toBeOnTheScreen();
+    });
+
+    test("the last wrong try at the deposits takes the button away", async () => {
+        const api = createFakeApi();
+        Object.assign(api.state.bankLinks[0], { verified: false, triesLeft: 1 });
+        await renderApp({ api, path: "/settings/banks?verify=prairie" });
+        await fill("First deposit", "0.01");
+        await fill("Second deposit", "0.02");
+
+        await press("Verify bank");
+
+        await waitFor(() => expect(screen.queryByText("Verify bank")).toBeNull());
+        await expectText("Those amounts don’t match the deposits.");
     });
 
     test("removing a plan’s bank says to verify the new one first", async () => {
