@@ -7,6 +7,8 @@ import EvenRow from "../layout/EvenRow";
 import AppText from "../text/AppText";
 
 const CHARACTER_WIDTH = 11;
+// Any larger, and an amount in the millions would split on a small phone.
+const LARGEST_FIGURE_SCALE = 1.4;
 
 interface FigureTilesProps {
     figures: readonly { label: string; value: string; tone?: Tone }[];
@@ -32,7 +34,9 @@ export default function FigureTiles({ figures }: FigureTilesProps): ReactElement
                     <AppText variant="label" color="muted">
                         {label}
                     </AppText>
-                    <AppText variant="section">{value}</AppText>
+                    <AppText variant="section" maxFontSizeMultiplier={LARGEST_FIGURE_SCALE}>
+                        {value}
+                    </AppText>
                 </View>
             ))}
         </EvenRow>

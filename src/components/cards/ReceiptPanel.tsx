@@ -6,6 +6,8 @@ import { longestWordWidth } from "../text/wordWidth";
 
 const LEAST_LABEL_WIDTH = 72;
 const LABEL_SIZE = 14;
+// Any larger, and an amount in the millions would split on a small phone.
+const LARGEST_VALUE_SCALE = 1.8;
 
 export interface ReceiptLine {
     label: string;
@@ -41,7 +43,12 @@ export default function ReceiptPanel({ lines, onPage }: ReceiptPanelProps): Reac
                             >
                                 {line.label}
                             </AppText>
-                            <AppText variant="strong" color={line.color} style={styles.value}>
+                            <AppText
+                                variant="strong"
+                                color={line.color}
+                                maxFontSizeMultiplier={LARGEST_VALUE_SCALE}
+                                style={styles.value}
+                            >
                                 {line.value}
                             </AppText>
                         </View>
