@@ -66,5 +66,9 @@ export function capitalised(text: string): string {
 
 export function describeCalendarChange({ date, ordersMoved, movedTo }: CalendarChange): string {
     const state = movedTo === date ? "open" : "closed";
-    return `The exchange is ${state} on ${formatDay(date)}. ${formatCount(ordersMoved, "order")} moved to ${formatDay(movedTo)}.`;
+    const moved =
+        ordersMoved > 0
+            ? ` ${formatCount(ordersMoved, "order")} moved to ${formatDay(movedTo)}.`
+            : "";
+    return `The exchange is ${state} on ${formatDay(date)}.${moved}`;
 }

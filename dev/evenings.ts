@@ -1,4 +1,5 @@
 // A clerk's evenings, done for a span of days, each on its own day's clock.
+
 import { nextBusinessDay } from "../rules/calendar";
 import { type Day, MINUTE_MS } from "../rules/days";
 import { loadClosures } from "../server/calendar/calendar";

@@ -39,7 +39,7 @@ export function addHoldCommands(program: Command, ops: Ops): void {
                 const { order, corrected } = await releaseHold(services, orderNo, by(options));
                 if (corrected.positions > 0) printCorrection(ops, corrected);
                 const pricing = order.price
-                    ? `priced at ${order.price}`
+                    ? `priced at ${order.price}. Run the close to settle it`
                     : `waits for the close of ${order.tradeDate}`;
                 ops.say(`Order ${orderNo} is released, and ${pricing}.`);
             }),

@@ -5,6 +5,7 @@ import { InvalidArgumentError, Option } from "commander";
 import { checkDay } from "../../rules/days";
 import { type Checked } from "../../rules/refusal";
 import { fileAt, type SourceFile } from "../../server/files/sourceFile";
+import { checkPerShare } from "../../server/funds/distributions";
 import { type StaffAction } from "../../server/messages/staffActions";
 import { checkReason } from "../../server/staff/reasons";
 
@@ -21,6 +22,7 @@ function checkedBy<Value>(check: (text: string) => Checked<Value>): (text: strin
 }
 
 export const asDay = checkedBy(checkDay);
+export const asPerShare = checkedBy(checkPerShare);
 
 export function asFile(path: string): SourceFile {
     if (statSync(path, { throwIfNoEntry: false })?.isFile()) return fileAt(path);

@@ -1,3 +1,4 @@
+import Big from "big.js";
 import { formatCount, formatDollars, formatShares } from "../../rules/format";
 import { type CorrectionSummary } from "../../server/corrections/summary";
 import { type Terminal } from "./terminal";
@@ -13,8 +14,12 @@ export function printCorrection(terminal: Terminal, summary: CorrectionSummary):
             "Basis after": formatDollars(change.basisAfter),
         })),
     );
-    terminal.say(
-        `${formatCount(summary.positions, "holding")} changed, ${formatCount(summary.documents, "document")} reissued, ` +
-            `${formatDollars(summary.cashOwed)} to pay, ${formatDollars(summary.cashOverpaid)} overpaid.`,
-    );
+    const effects = [
+        `${formatCount(summary.positions, "holding")} changed`,
+        `${formatCount(summary.documents, "document")} reissued`,
+        new Big(summary.cashOwed).gt(0) &&
+            `${formatDollars(summary.cashOwed)} paid short and now due`,
+        new Big(summary.cashOverpaid).gt(0) && `${formatDollars(summary.cashOverpaid)} overpaid`,
+    ];
+    terminal.say(`${effects.filter(Boolean).join(", ")}.`);
 }

@@ -3,12 +3,13 @@ import { Refused } from "../../server/refusals";
 import { type Services } from "../../server/services";
 import { addBankCommands } from "./bankCommands";
 import { addCloseCommands } from "./closeCommands";
+import { addDistributionCommands } from "./distributionCommands";
 import { addDocumentCommands } from "./documentCommands";
 import { addFundCommands } from "./fundCommands";
 import { addHoldCommands } from "./holdCommands";
 import { addImportCommand } from "./importCommand";
+import { addNavCommands } from "./navCommands";
 import { type Ops } from "./ops";
-import { addPriceCommands } from "./priceCommands";
 import { addReferenceCommands } from "./referenceCommands";
 import { addShareholderCommands } from "./shareholderCommands";
 import { addStaffCommands } from "./staffCommands";
@@ -22,7 +23,8 @@ export interface OpsEntry extends Pick<Ops, "databaseUrl" | "open"> {
 
 const COMMAND_GROUPS = [
     addFundCommands,
-    addPriceCommands,
+    addNavCommands,
+    addDistributionCommands,
     addCloseCommands,
     addHoldCommands,
     addBankCommands,

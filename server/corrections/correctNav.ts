@@ -2,7 +2,7 @@
 // another is restated, so a correction that was cut short finishes when it is run again.
 
 import { sql } from "kysely";
-import { type Day, checkDay } from "../../rules/days";
+import { checkDay, type Day } from "../../rules/days";
 import { formatDay, formatNav } from "../../rules/format";
 import { type Nav, toNav } from "../../rules/money";
 import { type Checked, fieldRefusal, invalid, valid } from "../../rules/refusal";
@@ -13,14 +13,12 @@ import { reissueForPrices } from "../documents/reissue";
 import { fundByTicker } from "../funds/funds";
 import { refreshLatestNavs } from "../funds/latestNavs";
 import { lockAllBooks } from "../ledger/locks";
-import { type OwnerWork, inOwnerChunks } from "../ledger/ownerChunks";
-import { type Holding } from "../ledger/positions";
 import { loadPrices } from "../ledger/prices";
-import { type StaffAction, recordStaffAction } from "../messages/staffActions";
+import { recordStaffAction, type StaffAction } from "../messages/staffActions";
 import { accepted, refuse } from "../refusals";
 import { type Services } from "../services";
-import { RESTATING_CHUNK_SIZE, restate } from "./restate";
-import { type CorrectionSummary, NOTHING_CORRECTED, addSummaries } from "./summary";
+import { restateMany } from "./restateMany";
+import { type CorrectionSummary } from "./summary";
 
 export interface NavCorrection {
     ticker: string;
@@ -72,7 +70,7 @@ async function storeNav(
     });
 }
 
-async function restateMispriced(
+function restateMispriced(
     services: Services,
     { fund, day, nav }: RightNav,
     onProgress?: Progress,
@@ -83,24 +81,10 @@ async function restateMispriced(
             select from standing_transactions
             where account_id = positions.account_id and fund_id = positions.fund_id
                 and date = ${day} and price <> ${nav})`;
-    const owners = await sql<OwnerWork>`
-        select user_id, count(*)::integer as items from (${mispriced}) holding group by user_id
-    `.execute(services.db);
+
     const reason = `The price of ${fund.name} for ${formatDay(day)} was corrected to ${formatNav(nav)}.`;
 
-    let summary = NOTHING_CORRECTED;
-    async function restateOwners(tx: Services, userIds: string[]): Promise<void> {
-        const { rows: holdings } = await sql<Holding & { userId: string }>`
-            ${mispriced} and user_id = any(${userIds})
-        `.execute(tx.db);
-        const corrected = await restate(tx, { from: day, holdings, reason });
-        summary = addSummaries(summary, corrected);
-    }
-    await inOwnerChunks(services, owners.rows, restateOwners, {
-        chunkSize: RESTATING_CHUNK_SIZE,
-        onProgress: (done, total) => onProgress?.("Restating positions", done, total),
-    });
-    return summary;
+    return restateMany(services, mispriced, { from: day, reason }, onProgress);
 }
 
 export async function correctNav(

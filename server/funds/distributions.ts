@@ -6,6 +6,7 @@ import { mustGet } from "../../rules/collections";
 import { type Day } from "../../rules/days";
 import { formatCount } from "../../rules/format";
 import { sum } from "../../rules/money";
+import { type Checked, invalid, valid } from "../../rules/refusal";
 import { loadClosures } from "../calendar/calendar";
 import { payLateDistributions } from "../corrections/lateDistributions";
 import { addSummaries, type CorrectionSummary, NOTHING_CORRECTED } from "../corrections/summary";
@@ -49,6 +50,13 @@ export interface LoadedDistributions {
 
 const PARTS = ["income", "shortGain", "longGain"] as const;
 const PLACES_KEPT = 9;
+
+export function checkPerShare(text: string): Checked<string> {
+    const amount = text.trim().replace(/^\$/, "");
+    return /^(\d{1,6}|\d{0,6}\.\d{1,9})$/.test(amount)
+        ? valid(amount)
+        : invalid("Enter dollars a share, like 0.4500.");
+}
 
 /** Newest first. */
 export function listDistributions(services: Services): Promise<Distribution[]> {

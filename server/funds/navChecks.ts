@@ -1,4 +1,5 @@
 // Judging NAVs before they are loaded: which are faulty, which are new, and which move over 5%.
+
 import Big from "big.js";
 import { sql } from "kysely";
 import { isBusinessDay } from "../../rules/calendar";

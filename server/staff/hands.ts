@@ -1,5 +1,6 @@
 // Whoever adds or resets a login in the console sees its set-up link, and could use it themselves.
 // So two logins count as two people only if no one person could be behind both.
+
 import { unique } from "../../rules/collections";
 import { type StaffMember } from "./roles";
 

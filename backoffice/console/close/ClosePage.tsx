@@ -60,11 +60,13 @@ export default function ClosePage({
             section="Daily close"
             title={formatLongWeekday(day)}
             lead={
-                <Steps
-                    closeDay={closeDay}
-                    paymentsToSend={paymentsToSend}
-                    proofFaults={proofFaults}
-                />
+                closeDay.funds.length > 0 && (
+                    <Steps
+                        closeDay={closeDay}
+                        paymentsToSend={paymentsToSend}
+                        proofFaults={proofFaults}
+                    />
+                )
             }
             side={side}
         >

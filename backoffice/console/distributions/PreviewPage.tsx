@@ -2,9 +2,9 @@ import { type ReactElement } from "react";
 import { formatCount, formatDollars, formatPercent } from "../../../rules/format";
 import { sum } from "../../../rules/money";
 import {
-    type DistributionPreview,
-    type PreviewedDistribution,
-} from "../../../server/staff/distributionPreview";
+    type MeasuredLoad,
+    type MeasuredDistribution,
+} from "../../../server/staff/measureDistributions";
 import Banner from "../components/Banner";
 import Button from "../components/Button";
 import Card from "../components/Card";
@@ -17,14 +17,14 @@ import { type Input } from "../http/visit";
 import { TERM_COLUMNS } from "./termColumns";
 
 interface PreviewPageProps {
-    previewed: DistributionPreview;
+    previewed: MeasuredLoad;
     /** They carry what was typed or uploaded to its confirmation. */
     fields: Input;
     /** The form again, with what was typed. */
     formAddress: string;
 }
 
-function totalOf({ total, shareOfNav, isPaidAtOnce }: PreviewedDistribution): ReactElement {
+function totalOf({ total, shareOfNav, isPaidAtOnce }: MeasuredDistribution): ReactElement {
     return (
         <Lines
             first={`${isPaidAtOnce ? "" : "About "}${formatDollars(total)}`}
@@ -52,15 +52,15 @@ export default function PreviewPage({
                 title={formatCount(distributions.length, "new distribution")}
                 note={`${repeats}Nothing has been changed yet.`}
             >
-                <Table<PreviewedDistribution>
+                <Table<MeasuredDistribution>
                     items={distributions}
                     columns={[...TERM_COLUMNS, { title: "In all", kind: "figure", cell: totalOf }]}
                 />
                 {isPaying && (
                     <Banner tone="amber">
                         <strong>
-                            {formatDollars(paidAtOnce)} will be paid at once, and cannot be taken
-                            back,
+                            {formatDollars(paidAtOnce)} will be paid at once, and cannot be
+                            withdrawn,
                         </strong>{" "}
                         because its ex-date is already closed.
                     </Banner>

@@ -1,10 +1,12 @@
 import { type ReactElement } from "react";
 import { z } from "zod";
-import { typedDay, typedLine } from "../../../contract/common";
+import { typed, typedDay, typedLine } from "../../../contract/common";
 import { formatCount } from "../../../rules/format";
+import { preview } from "../../../server/db/transaction";
 import { type SourceFile } from "../../../server/files/sourceFile";
 import { readDistributionFile } from "../../../server/funds/distributionFile";
 import {
+    checkPerShare,
     type DistributionEntry,
     listDistributions,
     loadDistributions,
@@ -12,7 +14,7 @@ import {
 } from "../../../server/funds/distributions";
 import { listFunds } from "../../../server/funds/funds";
 import { notFound } from "../../../server/refusals";
-import { previewDistributions } from "../../../server/staff/distributionPreview";
+import { loadAndMeasure } from "../../../server/staff/measureDistributions";
 import { describeLoad } from "../../wording";
 import { addressOf } from "../http/addressOf";
 import { carried, readFields } from "../http/forms";
@@ -25,12 +27,7 @@ import PreviewPage from "./PreviewPage";
 
 const PAGE_SIZE = 20;
 
-const perShare = z
-    .string()
-    .trim()
-    .regex(/^\$?(\d{1,6}|\d{0,6}\.\d{1,9})$/, "Enter dollars a share, like 0.4500.")
-    .transform((text) => text.replace("$", ""))
-    .default("0");
+const perShare = typed(checkPerShare).default("0");
 
 const TERMS = {
     ticker: typedLine(12, "Choose a fund."),
@@ -45,18 +42,18 @@ const TERMS = {
 async function previewOrLoad(
     { services, input, by }: Call,
     entries: DistributionEntry[],
-    typed: Input,
+    entered: Input,
     file?: SourceFile,
 ): Promise<Done | ReactElement> {
     const action = by("Declared distributions");
     if (input.choice !== "confirm") {
-        const previewed = await previewDistributions(services, entries, action);
-        const fields = { ...typed, ...(file && (await carried(file))) };
+        const previewed = await preview(services, (tx) => loadAndMeasure(tx, entries, action));
+        const fields = { ...entered, ...(file && (await carried(file))) };
         return (
             <PreviewPage
                 previewed={previewed}
                 fields={fields}
-                formAddress={addressOf("/distributions/new", typed)}
+                formAddress={addressOf("/distributions/new", entered)}
             />
         );
     }

@@ -1,7 +1,8 @@
-// What declaring some distributions would come to, so that a mistyped rate is seen before it is paid.
+// What declaring some distributions comes to, so that a mistyped rate is seen before it is paid.
+
 import { sql } from "kysely";
 import { type Dollars, type Nav, sum, valueOf } from "../../rules/money";
-import { preview } from "../db/transaction";
+import { type Progress } from "../db/batches";
 import {
     type Distribution,
     type DistributionEntry,
@@ -9,12 +10,11 @@ import {
     loadDistributions,
     type LoadedDistributions,
 } from "../funds/distributions";
-import { isClosedDay } from "../ledger/closedDays";
 import { type StaffAction } from "../messages/staffActions";
 import { type Services } from "../services";
 import { measureFund } from "./fundRecords";
 
-export interface PreviewedDistribution extends Distribution {
+export interface MeasuredDistribution extends Distribution {
     /** Its parts together, as a fraction of the NAV nearest before its ex-date. */
     shareOfNav: string | null;
     /** Exact when it is paid at once, and otherwise by the shares held now. */
@@ -22,15 +22,18 @@ export interface PreviewedDistribution extends Distribution {
     isPaidAtOnce: boolean;
 }
 
-export interface DistributionPreview extends LoadedDistributions {
+export interface MeasuredLoad extends LoadedDistributions {
     /** Those that are new, oldest first. */
-    distributions: PreviewedDistribution[];
+    distributions: MeasuredDistribution[];
 }
 
-async function measure(tx: Services, distribution: Distribution): Promise<PreviewedDistribution> {
+async function measure(
+    services: Services,
+    distribution: Distribution,
+): Promise<MeasuredDistribution> {
     const { id, fundId, exDate, income, shortGain, longGain } = distribution;
     const perShare = sum([income, shortGain, longGain]);
-    const { nav, paid } = await tx.db
+    const { nav, paid } = await services.db
         .selectNoFrom([
             sql<Nav | null>`(
                 select nav from navs where fund_id = ${fundId} and date <= ${exDate}
@@ -41,8 +44,10 @@ async function measure(tx: Services, distribution: Distribution): Promise<Previe
             )`.as("paid"),
         ])
         .executeTakeFirstOrThrow();
-    const isPaidAtOnce = await isClosedDay(tx, exDate);
-    const total = isPaidAtOnce ? paid : valueOf((await measureFund(tx, fundId)).shares, perShare);
+    const isPaidAtOnce = distribution.paidAt !== null;
+    const total = isPaidAtOnce
+        ? paid
+        : valueOf((await measureFund(services, fundId)).shares, perShare);
     return {
         ...distribution,
         shareOfNav: nav && perShare.div(nav).toFixed(6),
@@ -51,18 +56,18 @@ async function measure(tx: Services, distribution: Distribution): Promise<Previe
     };
 }
 
-export function previewDistributions(
+/** Loads the entries, and says what each new one comes to. */
+export async function loadAndMeasure(
     services: Services,
     entries: readonly DistributionEntry[],
     by: StaffAction,
-): Promise<DistributionPreview> {
-    return preview(services, async (tx) => {
-        const knownIds = new Set((await listDistributions(tx)).map(({ id }) => id));
-        const loaded = await loadDistributions(tx, entries, by);
-        const distributions: PreviewedDistribution[] = [];
-        for (const each of (await listDistributions(tx)).reverse()) {
-            if (!knownIds.has(each.id)) distributions.push(await measure(tx, each));
-        }
-        return { ...loaded, distributions };
-    });
+    onProgress?: Progress,
+): Promise<MeasuredLoad> {
+    const knownIds = new Set((await listDistributions(services)).map(({ id }) => id));
+    const loaded = await loadDistributions(services, entries, by, onProgress);
+    const distributions: MeasuredDistribution[] = [];
+    for (const each of (await listDistributions(services)).reverse()) {
+        if (!knownIds.has(each.id)) distributions.push(await measure(services, each));
+    }
+    return { ...loaded, distributions };
 }
