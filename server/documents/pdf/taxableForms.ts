@@ -14,7 +14,7 @@ export function drawDividendForm(pdf: Pdf, { figures, fundOf }: Printable<"1099-
     drawHeading(pdf, "Totals for the year");
     drawTaxBoxes(pdf, [
         ["1a", "Total ordinary dividends", formatDollars(sum(figures.map((row) => row.ordinary)))],
-        ["1b", "Qualified dividends", formatDollars(0)],
+        ["1b", "Qualified dividends", "See below"],
         [
             "2a",
             "Total capital gain distributions",
@@ -31,9 +31,9 @@ export function drawDividendForm(pdf: Pdf, { figures, fundOf }: Printable<"1099-
     drawIncomeNotes(pdf, [
         "Distributions are taxable whether they were reinvested or paid in cash. Box 1a includes " +
             "a fund’s short-term capital gains.",
-        "A dividend is qualified (box 1b) only if its fund designates it so, and we have no such " +
-            "designation on record. If a fund tells you that part of box 1a was qualified, " +
-            "give its notice to whoever prepares your return.",
+        "Box 1b: part of box 1a may be qualified, and so taxed at a lower rate. Each fund sets " +
+            "that part after the year ends, and this form does not include it. Ask us for your " +
+            "funds’ percentages before you file.",
     ]);
 }
 

@@ -37,7 +37,7 @@ test("Form 1099-DIV counts short gains as ordinary, from $10, outside IRAs", asy
 
     const text = await textOf(saver, "2027 Form 1099-DIV");
     expect(text).toContain("1a Total ordinary dividends $24.00");
-    expect(text).toContain("1b Qualified dividends $0.00");
+    expect(text).toContain("1b Qualified dividends See below");
     expect(text).toContain("2a Total capital gain distributions $22.00");
     expect(text).toContain(`Your TIN XXX-XX-${saver.taxId.slice(-4)}`);
     expect(text).toContain(`Payer’s TIN ${world.services.company.taxId}`);
