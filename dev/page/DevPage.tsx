@@ -130,7 +130,7 @@ const STYLES = `
     table { width: 100%; margin-top: 12px; border-collapse: collapse }
     th, td { padding: 8px 16px 8px 0; text-align: left; vertical-align: top; white-space: pre-wrap }
     th { min-width: 7em }
-td:first-child { min-width: min(11em, 100%); overflow-wrap: break-word }
+th:first-child { width: 12em }
 
 tbody tr { border-top: 1px solid light-dark(#E5E7EB, #334155) }
 label, input { max-width: 100%; box-sizing: border-box }

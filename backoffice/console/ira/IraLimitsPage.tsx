@@ -25,7 +25,7 @@ export default function IraLimitsPage({ limits, thisYear }: IraLimitsPageProps):
             action="set"
             icon={Umbrella}
             title="Set a year’s limits"
-            note="Announced each autumn"
+            note="Announced each fall"
             startsOpen
         >
             <Field
