@@ -69,12 +69,14 @@ export default function GainsByYear({ accountId, thisYear }: GainsByYearProps): 
     return (
         <>
             <StaleBanner query={gains} />
-            <Chips
-                label="Year"
-                options={options}
-                value={String(year)}
-                onChange={(chosen) => setChosenYear(Number(chosen))}
-            />
+            {options.length > 1 && (
+                <Chips
+                    label="Year"
+                    options={options}
+                    value={String(year)}
+                    onChange={(chosen) => setChosenYear(Number(chosen))}
+                />
+            )}
             <QueryState query={gains}>{renderGains}</QueryState>
         </>
     );

@@ -23,7 +23,7 @@ type Shown = NonNullable<OrderQuery["state"]> | "all";
 const SHOWN_OPTIONS: Option<Shown>[] = [
     { value: "all", label: "All" },
     { value: "open", label: "Open" },
-    { value: "ended", label: "Not completed" },
+    { value: "ended", label: "Cancelled or rejected" },
 ];
 
 const EMPTY_TITLES: Record<Shown, string> = {

@@ -91,7 +91,6 @@ export default function SettingsScreen({
                                 icon={LogOut}
                                 tone="loss"
                                 title="Sign out"
-                                trailing={false}
                                 onPress={() => session.end("signedOut")}
                             />
                         </Section>

@@ -20,8 +20,8 @@ export default function HoldNotice({ type, reason, tradeDate }: HoldNoticeProps)
             icon={ShieldCheck}
             title={`We’ll review this ${ORDER_NOUNS[type]} first`}
         >
-            because {reason}. It still gets the {formatShortDay(tradeDate)} price. To cancel a held
-            order, you have to call us.
+            because {reason}. It still gets the {formatShortDay(tradeDate)} price. To cancel it
+            while it is held, call us.
         </Notice>
     );
 }
