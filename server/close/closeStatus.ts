@@ -22,7 +22,6 @@ export interface MissingNav {
 /** Counts of the orders dated through `closableThrough`. */
 interface Unsettled {
     submitted: number;
-
     priced: number;
 }
 
@@ -62,7 +61,6 @@ function countUnsettled(services: Services, through: Day): Promise<Unsettled> {
     return services.db
         .selectNoFrom([
             countOrders("submitted").as("submitted"),
-
             countOrders("priced").as("priced"),
         ])
         .executeTakeFirstOrThrow();
