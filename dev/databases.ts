@@ -28,9 +28,11 @@ export async function listDatabases(url: string): Promise<string[]> {
 
 export async function createDatabase(url: string, template: string = "template0"): Promise<void> {
     const name = pg.escapeIdentifier(databaseName(url));
+    const source = pg.escapeIdentifier(template);
+    // Copied as files, a small database is quicker both to make and to drop.
     await administer(
         url,
-        `create database ${name} template ${pg.escapeIdentifier(template)} encoding 'UTF8'`,
+        `create database ${name} template ${source} encoding 'UTF8' strategy file_copy`,
     );
 }
 
