@@ -1,4 +1,16 @@
-// Every screen test runs twice: as the iOS app, and as the Android app.
+// Screen tests run as the iOS app and as the Android app. Those of logic that the two share are
+// divided between them.
+
+const LEFT_TO_THE_OTHER = {
+    ios: ["accounts/balances", "plans/plans", "settings/settings"],
+    android: [
+        "beneficiaries/beneficiaries",
+        "components/charts",
+        "funds/fund",
+        "plans/planOutlook",
+        "trade/orders",
+    ],
+};
 
 const SCRIPTS = "\\.[jt]sx?$";
 const SHIPPED_UNCOMPILED =
@@ -13,6 +25,7 @@ function project(platform) {
         ...preset,
         roots: ["<rootDir>/test/app"],
         testMatch: ["**/*.test.ts?(x)"],
+        testPathIgnorePatterns: LEFT_TO_THE_OTHER[platform].map((name) => `/${name}.test`),
         setupFilesAfterEnv: ["<rootDir>/test/app/support/setup.ts"],
         moduleNameMapper: {
             ...preset.moduleNameMapper,

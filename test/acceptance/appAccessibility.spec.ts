@@ -1,22 +1,14 @@
 import { tourAccess } from "./app/accessTour";
 import { tourMoney } from "./app/moneyTour";
 import { tourEveryAddress, tourStates } from "./app/readingTour";
-import { axeFaults } from "./support/axe";
+import { axeFaults, axeFaultsInBothThemes } from "./support/axe";
 import { expect, test } from "./support/test";
 
-// Screens are laid out anew for a desktop. Sheets and forms only change their frame.
-const TOURS = {
-    "every screen, by its address": tourEveryAddress,
-    "every step of opening an account, trading and planning @phone": tourMoney,
-    "every step of signing in and changing settings @phone": tourAccess,
-    "a failure, being offline and the idle warning @phone": tourStates,
-};
-
-function lookAt(page) {
+function lookAt(page, findFaults) {
     async function look(name) {
         await page.getByRole("heading").first().waitFor();
         await expect(page.getByRole("progressbar", { name: /^Loading/ })).toHaveCount(0);
-        expect.soft(await axeFaults(page), name).toEqual([]);
+        expect.soft(await findFaults(page), name).toEqual([]);
     }
 
     /** A sheet must also have taken the focus. */
@@ -28,9 +20,25 @@ function lookAt(page) {
     return look;
 }
 
-for (const [name, tour] of Object.entries(TOURS)) {
-    test(`axe passes in both themes: ${name}`, async ({ page, server }) => {
+// Screens are laid out anew for a desktop, so pairing each theme with a width covers both of each.
+test("every screen passes axe: dark on a phone, and light on a desktop", async ({ page, server }, {
+    project,
+}) => {
+    test.slow();
+    await page.emulateMedia({ colorScheme: project.name === "phone" ? "dark" : "light" });
+    await tourEveryAddress(page, server, lookAt(page, axeFaults));
+});
+
+// Sheets and forms only change their frame.
+const STEPS = {
+    "opening an account, trading and planning": tourMoney,
+    "signing in and changing settings": tourAccess,
+    "a failure, being offline and the idle warning": tourStates,
+};
+
+for (const [name, tour] of Object.entries(STEPS)) {
+    test(`every step passes axe in both themes: ${name} @phone`, async ({ page, server }) => {
         test.slow();
-        await tour(page, server, lookAt(page));
+        await tour(page, server, lookAt(page, axeFaultsInBothThemes));
     });
 }

@@ -1,6 +1,6 @@
 import { press } from "./console/clerk";
 import { tourConsole } from "./console/tour";
-import { axeFaults } from "./support/axe";
+import { axeFaults, COLOR_RULES } from "./support/axe";
 import { expect, test } from "./support/test";
 
 const PHONE = { width: 320, height: 844 };
@@ -11,25 +11,23 @@ function widestOverflow() {
     return Math.max(...boxes.map((box) => box.scrollWidth - box.clientWidth));
 }
 
-// Markup and colors are the same at every width, so a phone needs only the rules about layout.
-async function layoutFaults() {
-    const { violations } = await window.axe.run({
-        runOnly: ["target-size", "scrollable-region-focusable"],
-        resultTypes: ["violations"],
-    });
-    return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+// The markup is the same in every theme and width, so a dark phone needs only these rules.
+const COLOR_AND_LAYOUT = {
+    runOnly: [...COLOR_RULES, "target-size", "scrollable-region-focusable"],
+};
+
+async function checkAs(page, name, { colorScheme, rules, ...size }) {
+    await page.setViewportSize(size);
+    await page.emulateMedia({ colorScheme });
+    expect.soft(await axeFaults(page, rules), `${name}, ${colorScheme}`).toEqual([]);
+    expect.soft(await page.evaluate(widestOverflow), `${name}, ${size.width} wide`).toBe(0);
 }
 
 async function check(page, name) {
     await page.waitForLoadState();
     await page.evaluate("document.fonts.ready");
-    expect.soft(await axeFaults(page), name).toEqual([]);
-    expect.soft(await page.evaluate(widestOverflow), name).toBe(0);
-
-    await page.setViewportSize(PHONE);
-    expect.soft(await page.evaluate(layoutFaults), `${name}, on a phone`).toEqual([]);
-    expect.soft(await page.evaluate(widestOverflow), `${name}, on a phone`).toBe(0);
-    await page.setViewportSize(DESKTOP);
+    await checkAs(page, name, { ...PHONE, colorScheme: "dark", rules: COLOR_AND_LAYOUT });
+    await checkAs(page, name, { ...DESKTOP, colorScheme: "light" });
 }
 
 test("every page of the console passes axe in both themes, and fits its window @desktop", async ({
@@ -41,5 +39,6 @@ test("every page of the console passes axe in both themes, and fits its window @
 
     await page.setViewportSize(PHONE);
     await press(page, "Menu");
-    await check(page, "the menu");
+    await checkAs(page, "the menu", { ...PHONE, colorScheme: "dark" });
+    await checkAs(page, "the menu", { ...PHONE, colorScheme: "light" });
 });

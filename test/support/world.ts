@@ -1,7 +1,7 @@
 // A whole server on a database of its own, with a stopped clock and an inbox.
 
 import { afterAll, inject, onTestFinished } from "vitest";
-import { createDatabase, databaseName } from "../../dev/databases";
+import { createDatabase, databaseName, dropDatabase } from "../../dev/databases";
 import { devSettings } from "../../dev/settings";
 import { easternInstant } from "../../server/clock";
 import { buildApi } from "../../server/http/buildApi";
@@ -83,6 +83,8 @@ export async function openWorld(environment = {}) {
         async stop() {
             await server?.close();
             await services.db.destroy();
+            // Left to the end of the run, the copies would fill gigabytes.
+            if (!environment.DATABASE_URL) await dropDatabase(DATABASE_URL);
         },
     };
     return world;

@@ -3,7 +3,7 @@ import axe from "axe-core";
 
 // WCAG 2.2's one rule, target size, is off unless asked for.
 const EVERY_RULE = { rules: { "target-size": { enabled: true } } };
-const COLOR_RULES = { runOnly: ["color-contrast", "link-in-text-block"] };
+export const COLOR_RULES = ["color-contrast", "link-in-text-block"];
 
 async function runAxe(options) {
     const { violations } = await window.axe.run({ resultTypes: ["violations"], ...options });
@@ -23,14 +23,16 @@ async function switchTheme(page) {
     return isDark ? "light" : "dark";
 }
 
-/**
- * Each fault that axe finds on the page as it stands, in both themes. A theme changes only colors,
- * so the second runs only the rules about color. The page is left in that second theme.
- */
-export async function axeFaults(page) {
+/** Each fault that axe finds on the page as it stands. */
+export async function axeFaults(page, rules = EVERY_RULE) {
     if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
-    const faults = await page.evaluate(runAxe, EVERY_RULE);
+    return page.evaluate(runAxe, rules);
+}
+
+/** A theme changes only colors, so the second runs only those rules. The page is left in it. */
+export async function axeFaultsInBothThemes(page) {
+    const faults = await axeFaults(page);
     const theme = await switchTheme(page);
-    const colorFaults = await page.evaluate(runAxe, COLOR_RULES);
+    const colorFaults = await axeFaults(page, { runOnly: COLOR_RULES });
     return [...faults, ...colorFaults.map((fault) => `${theme}, ${fault}`)];
 }
