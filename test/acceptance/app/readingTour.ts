@@ -4,6 +4,7 @@ import { INVESTOR, RETIREE } from "../../../dev/sample/logins";
 import { ROUTES } from "../../../src/navigation/routes";
 import { button, choose, press } from "../support/controls";
 import { signIn } from "../support/signIn";
+import { expect } from "../support/test";
 
 /** By screen, how to open each of its sheets that only reading leads to. */
 const SHEETS = {
@@ -38,10 +39,17 @@ async function signInForIds(page, server, person) {
     };
 }
 
+/** As Forward does. Loading the app and axe anew for each screen would take three times as long. */
+function goWithinPage(address) {
+    history.pushState(null, "", address);
+    dispatchEvent(new PopStateEvent("popstate"));
+}
+
 export async function tourEveryAddress(page, server, look) {
     const ids = await signInForIds(page, server, INVESTOR);
-    for (const [name, { path }] of Object.entries(ROUTES)) {
-        await page.goto(`/${path.replace(/:(\w+)/g, (_match, id) => ids[id])}`);
+    for (const [name, { path, title }] of Object.entries(ROUTES)) {
+        await page.evaluate(goWithinPage, `/${path.replace(/:(\w+)/g, (_match, id) => ids[id])}`);
+        await expect(page).toHaveTitle(`${title} · Fourbell`);
         await look(name);
         for (const openSheet of SHEETS[name] ?? []) {
             await openSheet(page);
