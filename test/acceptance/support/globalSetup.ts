@@ -1,5 +1,5 @@
-// Builds the web app as production does, and fills one database with the sample data. Each test
-// runs against a copy of it. Set WEB_ROOT to a finished export to skip the build.
+// Builds the web app for production, and fills one database with the sample data. Each test runs
+// against a copy of it. Set WEB_ROOT to a finished export, such as dist/web, to skip the build.
 
 import { execFile } from "node:child_process";
 import { resolve } from "node:path";
@@ -9,9 +9,11 @@ import { START, startServerHost } from "./serverHost";
 
 async function exportWebApp() {
     const root = resolve(".cache/web");
+    // Minifying would double the time that this takes.
+    const options = ["--platform", "web", "--no-minify", "--output-dir", root];
     await promisify(execFile)(
         process.execPath,
-        ["node_modules/expo/bin/cli", "export", "--platform", "web", "--output-dir", root],
+        ["node_modules/expo/bin/cli", "export", ...options],
         {
             env: {
                 ...process.env,
