@@ -3,13 +3,24 @@ import { keyboardOn } from "./support/keyboard";
 import { signIn } from "./support/signIn";
 import { expect, test } from "./support/test";
 
+function controlsOn(page) {
+    const named = (role) => (name) => page.getByRole(role, { name, exact: true });
+    return {
+        button: named("button"),
+        field: named("textbox"),
+        heading: named("heading"),
+        link: named("link"),
+        menu: named("combobox"),
+        radio: named("radio"),
+    };
+}
+
 test("a new investor does everything by keyboard alone, and never loses the focus @desktop", async ({
     page,
     server,
 }) => {
     const { press, type, expectHeldBy } = keyboardOn(page);
-    const named = (role) => (name) => page.getByRole(role, { name, exact: true });
-    const [button, link, field, heading] = ["button", "link", "textbox", "heading"].map(named);
+    const { button, link, field, heading } = controlsOn(page);
 
     async function typeCode() {
         await expect(field("Code")).toBeFocused();
@@ -93,6 +104,33 @@ test("a new investor does everything by keyboard alone, and never loses the focu
         await expect(button(/^Mailing address/)).toContainText("12 Elm Street");
         await expect(button(/^Mailing address/)).toBeFocused();
     });
+});
+
+test("an IRA sale is placed and cancelled by keyboard, and the focus is never lost @desktop", async ({
+    page,
+    server,
+}) => {
+    const { press, type, expectHeldBy } = keyboardOn(page);
+    const { button, radio, field, menu } = controlsOn(page);
+    await signIn(page, server, INVESTOR, "/trade?type=exchange");
+
+    await press(button("Review order"));
+    await expect(menu("To fund")).toBeFocused();
+
+    await press(radio("Exchange"), "ArrowLeft");
+    await expect(radio("Sell")).toBeChecked();
+    await expect(radio("Sell")).toBeFocused();
+    await type(menu("From account"), "Traditional");
+    await type(field("Amount"), "1500");
+    await press(field("Federal tax to withhold"));
+    await expectHeldBy("Review order");
+
+    await press(button("Place order"));
+    await press(button("View order"));
+    await press(button("Cancel order"));
+    await press(button("Yes, cancel it"));
+    await expect(page.getByText("You cancelled it.")).toBeVisible();
+    await expect(page.getByRole("heading", { name: "Order", exact: true })).toBeFocused();
 });
 
 test("the Tab key walks a long history in order @desktop", async ({ page, server }) => {

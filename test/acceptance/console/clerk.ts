@@ -7,7 +7,7 @@ import { authenticatorCode } from "../../../server/staff/authenticator";
 import { expect } from "../support/test";
 
 /** The evening of the day on which every test starts. */
-export const EVENING = "2027-03-10T17:30:00-05:00";
+const EVENING = "2027-03-10T17:30:00-05:00";
 
 export const press = (page, name) => page.getByRole("button", { name, exact: true }).click();
 export const follow = (page, name) =>
