@@ -5,6 +5,7 @@ import { sql } from "kysely";
 import { type BankLink } from "../../contract/banks";
 import { VERIFICATION_TRIES } from "../../rules/banks";
 import { masked } from "../../rules/format";
+import { countOf } from "../db/countOf";
 import { notFound } from "../refusals";
 import { type Services } from "../services";
 
@@ -31,10 +32,9 @@ export function listBankLinks(services: Services, userId: string): Promise<BankL
             "accountType",
             "verified",
             sql<number>`${VERIFICATION_TRIES} - failed_verifications`.as("triesLeft"),
-            sql<number>`(
-                select count(*)::integer from plans
+            countOf(sql`plans
                 where plans.user_id = ${userId} and bank_link_id = bank_links.id and status <> 'ended'
-            )`.as("planCount"),
+            `).as("planCount"),
         ])
         .where("userId", "=", userId)
         .where("removedAt", "is", null)

@@ -72,7 +72,6 @@ export default function CloseResult({
                                 look="outline"
                                 href={isPreview ? `/close?day=${through}` : "/close"}
                             >
-                                {" "}
                                 Back to the day
                             </Button>
                             {isPreview ? (

@@ -19,7 +19,6 @@ export default function FileForm({ label, hint, button, funds }: FileFormProps):
         <Form action="upload" hasFile>
             <Field name="file" type="file" label={label} hint={hint} />
             {funds && <FundField funds={funds} blank="As the file says" />}
-
             <Button icon={Upload}>{button}</Button>
         </Form>
     );

@@ -3,7 +3,6 @@ import Field from "./Field";
 
 interface FundFieldProps {
     funds: { ticker: string; name: string }[];
-
     blank?: string;
     initial?: string;
 }

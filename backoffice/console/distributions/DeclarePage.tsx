@@ -67,7 +67,6 @@ export default function DeclarePage({ funds }: DeclarePageProps): ReactElement {
                             inputMode="decimal"
                         />
                     </div>
-
                     <div className="buttons">
                         <Button>Preview</Button>
                     </div>

@@ -112,8 +112,9 @@ const declareRoute: ConsoleRoute = {
         },
         async upload(call) {
             const { ticker } = call.input;
-            const entries = await readDistributionFile(call.services, call.upload(), ticker);
-            return previewOrLoad(call, entries, { ticker }, call.upload());
+            const file = call.upload();
+            const entries = await readDistributionFile(call.services, file, ticker);
+            return previewOrLoad(call, entries, { ticker }, file);
         },
     },
 };

@@ -63,8 +63,7 @@ export default function SearchPage({ words, found, reports }: SearchPageProps): 
                 corner={
                     mayAct && (
                         <Button look="outline" icon={UserPlus} href="/shareholders/new">
-                            {" "}
-                            Add someone{" "}
+                            Add someone
                         </Button>
                     )
                 }

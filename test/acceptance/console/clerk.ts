@@ -4,12 +4,13 @@ import { readFile } from "node:fs/promises";
 import { randomUUID } from "node:crypto";
 import { SAMPLE_STAFF, TEST_PASSWORD } from "../../../dev/sample/logins";
 import { authenticatorCode } from "../../../server/staff/authenticator";
+import { button } from "../support/controls";
 import { expect } from "../support/test";
 
 /** The evening of the day on which every test starts. */
 const EVENING = "2027-03-10T17:30:00-05:00";
 
-export const press = (page, name) => page.getByRole("button", { name, exact: true }).click();
+export const press = (page, name) => button(page, name).click();
 export const follow = (page, name) =>
     page.getByRole("main").getByRole("link", { name }).first().click();
 
